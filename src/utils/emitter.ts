@@ -1,0 +1,21 @@
+import type { Unsubscribe } from "@/src/types/common";
+
+export interface Emitter<Value> {
+  subscribe(handler: (value: Value) => void): Unsubscribe;
+  emit(value: Value): void;
+  getSubscriberCount(): number;
+}
+
+export const createEmitter = <Value = void>(): Emitter<Value> => {
+  const handlers = new Set<(value: Value) => void>();
+  return {
+    subscribe: (handler) => {
+      handlers.add(handler);
+      return () => {
+        handlers.delete(handler);
+      };
+    },
+    emit: (value) => [...handlers].forEach((handler) => handler(value)),
+    getSubscriberCount: () => handlers.size,
+  };
+};
