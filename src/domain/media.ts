@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { Reason } from "./reason";
+import { reasonSchema } from "./reason";
 
 export const PHOTO_MAX_EDGE_PX = 1600;
 export const PHOTO_MAX_BYTE_COUNT = 5 * 1024 * 1024;
@@ -64,8 +64,10 @@ export const mediaUrlRequestSchema = z.discriminatedUnion("operation", [
 
 export type MediaUrlRequest = z.infer<typeof mediaUrlRequestSchema>;
 
-export type MediaRefusalCode = "mediaInvalid" | "mediaTooLarge" | "mediaAccessDenied";
+export const mediaUrlResultSchema = z.discriminatedUnion("success", [
+  // `url` is null when the photo is already stored and linked, so there is nothing to upload.
+  z.object({ success: z.literal(true), url: z.string().nullable() }),
+  z.object({ success: z.literal(false), reason: reasonSchema }),
+]);
 
-/** `url` is null when the photo is already stored and linked, so there is nothing to upload. */
-export type MediaUrlResult =
-  { success: true; url: string | null } | { success: false; reason: Reason & { code: MediaRefusalCode } };
+export type MediaUrlResult = z.infer<typeof mediaUrlResultSchema>;
