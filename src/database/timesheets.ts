@@ -1,0 +1,95 @@
+import { eq } from "drizzle-orm";
+
+import { getTotalHours, sumHours } from "@/src/domain/hoursTotals";
+import type { LaborColumn, Timesheet } from "@/src/domain/timesheet";
+
+import { isIn, replaceRows } from "./bulk";
+import type { Sql } from "./database";
+import { extras, laborLines, timesheetDocuments, timesheets } from "./schema/timesheets";
+
+export interface StoredTimesheet {
+  timesheet: Timesheet;
+  /** The server's `updatedAt`, or 0 when this version did not come from a pull. */
+  updatedAtMicros: number;
+}
+
+const createSummaryRow = ({
+  timesheet,
+  updatedAtMicros,
+}: StoredTimesheet): typeof timesheets.$inferSelect => ({
+  ...timesheet,
+  crewCount: timesheet.crew.length,
+  totalHours: getTotalHours(sumHours(timesheet.laborLines)),
+  hasFlags: timesheet.flags.length > 0,
+  lastEvent: timesheet.statusHistory.at(-1) ?? null,
+  updatedAtMicros,
+});
+
+const indexColumns = (timesheet: Timesheet): Map<string, LaborColumn> =>
+  new Map(timesheet.columns.map((column) => [column.id, column]));
+
+// A sheet that the server sent back as invalid can name a column or person that it does not list.
+
+const createLaborRows = ({ timesheet }: StoredTimesheet): (typeof laborLines.$inferSelect)[] => {
+  const columnsById = indexColumns(timesheet);
+  const crewById = new Map(timesheet.crew.map((member) => [member.employeeId, member]));
+  return timesheet.laborLines.map((line) => {
+    const column = columnsById.get(line.columnId);
+    const member = crewById.get(line.employeeId);
+    return {
+      timesheetId: timesheet.id,
+      date: timesheet.date,
+      employeeId: line.employeeId,
+      employeeNumber: member?.employeeNumber ?? "",
+      employeeName: member?.name ?? "",
+      costCodeId: line.costCodeId,
+      costCode: column?.costCode ?? "",
+      costCodeName: column?.costCodeName ?? "",
+      poNumber: line.poNumber,
+      workOrder: line.workOrder,
+      regular: line.regular,
+      overtime: line.overtime,
+      doubleTime: line.doubleTime,
+    };
+  });
+};
+
+const createExtraRows = ({ timesheet }: StoredTimesheet): (typeof extras.$inferSelect)[] => {
+  const columnsById = indexColumns(timesheet);
+  return timesheet.extras.map((extra) => ({
+    ...extra,
+    timesheetId: timesheet.id,
+    costCode: columnsById.get(extra.columnId)?.costCode ?? "",
+    costCodeName: columnsById.get(extra.columnId)?.costCodeName ?? "",
+  }));
+};
+
+const deleteLineRows = async (db: Sql, timesheetIds: string[]): Promise<void> => {
+  await db.delete(laborLines).where(isIn(laborLines.timesheetId, timesheetIds));
+  await db.delete(extras).where(isIn(extras.timesheetId, timesheetIds));
+};
+
+export const readTimesheet = async (db: Sql, id: string): Promise<Timesheet | null> => {
+  const row = await db.select().from(timesheetDocuments).where(eq(timesheetDocuments.id, id)).get();
+  return row?.document ?? null;
+};
+
+export const writeTimesheets = async (db: Sql, records: StoredTimesheet[]): Promise<void> => {
+  if (records.length === 0) return;
+  const documentRows = records.map(({ timesheet }) => ({ id: timesheet.id, document: timesheet }));
+  await deleteLineRows(
+    db,
+    documentRows.map((row) => row.id),
+  );
+  await replaceRows(db, timesheetDocuments, documentRows);
+  await replaceRows(db, timesheets, records.map(createSummaryRow));
+  await replaceRows(db, laborLines, records.flatMap(createLaborRows));
+  await replaceRows(db, extras, records.flatMap(createExtraRows));
+};
+
+export const deleteTimesheets = async (db: Sql, ids: string[]): Promise<void> => {
+  if (ids.length === 0) return;
+  await deleteLineRows(db, ids);
+  await db.delete(timesheetDocuments).where(isIn(timesheetDocuments.id, ids));
+  await db.delete(timesheets).where(isIn(timesheets.id, ids));
+};
