@@ -1,0 +1,38 @@
+import { expect, type Locator, type Page } from "@playwright/test";
+
+import { MAP_TEST_ID, type MapElement, type MapProbe } from "@/dev/browser/map/mapProbe";
+
+type DrawnPin = NonNullable<ReturnType<MapProbe["findPin"]>>;
+
+const LONG_PRESS_DURATION_MS = 900;
+
+/** Returns the visible map that was mounted last, such as a location picker above the Map tab. */
+export const getMap = (page: Page): Locator => page.getByTestId(MAP_TEST_ID).filter({ visible: true }).last();
+
+const findPin = (page: Page, tagNumber: string): Promise<DrawnPin | null> =>
+  getMap(page).evaluate((element: MapElement, number) => element.probe?.findPin(number) ?? null, tagNumber);
+
+export const waitForPin = async (page: Page, tagNumber: string): Promise<DrawnPin> => {
+  let pin!: DrawnPin;
+  await expect(async () => {
+    const foundPin = await findPin(page, tagNumber);
+    if (!foundPin) throw new Error(`The pin with tagNumber "${tagNumber}" is not drawn`);
+    pin = foundPin;
+  }).toPass({ timeout: 30_000 });
+  return pin;
+};
+
+/** Returns the canvas color of the pin as `#RRGGBB`, or null while it is not drawn. */
+export const getPinColor = async (page: Page, tagNumber: string): Promise<string | null> =>
+  (await findPin(page, tagNumber))?.color ?? null;
+
+export const getIsSiteImageDrawn = (page: Page): Promise<boolean> =>
+  getMap(page).evaluate((element: MapElement) => element.probe?.getIsSiteImageDrawn() ?? false);
+
+export const pressPin = async (page: Page, tagNumber: string): Promise<void> => {
+  const { x, y } = await waitForPin(page, tagNumber);
+  await page.mouse.click(x, y);
+};
+
+export const longPressAt = (page: Page, { x, y }: { x: number; y: number }): Promise<void> =>
+  page.mouse.click(x, y, { delay: LONG_PRESS_DURATION_MS });
