@@ -1,18 +1,12 @@
 import type { ComponentType } from "react";
 
 import type { Site } from "@/src/domain/company";
+import type { Coordinates, TagState } from "@/src/domain/tag";
 
-export interface MapPoint {
-  lat: number;
-  lng: number;
-}
-
-export type PinStatus = "active" | "due" | "failed" | "released";
-
-export interface MapPin extends MapPoint {
+export interface MapPin extends Coordinates {
   id: string;
   number: string;
-  status: PinStatus;
+  state: TagState;
 }
 
 export type BaseLayer = "satellite" | "siteMap";
@@ -27,7 +21,7 @@ export interface MapPadding {
 
 /** The camera centers the target in the area inside `padding`. Without `zoom`, it keeps its zoom level. */
 export type CameraTarget = { padding: MapPadding } & (
-  { kind: "bounds"; bounds: Site["bounds"] } | { kind: "point"; point: MapPoint; zoom?: number }
+  { kind: "bounds"; bounds: Site["bounds"] } | { kind: "point"; point: Coordinates; zoom?: number }
 );
 
 export interface MapColors {
@@ -37,7 +31,7 @@ export interface MapColors {
   siteFill: string;
   siteOutline: string;
   userLocation: string;
-  pin: Record<PinStatus, string>;
+  pin: Record<TagState, string>;
 }
 
 /** A north-up map that fills its parent. It draws these props and reports gestures, and holds no app state. */
@@ -53,16 +47,16 @@ export interface MapViewProps {
   selectedPin: MapPin | null;
   /** Drawn in place of the pin with the same id. A change of its position moves it. */
   draggablePin: MapPin | null;
-  userLocation: MapPoint | null;
+  userLocation: Coordinates | null;
   /** The camera moves whenever this is a different object. */
   cameraTarget: CameraTarget;
   /** The height that other views cover at the bottom edge. The attribution stays above it. */
   bottomInset: number;
   /** `pinIds` holds every pin under the finger, and is empty for a gesture on the map itself. */
-  onPress?: (point: MapPoint, pinIds: string[]) => void;
-  onLongPress?: (point: MapPoint, pinIds: string[]) => void;
-  onPinDragEnd?: (point: MapPoint) => void;
-  onCenterChange?: (point: MapPoint) => void;
+  onPress?: (point: Coordinates, pinIds: string[]) => void;
+  onLongPress?: (point: Coordinates, pinIds: string[]) => void;
+  onPinDragEnd?: (point: Coordinates) => void;
+  onCenterChange?: (point: Coordinates) => void;
   /** Reports that the style or a tile of the base layer failed to load. */
   onLoadError?: () => void;
 }

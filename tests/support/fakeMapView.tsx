@@ -1,20 +1,21 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Pressable, View } from "react-native";
 
-import type { MapPoint, MapViewComponent, MapViewProps } from "@/src/types/map";
+import type { Coordinates } from "@/src/domain/tag";
+import type { MapViewComponent, MapViewProps } from "@/src/types/map";
 
 /** Draws each pin as a button named "Pin SC-0142, failed". */
 export const FakeMapView: MapViewComponent = (props) => {
   const { pins, onPress, onLongPress } = props;
-  const getPinIdsAt = ({ lat, lng }: MapPoint) =>
+  const getPinIdsAt = ({ lat, lng }: Coordinates) =>
     pins.filter((pin) => pin.lat === lat && pin.lng === lng).map((pin) => pin.id);
   return (
     <View testID="map-view" accessibilityLabel={props.accessibilityLabel} {...{ mapProps: props }}>
-      {pins.map(({ id, number, status, lat, lng }) => (
+      {pins.map(({ id, number, state, lat, lng }) => (
         <Pressable
           key={id}
           accessibilityRole="button"
-          accessibilityLabel={`Pin ${number}, ${status}`}
+          accessibilityLabel={`Pin ${number}, ${state}`}
           onPress={() => onPress?.({ lat, lng }, getPinIdsAt({ lat, lng }))}
           onLongPress={() => onLongPress?.({ lat, lng }, getPinIdsAt({ lat, lng }))}
         />
@@ -38,14 +39,14 @@ export const pressPin = async (tagNumber: string) => fireEvent.press(await findP
 
 export const longPressPin = async (tagNumber: string) => fireEvent(await findPin(tagNumber), "longPress");
 
-export const longPressMap = (point: MapPoint) => sendGesture((props) => props.onLongPress?.(point, []));
+export const longPressMap = (point: Coordinates) => sendGesture((props) => props.onLongPress?.(point, []));
 
 /** Moves the map so that `point` is under the crosshair. */
-export const panMap = (point: MapPoint) => sendGesture((props) => props.onCenterChange?.(point));
+export const panMap = (point: Coordinates) => sendGesture((props) => props.onCenterChange?.(point));
 
 export const failMapLoad = () => sendGesture((props) => props.onLoadError?.());
 
-export const dragPin = (point: MapPoint) =>
+export const dragPin = (point: Coordinates) =>
   sendGesture((props) => {
     if (!props.draggablePin) throw new Error("Cannot drag, because the map's draggablePin is null");
     props.onPinDragEnd?.(point);

@@ -15,14 +15,15 @@ import {
   MIN_ZOOM,
   PIN_IMAGES,
 } from "@/src/adapters/mapbox/mapStyle";
-import type { CameraTarget, MapPoint, MapViewProps } from "@/src/types/map";
+import type { Coordinates } from "@/src/domain/tag";
+import type { CameraTarget, MapViewProps } from "@/src/types/map";
 
 import { createMapProbe } from "./createMapProbe";
 import { listenForLongPress } from "./listenForLongPress";
 import { addPinImages, buildMapStyle, loadPinImages } from "./mapLayers";
 import { MAP_TEST_ID, type MapElement } from "./mapProbe";
 
-const copyPoint = ({ lat, lng }: MapPoint): MapPoint => ({ lat, lng });
+const copyPoint = ({ lat, lng }: Coordinates): Coordinates => ({ lat, lng });
 
 const moveCamera = (map: MapLibreMap, target: CameraTarget, duration: number): void => {
   const { padding } = target;
@@ -125,7 +126,7 @@ export const BrowserMapView = (props: MapViewProps): ReactElement => {
   useEffect(() => {
     if (!map || !draggablePin) return;
     const element = new Image(DRAGGABLE_PIN_SIZE, DRAGGABLE_PIN_SIZE);
-    element.src = Asset.fromModule(PIN_IMAGES[draggablePin.status]).uri;
+    element.src = Asset.fromModule(PIN_IMAGES[draggablePin.state]).uri;
     element.dataset.testid = "draggable-pin";
     const marker = new Marker({ element, draggable: true })
       .setLngLat(convertToPosition(draggablePin))

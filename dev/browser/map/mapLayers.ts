@@ -72,11 +72,11 @@ export const buildMapStyle = (content: MapContent): StyleSpecification => {
 
 // Loaded with the page, because a phone has these images in its bundle even when it is offline.
 const pinImagesPromise = Promise.all(
-  Object.entries(PIN_IMAGES).map(async ([status, asset]): Promise<[string, HTMLImageElement]> => {
+  Object.entries(PIN_IMAGES).map(async ([state, asset]): Promise<[string, HTMLImageElement]> => {
     const image = new Image();
     image.src = Asset.fromModule(asset).uri;
     await image.decode();
-    return [status, image];
+    return [state, image];
   }),
 );
 
@@ -84,7 +84,5 @@ export const loadPinImages = async (): Promise<Map<string, HTMLImageElement>> =>
   new Map(await pinImagesPromise);
 
 export const addPinImages = (map: MapLibreMap, images: Map<string, HTMLImageElement>): void => {
-  images.forEach((image, status) =>
-    map.addImage(status, image, { pixelRatio: image.naturalWidth / PIN_SIZE }),
-  );
+  images.forEach((image, state) => map.addImage(state, image, { pixelRatio: image.naturalWidth / PIN_SIZE }));
 };

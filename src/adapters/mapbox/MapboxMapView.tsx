@@ -109,7 +109,7 @@ const DraggablePin = ({
     >
       {/* The annotation is a bitmap of this view, so it is redrawn once the image has loaded. */}
       <Image
-        source={PIN_IMAGES[pin.status]}
+        source={PIN_IMAGES[pin.state]}
         style={styles.draggablePin}
         fadeDuration={0}
         onLoad={() => annotationRef.current?.refresh()}

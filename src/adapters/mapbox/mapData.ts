@@ -1,27 +1,28 @@
 import type { Feature, FeatureCollection, Point, Polygon } from "geojson";
 
 import type { Site } from "@/src/domain/company";
-import type { MapPin, MapPoint, PinStatus } from "@/src/types/map";
+import type { Coordinates, TagState } from "@/src/domain/tag";
+import type { MapPin } from "@/src/types/map";
 
 type Position = [lng: number, lat: number];
 
 /** Where pins overlap, the one that matters most for safety is drawn on top. */
-const SORT_KEYS: Record<PinStatus, number> = { released: 0, active: 1, due: 2, failed: 3 };
+const SORT_KEYS: Record<TagState, number> = { released: 0, active: 1, due: 2, failed: 3 };
 
-export const convertToPosition = ({ lat, lng }: MapPoint): Position => [lng, lat];
+export const convertToPosition = ({ lat, lng }: Coordinates): Position => [lng, lat];
 
-export const convertToPoint = ([lng = NaN, lat = NaN]: number[]): MapPoint => ({ lat, lng });
+export const convertToPoint = ([lng = NaN, lat = NaN]: number[]): Coordinates => ({ lat, lng });
 
 export const buildPinCollection = (pins: readonly MapPin[]): FeatureCollection<Point> => ({
   type: "FeatureCollection",
   features: pins.map((pin) => ({
     type: "Feature",
     geometry: { type: "Point", coordinates: convertToPosition(pin) },
-    properties: { id: pin.id, status: pin.status, sortKey: SORT_KEYS[pin.status] },
+    properties: { id: pin.id, state: pin.state, sortKey: SORT_KEYS[pin.state] },
   })),
 });
 
-export const buildPointCollection = (point: MapPoint | null): FeatureCollection<Point> => ({
+export const buildPointCollection = (point: Coordinates | null): FeatureCollection<Point> => ({
   type: "FeatureCollection",
   features: point
     ? [

@@ -6,7 +6,8 @@ import type {
   SymbolLayerStyle,
 } from "@rnmapbox/maps";
 
-import type { MapColors, PinStatus } from "@/src/types/map";
+import type { TagState } from "@/src/domain/tag";
+import type { MapColors } from "@/src/types/map";
 
 export const MIN_ZOOM = 3;
 export const MAX_ZOOM = 22;
@@ -18,7 +19,7 @@ export const DRAGGABLE_PIN_SIZE = 64;
 /** Added around a touch, so that a pin's target is at least 48 points wide. */
 export const HIT_SLOP = 6;
 
-export const PIN_IMAGES: Record<PinStatus, number> = {
+export const PIN_IMAGES: Record<TagState, number> = {
   active: require("@/assets/pins/active.png"),
   due: require("@/assets/pins/due.png"),
   failed: require("@/assets/pins/failed.png"),
@@ -67,7 +68,7 @@ export const buildOfflineStyle = (backgroundColor: string): OfflineStyle => ({
 });
 
 const PIN_STYLE: SymbolLayerStyle = {
-  iconImage: ["get", "status"],
+  iconImage: ["get", "state"],
   iconAllowOverlap: true,
   iconIgnorePlacement: true,
   iconPadding: 0,
@@ -96,7 +97,7 @@ export const buildLayerStyles = (colors: MapColors, isSatellite: boolean): Layer
     circleOpacity: 0.28,
     circleColor: [
       "match",
-      ["get", "status"],
+      ["get", "state"],
       "active",
       colors.pin.active,
       "due",

@@ -102,6 +102,17 @@ CREATE TABLE `tasks` (
 );
 
 CREATE INDEX `tasks_by_job` ON `tasks` (`job_id`);
+CREATE TABLE `site_map_exclusions` (
+	`site_id` text PRIMARY KEY NOT NULL
+);
+
+CREATE TABLE `site_map_files` (
+	`site_id` text PRIMARY KEY NOT NULL,
+	`remote_ref` text NOT NULL,
+	`path` text NOT NULL,
+	`byte_count` integer NOT NULL
+);
+
 CREATE TABLE `extras` (
 	`timesheet_id` text NOT NULL,
 	`kind` text NOT NULL,
