@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { Text, type TextProps, type TextStyle } from "react-native";
+
+import type { ColorName } from "@/src/theme/palette";
+import { useTheme } from "@/src/theme/ThemeProvider";
+import type { TextVariant } from "@/src/theme/typography";
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextStyle["textAlign"];
+  /** Gives all digits the same width, so numbers line up in columns. */
+  isTabular?: boolean;
+}
+
+const SECONDARY_VARIANTS: TextVariant[] = ["secondary", "section", "caption"];
+const LARGE_VARIANTS: TextVariant[] = ["display", "title", "heading"];
+const TABULAR_STYLE: TextStyle = { fontVariant: ["tabular-nums"] };
+
+export const AppText = ({
+  variant = "body",
+  color,
+  align,
+  isTabular = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement => {
+  const { colors, typography } = useTheme();
+  const defaultColor = SECONDARY_VARIANTS.includes(variant) ? "textSecondary" : "textPrimary";
+  return (
+    <Text
+      // Large type scales less than body type, as the system's own titles do.
+      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.4 : 2}
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: colors[color ?? defaultColor], textAlign: align },
+        isTabular && TABULAR_STYLE,
+        style,
+      ]}
+    />
+  );
+};

@@ -1,0 +1,114 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from "@gorhom/bottom-sheet";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useHardwareBack } from "@/src/hooks/useHardwareBack";
+import { useTheme } from "@/src/theme/ThemeProvider";
+import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
+
+import { AppText } from "./AppText";
+import { IconButton } from "./IconButton";
+import { SheetPortal } from "./SheetProvider";
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Asks the parent to unmount the sheet. */
+  onClose: () => void;
+  /** Turn off while the sheet holds unsaved input: only the close and back buttons then call `onClose`. */
+  isDismissible?: boolean;
+  /** Fixes the height, for content that changes length, such as search results. */
+  isFullHeight?: boolean;
+  /** Rendered through a portal, so a form keeps its state and context providers inside this subtree. */
+  children: ReactNode;
+}
+
+const FULL_HEIGHT_SNAP_POINTS = ["100%"];
+
+/** A modal bottom sheet that is open while it is mounted. */
+export const Sheet = ({
+  title,
+  subtitle,
+  onClose,
+  isDismissible = true,
+  isFullHeight = false,
+  children,
+}: SheetProps): ReactElement => {
+  const styles = useStyles(getStyles);
+  const { spacing, sizes } = useTheme();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  useHardwareBack(onClose);
+
+  const renderBackdrop = (props: BottomSheetBackdropProps): ReactElement => (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      pressBehavior={isDismissible ? "close" : "none"}
+      style={[props.style, styles.backdrop]}
+    />
+  );
+
+  return (
+    <SheetPortal>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+        enableDynamicSizing={!isFullHeight}
+        enablePanDownToClose={isDismissible}
+        keyboardBlurBehavior="restore"
+        topInset={insets.top + spacing.sm}
+        backdropComponent={renderBackdrop}
+        backgroundStyle={styles.background}
+        handleIndicatorStyle={styles.handle}
+        style={{ marginHorizontal: Math.max(0, (frame.width - sizes.readableWidth) / 2) }}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            role="dialog"
+            aria-label={title}
+            style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          >
+            <View style={styles.header}>
+              <View style={styles.headerText}>
+                <AppText role="heading" variant="heading">
+                  {title}
+                </AppText>
+                {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+              </View>
+              <IconButton icon="close" label={t("actions.close")} onPress={onClose} />
+            </View>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </SheetPortal>
+  );
+};
+
+const getStyles = createStyleFactory(({ colors, spacing, radius }) => ({
+  backdrop: { backgroundColor: colors.scrim },
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: { width: 40, height: 5, backgroundColor: colors.controlBorder },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  headerText: { flex: 1 },
+}));

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
+
+import { AppText } from "./AppText";
+
+interface ValueTileProps {
+  label: string;
+  value: string;
+}
+
+/** A read-only value. Tiles in a `Row` share its width equally. */
+export const ValueTile = ({ label, value }: ValueTileProps): ReactElement => {
+  const styles = useStyles(getStyles);
+  return (
+    <View accessible aria-label={`${label}: ${value}`} style={styles.tile}>
+      <AppText variant="secondary">{label}</AppText>
+      <AppText variant="rowTitle">{value}</AppText>
+    </View>
+  );
+};
+
+const getStyles = createStyleFactory(({ colors, spacing, radius }) => ({
+  tile: {
+    flex: 1,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radius.iconSquare,
+    backgroundColor: colors.surfaceInset,
+  },
+}));

@@ -1,0 +1,35 @@
+import { approvals } from "./approvals";
+import { auth } from "./auth";
+import { common } from "./common";
+import { exportTexts } from "./exports";
+import { inspections } from "./inspections";
+import { map } from "./map";
+import { push } from "./push";
+import { reports } from "./reports";
+import { settings } from "./settings";
+import { signing } from "./signing";
+import { sync } from "./sync";
+import { timesheets } from "./timesheets";
+import { wizard } from "./wizard";
+import { inspectionReasons } from "./reasons/inspections";
+import { reviewReasons } from "./reasons/reviews";
+import { syncReasons } from "./reasons/sync";
+import { tagReasons } from "./reasons/tags";
+import { timesheetReasons } from "./reasons/timesheets";
+
+export const en = {
+  approvals,
+  auth,
+  common,
+  exports: exportTexts,
+  inspections,
+  map,
+  push,
+  reports,
+  settings,
+  signing,
+  sync,
+  timesheets,
+  wizard,
+  reasons: { ...inspectionReasons, ...reviewReasons, ...syncReasons, ...tagReasons, ...timesheetReasons },
+};
