@@ -1,6 +1,3 @@
-export const FAKE_SERVICES_PORT = 9400;
-export const FAKE_SERVICES_URL = `http://127.0.0.1:${FAKE_SERVICES_PORT}`;
-
 export const MEDIA_MODES = ["normal", "slow", "refusing"] as const;
 
 export type MediaMode = (typeof MEDIA_MODES)[number];

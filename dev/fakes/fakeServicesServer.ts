@@ -15,11 +15,13 @@ import { MEDIA_MODES, type MediaMode } from "./fakeServices";
 interface FakeServicesOptions {
   /** 0 selects a free port. */
   port: number;
+  /** Defaults to loopback. A physical phone needs an address on the local network. */
+  host?: string;
   mediaDirectory: string;
   slowDelayMs?: number;
 }
 
-export interface LoopbackServer {
+export interface RunningServer {
   url: string;
   close(): Promise<void>;
 }
@@ -69,12 +71,14 @@ const sendReply = (response: ServerResponse, { status, contentType, body = "" }:
   response.end(body);
 };
 
-export const listenOnLoopback = async (server: Server, port: number): Promise<LoopbackServer> => {
-  await new Promise<void>((resolve, reject) =>
-    server.once("error", reject).listen(port, "127.0.0.1", resolve),
-  );
+export const startListening = async (
+  server: Server,
+  port: number,
+  host: string = "127.0.0.1",
+): Promise<RunningServer> => {
+  await new Promise<void>((resolve, reject) => server.once("error", reject).listen(port, host, resolve));
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: `http://${host}:${(server.address() as AddressInfo).port}`,
     close: () =>
       new Promise((resolve) => {
         server.close(() => resolve());
@@ -93,9 +97,10 @@ export const listenOnLoopback = async (server: Server, port: number): Promise<Lo
  */
 export const startFakeServicesServer = ({
   port,
+  host,
   mediaDirectory,
   slowDelayMs = 4000,
-}: FakeServicesOptions): Promise<LoopbackServer> => {
+}: FakeServicesOptions): Promise<RunningServer> => {
   const messages: PushMessage[] = [];
   const deliveredMessages = new Set<PushMessage>();
   let mediaMode: MediaMode = "normal";
@@ -142,5 +147,5 @@ export const startFakeServicesServer = ({
       .catch((error: unknown): Reply => ({ status: 500, body: String(error) }))
       .then((reply) => sendReply(response, reply));
   });
-  return listenOnLoopback(server, port);
+  return startListening(server, port, host);
 };
