@@ -8,6 +8,11 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+// The real sheet needs native layout and node handles.
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...jest.requireActual("@gorhom/bottom-sheet/mock"),
+}));
 
 setUpTests();
 // Screen tests run real SQL and load modules lazily, which exceeds the default of one second on two cores.

@@ -1,1 +1,36 @@
-export const auth = {};
+export const auth = {
+  tagline: "Crew time and scaffold inspections, with or without signal.",
+  signIn: "Sign in",
+  email: "Company email",
+  emailPlaceholder: "name@company.com",
+  password: "Password",
+  showPassword: "Show password",
+  hidePassword: "Hide password",
+  noAccount: "No account? Your company's office sets one up.",
+  errors: {
+    emailInvalid: "Enter your email, like name@company.com.",
+    passwordRequired: "Enter your password.",
+    needsSignal: "Can't reach the server. You need signal to sign in, but not to work after that.",
+  },
+  reset: {
+    link: "Forgot password?",
+    title: "Reset your password",
+    message: "We'll email you a link to choose a new one.",
+    send: "Send link",
+    sentTitle: "Check your email",
+    sentMessage: "If {{email}} has an account, a link is on its way.",
+  },
+  again: {
+    title: "Sign in again",
+    message: "Your work is saved on this device. It sends as soon as you sign in.",
+    done: "You're signed in",
+  },
+  download: {
+    title: "Getting your jobs ready",
+    message: "Downloading your jobs, crews and checklists, so you can work without signal.",
+    progress: "Download progress",
+    stoppedTitle: "The download stopped",
+    resumeHint: "It picks up where it left off.",
+  },
+  startFailed: "Putlog couldn't open",
+};

@@ -1,0 +1,95 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
+
+import { Logo } from "@/src/components/Logo";
+import { useTheme } from "@/src/theme/ThemeProvider";
+import { useIsWideLayout } from "@/src/theme/useIsWideLayout";
+import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
+
+import type { HomeTabParamList } from "./routes";
+import { TabBarItem } from "./TabBarItem";
+import { getTabBarOffset, TAB_BAR_HEIGHT } from "./useTabBarInset";
+
+const RAIL_WIDTH = 96;
+const FULL_LABEL_MIN_WIDTH = 76;
+
+/** A floating bar on a phone and a side rail in the wide layout. */
+export const TabBar = ({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement => {
+  const styles = useStyles(getStyles);
+  const { spacing } = useTheme();
+  const isWideLayout = useIsWideLayout();
+  const isCompact = useSafeAreaFrame().width / state.routes.length < FULL_LABEL_MIN_WIDTH;
+
+  const items = state.routes.map((route, index) => {
+    const isSelected = index === state.index;
+    const selectTab = (): void => {
+      const event = navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
+      if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name);
+    };
+    return (
+      <TabBarItem
+        key={route.key}
+        name={route.name as keyof HomeTabParamList}
+        isSelected={isSelected}
+        badgeCount={Number(descriptors[route.key]?.options.tabBarBadge ?? 0)}
+        isCompact={isCompact}
+        onPress={selectTab}
+        style={isWideLayout ? styles.railItem : styles.barItem}
+      />
+    );
+  });
+
+  if (isWideLayout) {
+    return (
+      <View
+        style={[
+          styles.rail,
+          { width: RAIL_WIDTH + insets.left, paddingLeft: insets.left, paddingTop: insets.top },
+        ]}
+      >
+        <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.railContent}>
+          <Logo size={44} />
+          <View role="tablist" style={styles.railItems}>
+            {items}
+          </View>
+        </ScrollView>
+      </View>
+    );
+  }
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        {
+          bottom: getTabBarOffset(insets.bottom),
+          left: insets.left + spacing.sm,
+          right: insets.right + spacing.sm,
+        },
+      ]}
+    >
+      {items}
+    </View>
+  );
+};
+
+const getStyles = createStyleFactory(({ colors, spacing, radius, floatingShadow }) => ({
+  bar: {
+    position: "absolute",
+    height: TAB_BAR_HEIGHT,
+    flexDirection: "row",
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+    boxShadow: floatingShadow,
+  },
+  barItem: { flex: 1 },
+  rail: { borderRightWidth: 1, borderRightColor: colors.divider, backgroundColor: colors.surface },
+  railContent: { alignItems: "center", gap: spacing.xl, paddingVertical: spacing.sm },
+  railItems: { alignSelf: "stretch", gap: spacing.xs },
+  railItem: { height: TAB_BAR_HEIGHT },
+}));

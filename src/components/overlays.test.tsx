@@ -1,0 +1,133 @@
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { useState, type ReactNode } from "react";
+import { I18nextProvider } from "react-i18next";
+
+import { createI18n } from "@/src/locales/createI18n";
+import { ServerError } from "@/src/types/server";
+import { chooseOption } from "@/tests/support/screenActions";
+
+import { Button } from "./Button";
+import { useConfirm } from "./ConfirmProvider";
+import { OverlayProvider } from "./OverlayProvider";
+import { Sheet } from "./Sheet";
+import { SheetProvider } from "./SheetProvider";
+import { useOptionPicker } from "./useOptionPicker";
+import { useToast } from "./useToast";
+
+const Providers = ({ children }: { children: ReactNode }) => (
+  <I18nextProvider i18n={createI18n("en")}>
+    <OverlayProvider>
+      <SheetProvider>{children}</SheetProvider>
+    </OverlayProvider>
+  </I18nextProvider>
+);
+
+const Example = ({ onResult }: { onResult: (result: unknown) => void }) => {
+  const confirm = useConfirm();
+  const pickOption = useOptionPicker();
+  const toast = useToast();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const askToDelete = () => confirm({ title: "Delete this draft?", confirmLabel: "Delete" }).then(onResult);
+  const pickJob = () =>
+    pickOption({ title: "Job", options: [{ label: "All jobs", value: null }] }).then(onResult);
+  return (
+    <>
+      <Button label="Ask" onPress={askToDelete} />
+      <Button label="Pick" onPress={pickJob} />
+      <Button label="Fail" onPress={() => toast.showError(new ServerError("timeout", "No response"))} />
+      <Button label="Open sheet" onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && (
+        <Sheet title="Edit tag" onClose={() => setIsSheetOpen(false)}>
+          <Button label="Ask from sheet" onPress={askToDelete} />
+        </Sheet>
+      )}
+    </>
+  );
+};
+
+const renderExample = () => {
+  const onResult = jest.fn();
+  render(<Example onResult={onResult} />, { wrapper: Providers });
+  return onResult;
+};
+
+const pressButton = (name: string) => fireEvent.press(screen.getByRole("button", { name }));
+
+describe("useConfirm", () => {
+  it.each([
+    ["Delete", true],
+    ["Cancel", false],
+  ])("resolves a press on %s to %s", async (buttonName, expectedResult) => {
+    const onResult = renderExample();
+    pressButton("Ask");
+
+    pressButton(buttonName);
+
+    await waitFor(() => expect(onResult.mock.calls).toEqual([[expectedResult]]));
+  });
+
+  it("confirms once after a double tap", async () => {
+    const onResult = renderExample();
+    const askButton = screen.getByRole("button", { name: "Ask" });
+    fireEvent.press(askButton);
+    fireEvent.press(askButton);
+
+    pressButton("Delete");
+
+    await waitFor(() => expect(onResult.mock.calls).toEqual([[false], [true]]));
+  });
+
+  it("shows the dialog above an open sheet", () => {
+    renderExample();
+    pressButton("Open sheet");
+
+    pressButton("Ask from sheet");
+
+    expect(screen.getAllByRole("heading").map((heading) => heading.props.children)).toEqual([
+      "Delete this draft?",
+    ]);
+  });
+});
+
+describe("Sheet", () => {
+  it("hides the screen from screen readers while it is open", () => {
+    renderExample();
+
+    pressButton("Open sheet");
+
+    expect(screen.queryByRole("button", { name: "Pick" })).toBeNull();
+  });
+
+  it("removes its content when it closes", () => {
+    renderExample();
+    pressButton("Open sheet");
+
+    pressButton("Close");
+
+    expect(screen.queryByText("Edit tag", { includeHiddenElements: true })).toBeNull();
+  });
+});
+
+describe("useOptionPicker", () => {
+  it.each([
+    ["All jobs", null],
+    ["Cancel", undefined],
+  ])("resolves a press on %s to %s", async (optionName, expectedResult) => {
+    const onResult = renderExample();
+    pressButton("Pick");
+
+    await chooseOption(optionName);
+
+    await waitFor(() => expect(onResult.mock.calls).toEqual([[expectedResult]]));
+  });
+});
+
+describe("useToast", () => {
+  it("shows a thrown error as a sentence", () => {
+    renderExample();
+
+    pressButton("Fail");
+
+    expect(screen.getByText("The server didn't answer in time. Try again.")).toBeOnTheScreen();
+  });
+});
