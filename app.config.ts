@@ -37,7 +37,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
-    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_COLOR },
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon-monochrome.png",
+      backgroundColor: BRAND_COLOR,
+    },
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
     // A restored backup would resend an old outbox, and would put pay data in a personal account.
     allowBackup: false,
