@@ -14,7 +14,8 @@ export type TagStatus = (typeof TAG_STATUSES)[number];
 /** What a pin shows. A due tag has the status `active`, but is never shown as such. */
 export type TagState = TagStatus | "due";
 
-export const TAG_SOURCES = ["map", "timesheet", "inspection"] as const;
+/** Only the company import uses `import`. The callable refuses it. */
+export const TAG_SOURCES = ["map", "timesheet", "inspection", "import"] as const;
 export type TagSource = (typeof TAG_SOURCES)[number];
 
 export const coordinatesSchema = z.object({ lat: z.number(), lng: z.number() });
@@ -76,7 +77,6 @@ export const tagSchema = tagFieldsSchema.extend({
   lastInspection: inspectionSummarySchema.nullable(),
   createdAt: z.number(),
   editedAt: z.number(),
-  /** Null when the last edit was an import. */
   editedByName: z.string().nullable(),
   /** True once a user has created or edited the tag in the app. An import must not overwrite such a tag. */
   isEditedInField: z.boolean(),

@@ -81,7 +81,8 @@ const applyEdit = (tag: Tag, edit: TagEdit, mutationId: string): Tag => {
 export const applyChangeToTag = (tag: Tag | null, request: TagChangeRequest, userName: string): TagUpdate => {
   const { change, mutationId, at, source } = request;
   const origin = { originId: mutationId, userId: request.authorId, userName, at, source, inspectionId: null };
-  const authorship = { editedAt: at, editedByName: userName, isEditedInField: true };
+  const isEditedInField = source !== "import" || (tag?.isEditedInField ?? false);
+  const authorship = { editedAt: at, editedByName: userName, isEditedInField };
 
   if (change.kind === "create") {
     const created = createTag({ ...change.fields, id: request.tagId, siteId: request.siteId, createdAt: at });

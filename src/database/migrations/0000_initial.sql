@@ -24,6 +24,57 @@ CREATE TABLE `pull_cursors` (
 	`app_version` text NOT NULL
 );
 
+CREATE TABLE `inspection_draft_items` (
+	`inspection_id` text NOT NULL,
+	`item_id` text NOT NULL,
+	`item_index` integer NOT NULL,
+	`checklist_item` text NOT NULL,
+	`has_failed_before` integer NOT NULL,
+	`answer` text,
+	`is_bulk_pass` integer NOT NULL,
+	`note` text NOT NULL,
+	`photo_ids` text NOT NULL,
+	PRIMARY KEY(`inspection_id`, `item_id`)
+);
+
+CREATE TABLE `inspection_drafts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`tag_id` text NOT NULL,
+	`details` text NOT NULL
+);
+
+CREATE TABLE `inspections` (
+	`id` text PRIMARY KEY NOT NULL,
+	`site_id` text NOT NULL,
+	`tag_id` text NOT NULL,
+	`tag_number` text NOT NULL,
+	`scaffold_type` text NOT NULL,
+	`description` text NOT NULL,
+	`inspector_id` text NOT NULL,
+	`inspector_name` text NOT NULL,
+	`is_own` integer NOT NULL,
+	`result` text NOT NULL,
+	`failed_item_count` integer NOT NULL,
+	`submitted_at` integer NOT NULL,
+	`tag_revision` integer,
+	`is_reflected` integer NOT NULL,
+	`is_refused` integer NOT NULL,
+	`stored_at` integer NOT NULL,
+	`document` text NOT NULL
+);
+
+CREATE INDEX `inspections_by_site` ON `inspections` (`site_id`,`is_own`,`submitted_at`);
+CREATE INDEX `inspections_by_tag` ON `inspections` (`tag_id`,`submitted_at`);
+CREATE INDEX `inspections_by_reflection` ON `inspections` (`is_reflected`,`tag_id`);
+CREATE INDEX `inspections_by_storage_time` ON `inspections` (`stored_at`);
+CREATE TABLE `photos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`inspection_id` text NOT NULL,
+	`path` text,
+	`remote_ref` text
+);
+
+CREATE INDEX `photos_by_inspection` ON `photos` (`inspection_id`);
 CREATE TABLE `outbox` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`mutation_id` text NOT NULL,
@@ -113,6 +164,42 @@ CREATE TABLE `site_map_files` (
 	`byte_count` integer NOT NULL
 );
 
+CREATE TABLE `server_tags` (
+	`id` text PRIMARY KEY NOT NULL,
+	`site_id` text NOT NULL,
+	`revision` integer NOT NULL,
+	`document` text NOT NULL
+);
+
+CREATE INDEX `server_tags_by_site` ON `server_tags` (`site_id`);
+CREATE TABLE `tag_events` (
+	`id` text PRIMARY KEY NOT NULL,
+	`tag_id` text NOT NULL,
+	`site_id` text NOT NULL,
+	`tag_revision` integer NOT NULL,
+	`document` text NOT NULL
+);
+
+CREATE INDEX `tag_events_by_tag` ON `tag_events` (`tag_id`,`tag_revision`);
+CREATE INDEX `tag_events_by_site` ON `tag_events` (`site_id`);
+CREATE TABLE `tags` (
+	`id` text PRIMARY KEY NOT NULL,
+	`site_id` text NOT NULL,
+	`number` text NOT NULL,
+	`scaffold_type` text NOT NULL,
+	`size` text NOT NULL,
+	`description` text NOT NULL,
+	`search_text` text NOT NULL,
+	`lat` real NOT NULL,
+	`lng` real NOT NULL,
+	`status` text NOT NULL,
+	`pass_at` integer NOT NULL,
+	`last_inspection_at` integer,
+	`has_unsent_changes` integer NOT NULL
+);
+
+CREATE INDEX `tags_by_number` ON `tags` (`site_id`,`number`,`status`,`pass_at`);
+CREATE INDEX `tags_by_pass_time` ON `tags` (`site_id`,`status`,`pass_at`,`number`);
 CREATE TABLE `extras` (
 	`timesheet_id` text NOT NULL,
 	`kind` text NOT NULL,
