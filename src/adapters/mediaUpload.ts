@@ -21,7 +21,7 @@ export interface FileUploader {
 /** Returns null if the object is already stored. */
 type CreateUploadUrl = (contentType: string, byteCount: number) => Promise<string | null>;
 
-export const getHttpErrorKind = (status: number): ServerErrorKind => {
+const getHttpErrorKind = (status: number): ServerErrorKind => {
   if (status === 401 || status === 403) return "denied";
   if (status === 408 || status === 429 || status >= 500) return "unreachable";
   return "invalid";

@@ -34,8 +34,8 @@ export const getPhotoKey = ({ companyId, inspectionId, photoId }: PhotoKeyParts)
 export const getSiteMapKey = ({ companyId, siteId, contentHash, extension }: SiteMapKeyParts): string =>
   `companies/${companyId}/sites/${siteId}/maps/${contentHash}.${extension}`;
 
-// A segment cannot start with a dot or need URL encoding, so a key cannot resolve outside its prefix.
-const SEGMENT = "([\\w-][\\w.-]{0,127})";
+// A segment has no dot and needs no URL encoding, so a key cannot resolve outside its prefix.
+const SEGMENT = "([\\w-]{1,128})";
 const PHOTO_KEY_PATTERN = new RegExp(`^companies/${SEGMENT}/inspections/${SEGMENT}/photos/${SEGMENT}\\.jpg$`);
 const SITE_MAP_KEY_PATTERN = new RegExp(
   `^companies/${SEGMENT}/sites/${SEGMENT}/maps/${SEGMENT}\\.(jpg|png)$`,

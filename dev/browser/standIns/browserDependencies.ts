@@ -1,7 +1,6 @@
 import { createFakeMediaStore } from "@/dev/fakes/fakeMediaStore";
 import { createFakePushService } from "@/dev/fakes/fakePushService";
 import { fetchFileUploader } from "@/dev/fakes/fetchFileUploader";
-import { appLifecycle } from "@/src/adapters/expo/lifecycle";
 import { consoleLogger, createId, systemClock } from "@/src/adapters/expo/runtime";
 import { openSqliteDatabase } from "@/src/adapters/expo/sqliteDriver";
 import type { Dependencies } from "@/src/types/dependencies";
@@ -15,7 +14,7 @@ import { createBrowserPhotoSource } from "./photoSource";
 import { ScannerView } from "./ScannerView";
 import { SignaturePad } from "./SignaturePad";
 import { browserSecureStore, createBrowserFileStore } from "./storage";
-import { browserSystemService, createBrowserBackgroundScheduler } from "./system";
+import { browserLifecycle, browserSystemService, createBrowserBackgroundScheduler } from "./system";
 
 /** Call this before creating the Firebase adapters, because it replaces `fetch` to simulate airplane mode. */
 export const createBrowserDependencies = ({
@@ -42,7 +41,7 @@ export const createBrowserDependencies = ({
     createId,
     clock: systemClock,
     logger: consoleLogger,
-    lifecycle: appLifecycle,
+    lifecycle: browserLifecycle,
     openDatabase: openSqliteDatabase,
     mediaStore: createFakeMediaStore(
       fakeServicesUrl,

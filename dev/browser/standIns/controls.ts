@@ -17,6 +17,8 @@ export interface DeviceControls extends Record<PermissionName, PermissionState> 
   accuracyM: number | null;
   hasFix: boolean;
   mediaMode: MediaMode;
+  /** Null uses the browser's languages. */
+  languageTags: string[] | null;
 }
 
 export interface ExportedDocument {
@@ -41,6 +43,7 @@ const DEFAULT_CONTROLS: DeviceControls = {
   accuracyM: 6,
   hasFix: true,
   mediaMode: "normal",
+  languageTags: null,
 };
 
 export const controlsStore = createStore<DeviceControls>(() => ({

@@ -11,13 +11,13 @@ import {
   type ParsedMediaKey,
   type PhotoKeyParts,
 } from "@/src/domain/media";
+import { hasSiteAccess } from "@/src/domain/permissions";
 
+import { readActiveUser } from "../readActiveUser";
 import type { Caller, DocumentReader, HandlerContext, MediaUrlSigner } from "../types";
 
 type MediaContext = HandlerContext & { mediaUrlSigner: MediaUrlSigner };
 type UploadRequest = Extract<MediaUrlRequest, { operation: "upload" }>;
-
-const activeUserSchema = z.object({ active: z.literal(true), siteIds: z.array(z.string()) });
 
 const inspectionPhotosSchema = z.object({
   inspectorId: z.string(),
@@ -28,9 +28,9 @@ const inspectionPhotosSchema = z.object({
 const INVALID_REQUEST: MediaUrlResult = { success: false, reason: { code: "mediaInvalid" } };
 const ACCESS_DENIED: MediaUrlResult = { success: false, reason: { code: "mediaAccessDenied" } };
 
-const getAccessibleSiteIds = async (store: DocumentReader, caller: Caller): Promise<string[]> => {
-  const [user] = await store.getDocuments([getDocumentPath(caller.companyId, "users", caller.userId)]);
-  return activeUserSchema.safeParse(user?.data).data?.siteIds ?? [];
+const canAccessSite = async (store: DocumentReader, caller: Caller, siteId: string): Promise<boolean> => {
+  const user = await readActiveUser(store, caller);
+  return user !== null && hasSiteAccess(user, siteId);
 };
 
 /** Returns null unless the inspection exists, lists the photo and is on a site that the caller can access. */
@@ -39,15 +39,12 @@ const getAccessiblePhoto = async (
   caller: Caller,
   { companyId, inspectionId, photoId }: PhotoKeyParts,
 ): Promise<{ inspectorId: string; remoteRef: unknown } | null> => {
-  const [siteIds, [inspectionDocument, link]] = await Promise.all([
-    getAccessibleSiteIds(store, caller),
-    store.getDocuments([
-      getDocumentPath(companyId, "inspections", inspectionId),
-      getDocumentPath(companyId, "photos", photoId),
-    ]),
+  const [inspectionDocument, link] = await store.getDocuments([
+    getDocumentPath(companyId, "inspections", inspectionId),
+    getDocumentPath(companyId, "photos", photoId),
   ]);
   const inspection = inspectionPhotosSchema.safeParse(inspectionDocument?.data).data;
-  if (!inspection || !siteIds.includes(inspection.siteId)) return null;
+  if (!inspection || !(await canAccessSite(store, caller, inspection.siteId))) return null;
   if (!inspection.items.some(({ photoIds }) => photoIds.includes(photoId))) return null;
   return { inspectorId: inspection.inspectorId, remoteRef: link?.data.remoteRef };
 };
@@ -55,7 +52,7 @@ const getAccessiblePhoto = async (
 const canDownload = async (store: DocumentReader, caller: Caller, media: ParsedMediaKey): Promise<boolean> =>
   media.kind === "photo"
     ? (await getAccessiblePhoto(store, caller, media)) !== null
-    : (await getAccessibleSiteIds(store, caller)).includes(media.siteId);
+    : canAccessSite(store, caller, media.siteId);
 
 const authorizeUpload = async (
   { store, mediaUrlSigner }: MediaContext,
