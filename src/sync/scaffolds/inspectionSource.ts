@@ -68,6 +68,26 @@ export const deleteOrphanedPhotos = async ({ database, dependencies }: AccountCo
   );
 };
 
+/** True from an inspection's upload until the device has pulled both it and the tag that reflects it. */
+export const hasUnreflectedUpload = async (db: Sql): Promise<boolean> => {
+  const row = await db
+    .select({ id: inspections.id })
+    .from(inspections)
+    .innerJoin(serverTags, eq(serverTags.id, inspections.tagId))
+    .leftJoin(outbox, INSPECTION_ENTRY_JOIN)
+    .where(
+      and(
+        eq(inspections.isReflected, false),
+        eq(inspections.isOwn, true),
+        eq(inspections.isRefused, false),
+        isNull(outbox.id),
+      ),
+    )
+    .limit(1)
+    .get();
+  return row !== undefined;
+};
+
 export const inspectionSource: PullSource = {
   collection: "inspections",
   phase: "records",
@@ -85,24 +105,7 @@ export const inspectionSource: PullSource = {
   removeInaccessible: async (db, user) => {
     await db.delete(inspections).where(and(notInArray(inspections.siteId, user.siteIds), HAS_NO_UNSENT_WORK));
   },
-  isAwaitingServer: async (db) => {
-    const row = await db
-      .select({ id: inspections.id })
-      .from(inspections)
-      .innerJoin(serverTags, eq(serverTags.id, inspections.tagId))
-      .leftJoin(outbox, INSPECTION_ENTRY_JOIN)
-      .where(
-        and(
-          eq(inspections.isReflected, false),
-          eq(inspections.isOwn, true),
-          eq(inspections.isRefused, false),
-          isNull(outbox.id),
-        ),
-      )
-      .limit(1)
-      .get();
-    return row !== undefined;
-  },
+  isAwaitingServer: hasUnreflectedUpload,
   prune: async (context, serverTime) => {
     const isExpired = lt(inspections.storedAt, serverTime - HISTORY_DAY_COUNT * DAY_MS);
     // The unary plus keeps SQLite on the index of `storedAt`, since nearly every row is reflected.

@@ -7,6 +7,7 @@ import { tagEventSchema, tagSchema } from "@/src/domain/tag";
 
 import { parseDocuments } from "../parseDocuments";
 import type { PullScope, PullSource } from "../types";
+import { hasUnreflectedUpload } from "./inspectionSource";
 import { refreshTags, storeServerTags, storeTagEvents } from "./localTags";
 
 const listSiteScopes = (collection: CollectionName, user: UserProfile): PullScope[] =>
@@ -21,6 +22,7 @@ export const tagSource: PullSource = {
   phase: "reference",
   listScopes: (user) => listSiteScopes("tags", user),
   storePage: (context, db, documents) => storeServerTags(db, parseDocuments(context, tagSchema, documents)),
+  isAwaitingServer: hasUnreflectedUpload,
   removeInaccessible: async (db, user) => {
     const removedRows = await db
       .delete(serverTags)
@@ -39,6 +41,7 @@ export const tagEventSource: PullSource = {
   listScopes: (user) => listSiteScopes("tagEvents", user),
   storePage: (context, db, documents) =>
     storeTagEvents(db, parseDocuments(context, tagEventSchema, documents)),
+  isAwaitingServer: hasUnreflectedUpload,
   removeInaccessible: async (db, user) => {
     await db.delete(tagEvents).where(notInArray(tagEvents.siteId, user.siteIds));
   },

@@ -1,1 +1,22 @@
-export const tagReasons = {};
+export const tagReasons = {
+  noSiteAccess: "You no longer have access to this site. Ask the office if you need it.",
+  tagRoleRequired: "Only foremen and supervisors can change or inspect tags.",
+  tagMoveNeedsSupervisor: "Only a supervisor can move a tag.",
+  tagReleaseNeedsSupervisor: "Only a supervisor can release or restore a tag.",
+  tagNumberRequired: "Enter the number printed on the tag.",
+  tagNumberInvalid: "Use only letters, numbers and dashes, like SC-0042.",
+  tagNumberTooLong: "Keep the number to {{limit}} characters or fewer.",
+  tagNumberTaken: "This site already has a tag {{number}}.",
+  tagTypeRequired: "Choose the scaffold type.",
+  tagSizeTooLong: "Keep the size to {{limit}} characters or fewer.",
+  tagDescriptionTooLong: "Keep the description to {{limit}} characters or fewer.",
+  coordinatesInvalid: "That location isn't on the map. Place the pin again.",
+  tagFailureNoteRequired: "Say what is wrong with the scaffold.",
+  tagFailureNoteTooLong: "Keep the reason to {{limit}} characters or fewer.",
+  tagNotFound: "This tag can't be found on your sites.",
+  tagVersionStale: "Someone else changed this tag first. Choose which version to keep.",
+  tagChangeInvalid: "This tag change could not be read. Discard it and make it again.",
+  tagHasUnsentInspections:
+    "This tag has an inspection that hasn't been sent, so it stays. Ask the office to restore your access, then retry.",
+  tagReleased: "{{number}} has been released, so it can't be inspected. A supervisor can restore it.",
+};
