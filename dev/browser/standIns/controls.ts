@@ -39,7 +39,8 @@ const DEFAULT_CONTROLS: DeviceControls = {
   locationPermission: "undetermined",
   cameraPermission: "undetermined",
   notificationPermission: "undetermined",
-  position: { lat: 0, lng: 0 },
+  // The center of the demo company's Bayside Refinery.
+  position: { lat: 38.036195, lng: -122.067934 },
   accuracyM: 6,
   hasFix: true,
   mediaMode: "normal",
