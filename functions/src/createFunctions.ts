@@ -9,8 +9,10 @@ import { error as logError } from "firebase-functions/logger";
 import { idSchema } from "@/src/domain/company";
 
 import { createFirestoreStore } from "./firestoreStore";
+import { applyInspection } from "./inspections/applyInspection";
 import { createMediaUrl } from "./media/createMediaUrl";
 import { sendNotification } from "./push/sendNotification";
+import { applyTagChange } from "./tags/applyTagChange";
 import { acceptTimesheet } from "./timesheets/acceptTimesheet";
 import { reviewTimesheet } from "./timesheets/reviewTimesheet";
 import type { Caller, FunctionDependencies, HandlerContext } from "./types";
@@ -54,6 +56,10 @@ export const createFunctions = (
           await acceptTimesheet(context, params.companyId, params.id);
       },
     ),
+    applyInspection: onDocumentCreated(
+      { document: "companies/{companyId}/inspections/{id}", retry: true, memory: "1GiB" },
+      ({ params }) => applyInspection(context, params.companyId, params.id),
+    ),
     sendNotification: onDocumentCreated(
       {
         document: "companies/{companyId}/notifications/{id}",
@@ -65,6 +71,7 @@ export const createFunctions = (
     reviewTimesheet: onCall<unknown>({ memory: "1GiB" }, (request) =>
       reviewTimesheet(context, getCaller(request), request.data),
     ),
+    applyTagChange: onCall<unknown>((request) => applyTagChange(context, getCaller(request), request.data)),
     createMediaUrl: onCall<unknown>({ secrets: secrets.mediaUrlSigner ?? [] }, (request) =>
       createMediaUrl({ ...context, mediaUrlSigner }, getCaller(request), request.data),
     ),

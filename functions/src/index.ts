@@ -32,15 +32,22 @@ const getMediaUrlSigner = (): MediaUrlSigner =>
     secretAccessKey: mediaSecretAccessKey.value(),
   });
 
-export const { updateUserClaims, acceptTimesheet, sendNotification, reviewTimesheet, createMediaUrl } =
-  createFunctions(
-    {
-      pushSender: { sendMessages: (messages) => getPushSender().sendMessages(messages) },
-      mediaUrlSigner: {
-        createUploadUrl: (key, contentType, byteCount) =>
-          getMediaUrlSigner().createUploadUrl(key, contentType, byteCount),
-        createDownloadUrl: (key) => getMediaUrlSigner().createDownloadUrl(key),
-      },
+export const {
+  updateUserClaims,
+  acceptTimesheet,
+  applyInspection,
+  sendNotification,
+  reviewTimesheet,
+  applyTagChange,
+  createMediaUrl,
+} = createFunctions(
+  {
+    pushSender: { sendMessages: (messages) => getPushSender().sendMessages(messages) },
+    mediaUrlSigner: {
+      createUploadUrl: (key, contentType, byteCount) =>
+        getMediaUrlSigner().createUploadUrl(key, contentType, byteCount),
+      createDownloadUrl: (key) => getMediaUrlSigner().createDownloadUrl(key),
     },
-    { pushSender: [pushGatewayAuthorization], mediaUrlSigner: [mediaAccessKeyId, mediaSecretAccessKey] },
-  );
+  },
+  { pushSender: [pushGatewayAuthorization], mediaUrlSigner: [mediaAccessKeyId, mediaSecretAccessKey] },
+);
