@@ -53,3 +53,17 @@ export interface DocumentQuery {
   startAfter?: DocumentCursor;
   limit: number;
 }
+
+/** The fields that the `Timestamp` classes of both Firestore SDKs have. */
+interface TimestampParts {
+  seconds: number;
+  nanoseconds: number;
+}
+
+export const convertToMicros = ({ seconds, nanoseconds }: TimestampParts): number =>
+  seconds * 1_000_000 + Math.floor(nanoseconds / 1000);
+
+export const convertFromMicros = (micros: number): TimestampParts => ({
+  seconds: Math.floor(micros / 1_000_000),
+  nanoseconds: (micros % 1_000_000) * 1000,
+});

@@ -1,0 +1,107 @@
+import { and, between, eq } from "drizzle-orm";
+
+import { replaceRows } from "@/src/database/bulk";
+import type { Sql } from "@/src/database/database";
+import { readProfile } from "@/src/database/profile";
+import { downloadedDates, pullCursors } from "@/src/database/schema/account";
+import { addCalendarDays, getUtcDate, listCalendarDates } from "@/src/domain/dates";
+import { getCollectionPath, getDocumentPath, type QueryFilter } from "@/src/domain/documents";
+import type { Account } from "@/src/sync/account";
+import { readPages } from "@/src/sync/pull/pages";
+import {
+  DATE_LEAD_DAY_COUNT,
+  getJobScope,
+  getOwnScope,
+  listSupervisedJobIds,
+  readPrunedBeforeDate,
+  TIMESHEET_PAGE_SIZE,
+} from "@/src/sync/timesheets/pullSource";
+import { reconcileTimesheets } from "@/src/sync/timesheets/reconcile";
+import type { PullScope } from "@/src/sync/types";
+import { runConcurrently } from "@/src/utils/concurrency";
+
+/** Firestore's limit for an `in` filter. */
+const DATES_PER_QUERY_COUNT = 30;
+const QUERY_CONCURRENCY = 4;
+
+export interface SheetRange {
+  /** Null means all jobs. */
+  jobId: string | null;
+  fromDate: string;
+  toDate: string;
+}
+
+interface ScopeGap {
+  scope: PullScope;
+  dates: string[];
+}
+
+const findScopeGap = async (
+  db: Sql,
+  scope: PullScope,
+  { fromDate, toDate }: SheetRange,
+): Promise<ScopeGap> => {
+  const cursor = await db.select().from(pullCursors).where(eq(pullCursors.scopeKey, scope.key)).get();
+  const prunedBeforeDate = await readPrunedBeforeDate(db);
+  const firstPulledDate = cursor?.isFirstPullComplete
+    ? addCalendarDays(getUtcDate(cursor.originMicros / 1000), DATE_LEAD_DAY_COUNT + 1)
+    : null;
+  const downloadedRows = await db
+    .select({ date: downloadedDates.date })
+    .from(downloadedDates)
+    .where(and(eq(downloadedDates.scopeKey, scope.key), between(downloadedDates.date, fromDate, toDate)));
+  const downloaded = new Set(downloadedRows.map((row) => row.date));
+
+  const isHeld = (date: string): boolean =>
+    downloaded.has(date) || (firstPulledDate !== null && date >= firstPulledDate && date >= prunedBeforeDate);
+  return { scope, dates: listCalendarDates(fromDate, toDate).filter((date) => !isHeld(date)) };
+};
+
+const listScopeGaps = ({ database }: Account, range: SheetRange): Promise<ScopeGap[]> =>
+  database.read(async (db) => {
+    const { user } = await readProfile(db);
+    const jobIds = listSupervisedJobIds(user).filter(
+      (jobId) => range.jobId === null || jobId === range.jobId,
+    );
+    const scopes = jobIds.length > 0 ? jobIds.map(getJobScope) : [getOwnScope(user)];
+    return Promise.all(scopes.map((scope) => findScopeGap(db, scope, range)));
+  });
+
+/** The dates for which the device may lack sheets that the user can read, in order. */
+export const listMissingDates = async (account: Account, range: SheetRange): Promise<string[]> => {
+  const gaps = await listScopeGaps(account, range);
+  return [...new Set(gaps.flatMap((gap) => gap.dates))].sort();
+};
+
+const splitGap = ({ scope, dates }: ScopeGap): ScopeGap[] =>
+  Array.from({ length: Math.ceil(dates.length / DATES_PER_QUERY_COUNT) }, (_, index) => ({
+    scope,
+    dates: dates.slice(index * DATES_PER_QUERY_COUNT, (index + 1) * DATES_PER_QUERY_COUNT),
+  }));
+
+/** Later pulls keep the downloaded dates current. Rejects with a `ServerError` when offline. */
+export const downloadDates = async (account: Account, range: SheetRange): Promise<void> => {
+  const { database, dependencies, companyId } = account;
+  const gaps = await listScopeGaps(account, range);
+  await runConcurrently(gaps.flatMap(splitGap), QUERY_CONCURRENCY, async ({ scope, dates }) => {
+    const dateFilter: QueryFilter = { field: "date", operator: "in", value: dates };
+    const query = {
+      collectionPath: getCollectionPath(companyId, "timesheets"),
+      filters: [...scope.filters, dateFilter],
+      limit: TIMESHEET_PAGE_SIZE,
+    };
+    await readPages(dependencies.server, query, (documents) =>
+      database.write((db) => reconcileTimesheets(account, db, documents)),
+    );
+    const rows = dates.map((date) => ({ scopeKey: scope.key, date }));
+    await database.write((db) => replaceRows(db, downloadedDates, rows));
+  });
+};
+
+/** Downloads one sheet, as when a notification names it. Rejects with a `ServerError`. */
+export const fetchTimesheet = async (account: Account, id: string): Promise<void> => {
+  const document = await account.dependencies.server.getDocument(
+    getDocumentPath(account.companyId, "timesheets", id),
+  );
+  if (document) await account.database.write((db) => reconcileTimesheets(account, db, [document]));
+};

@@ -1,0 +1,68 @@
+import type { Sql } from "@/src/database/database";
+import { readProfile } from "@/src/database/profile";
+import type { OutboxEntry } from "@/src/database/schema/outbox";
+import { readTimesheet } from "@/src/database/timesheets";
+import { getDocumentPath } from "@/src/domain/documents";
+import { hasJobAccess } from "@/src/domain/permissions";
+import { timesheetSchema, type TimesheetUpload, timesheetUploadSchema } from "@/src/domain/timesheet";
+
+import type { AccountContext } from "../context";
+import { isServerError, REFUSAL_ERROR_KINDS } from "../errors";
+import { listEntries, removeEntry } from "../outbox";
+import type { UploadHandler, UploadResult } from "../types";
+import { storeAndQueue } from "./commands";
+import { reconcileTimesheets, resolveConflict } from "./reconcile";
+
+/** Moves the sheet's later edit onto the version that its refused upload would have written. */
+const rebaseLaterEdit = async (context: AccountContext, db: Sql, refused: TimesheetUpload): Promise<void> => {
+  const entries = await listEntries(db, "timesheet", refused.id);
+  const lastEntry = entries.at(-1);
+  if (!lastEntry) return;
+  const timesheet = (await readTimesheet(db, refused.id)) ?? timesheetSchema.parse(lastEntry.payload);
+  for (const entry of entries) await removeEntry(db, entry.id);
+  await storeAndQueue(context, db, { ...timesheet, version: refused.version - 1 });
+};
+
+const handleRefusal = async (
+  context: AccountContext,
+  entry: OutboxEntry,
+  upload: TimesheetUpload,
+  error: unknown,
+): Promise<UploadResult> => {
+  const { user } = await context.database.read(readProfile);
+  const entries = await context.database.read((db) => listEntries(db, "timesheet", upload.id));
+  if (entries.some((other) => other.id > entry.id)) {
+    return { outcome: "acknowledged", apply: (db) => rebaseLaterEdit(context, db, upload) };
+  }
+  if (!hasJobAccess(user, upload.jobId)) return { outcome: "refused", reason: { code: "noJobAccess" } };
+  throw error;
+};
+
+export const uploadTimesheet: UploadHandler = async (context, entry) => {
+  const upload = timesheetUploadSchema.safeParse(entry.payload).data;
+  if (!upload) return { outcome: "refused", reason: { code: "unreadableEntry" } };
+
+  // The rules compare the name with the user's document, which may have changed since the edit.
+  const { user } = await context.database.read(readProfile);
+  const path = getDocumentPath(context.companyId, "timesheets", upload.id);
+  try {
+    const result = await context.dependencies.server.writeVersionedDocument(path, {
+      ...upload,
+      foremanName: user.name,
+    });
+    if (result.isWritten) return { outcome: "acknowledged" };
+
+    const { current } = result;
+    if (current.data.mutationId === upload.mutationId) {
+      return { outcome: "acknowledged", apply: (db) => reconcileTimesheets(context, db, [current]) };
+    }
+    const record = {
+      timesheet: timesheetSchema.parse(current.data),
+      updatedAtMicros: current.updatedAtMicros,
+    };
+    return { outcome: "acknowledged", apply: (db) => resolveConflict(context, db, record) };
+  } catch (error) {
+    if (!isServerError(error, REFUSAL_ERROR_KINDS)) throw error;
+    return handleRefusal(context, entry, upload, error);
+  }
+};
