@@ -99,7 +99,7 @@ describe("SignaturePad", () => {
 describe("DatePicker", () => {
   const i18n = createI18n("en");
   const isAndroid = Platform.OS === "android";
-  const openDialog = jest.mocked(DateTimePickerAndroid.open);
+  const openDialog = DateTimePickerAndroid.open as jest.Mock;
 
   const createPicker = (onSelect = jest.fn(), onCancel = jest.fn()) => (
     <I18nextProvider i18n={i18n}>
