@@ -118,7 +118,7 @@ service cloud.firestore {
           && sheet.version is int && sheet.version >= 1 && sheet.version <= 1000000000
           && isStringWithin(sheet.mutationId, 128)
           && sheet.createdAt is number
-          && (sheet.submittedAt == null || (sheet.submittedAt >= 0 && sheet.submittedAt < 1e15))
+          && (sheet.submittedAt == null || (sheet.submittedAt >= 0 && sheet.submittedAt < 100000000000000))
           && sheet.isDeleted is bool
           && (sheet.status == 'draft' || (sheet.status == 'queued' && !sheet.isDeleted));
       }
