@@ -2,10 +2,10 @@ import { createFakeMediaStore } from "@/dev/fakes/fakeMediaStore";
 import { createFakePushService } from "@/dev/fakes/fakePushService";
 import { fetchFileUploader } from "@/dev/fakes/fetchFileUploader";
 import { consoleLogger, createId, systemClock } from "@/src/adapters/expo/runtime";
-import { openSqliteDatabase } from "@/src/adapters/expo/sqliteDriver";
 import type { Dependencies } from "@/src/types/dependencies";
 
 import { controlsStore, createControlledPermission, outputStore, pushTaps } from "./controls";
+import { openBrowserDatabase } from "./database";
 import { DatePicker } from "./DatePicker";
 import { browserDocumentExporter } from "./documentExporter";
 import { browserLocationService } from "./locationService";
@@ -42,7 +42,7 @@ export const createBrowserDependencies = ({
     clock: systemClock,
     logger: consoleLogger,
     lifecycle: browserLifecycle,
-    openDatabase: openSqliteDatabase,
+    openDatabase: openBrowserDatabase,
     mediaStore: createFakeMediaStore(
       fakeServicesUrl,
       fetchFileUploader,

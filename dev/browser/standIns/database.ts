@@ -1,0 +1,30 @@
+import { deleteDatabaseAsync } from "expo-sqlite";
+
+import { createId } from "@/src/adapters/expo/runtime";
+import { openSqliteDatabase } from "@/src/adapters/expo/sqliteDriver";
+import type { SqlDriver } from "@/src/types/storage";
+
+const STORAGE_KEY = "putlog.databases";
+
+/** In a browser, expo-sqlite has a fixed pool of six files, and journals need some of them. */
+const MAX_DATABASE_COUNT = 4;
+
+interface DatabaseEntry {
+  fileName: string;
+  /** In a browser, a path has at most 56 characters, which an account's `fileName` can exceed. */
+  storedName: string;
+}
+
+/** Keeps the databases of the most recently used accounts. An older account syncs again when it signs in. */
+export const openBrowserDatabase = async (fileName: string): Promise<SqlDriver> => {
+  const previousEntries = JSON.parse(localStorage.getItem(STORAGE_KEY) ?? "[]") as DatabaseEntry[];
+  const entry = previousEntries.find((candidate) => candidate.fileName === fileName) ?? {
+    fileName,
+    storedName: `${createId()}.db`,
+  };
+  const entries = [entry, ...previousEntries.filter((candidate) => candidate !== entry)];
+
+  for (const { storedName } of entries.splice(MAX_DATABASE_COUNT)) await deleteDatabaseAsync(storedName);
+  localStorage.setItem(STORAGE_KEY, JSON.stringify(entries));
+  return openSqliteDatabase(entry.storedName);
+};
