@@ -1,3 +1,9 @@
 import type { FeatureRoutes } from "@/app/navigation/routes";
 
-export const mapRoutes: FeatureRoutes<"Map"> = { screens: {} };
+import { MapTab } from "./map-tab";
+import { SiteMapsScreen } from "./site-maps";
+
+export const mapRoutes: FeatureRoutes<"Map"> = {
+  tab: MapTab,
+  screens: { SiteMaps: { component: SiteMapsScreen } },
+};

@@ -1,0 +1,93 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+} from "@gorhom/bottom-sheet";
+import { type ReactElement, useRef, useState } from "react";
+import type { LayoutChangeEvent } from "react-native";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { sizes, spacing } from "@/src/theme/scales";
+import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
+
+import { TagPanel, type TagPanelProps } from "./TagPanel";
+
+interface TagSheetProps extends Omit<TagPanelProps, "onSummaryLayout" | "onShowHistory"> {
+  /** Reports the collapsed height, which covers the map. */
+  onHeightChange?: (height: number) => void;
+}
+
+const HANDLE_HEIGHT = 25;
+/** The share of the screen that the collapsed sheet may cover. */
+const MAX_COLLAPSED_RATIO = 0.62;
+export const ESTIMATED_SHEET_HEIGHT = 400;
+
+/** Opens with the tag's summary and expands to its history. Over the map, it leaves the map usable. */
+export const TagSheet = ({ onHeightChange, ...panelProps }: TagSheetProps): ReactElement => {
+  const styles = useStyles(getStyles);
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const sheetRef = useRef<BottomSheet>(null);
+  const maxHeight = Math.round(frame.height * MAX_COLLAPSED_RATIO);
+  const [contentHeight, setContentHeight] = useState(ESTIMATED_SHEET_HEIGHT);
+  const isOverMap = panelProps.source === "map";
+
+  const handleSummaryLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
+    const height = Math.round(HANDLE_HEIGHT + nativeEvent.layout.height + spacing.md + insets.bottom);
+    setContentHeight(height);
+    onHeightChange?.(Math.min(height, maxHeight));
+  };
+
+  const renderBackdrop = (props: BottomSheetBackdropProps): ReactElement => (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[props.style, styles.backdrop]}
+    />
+  );
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      enablePanDownToClose
+      index={isOverMap ? 0 : 1}
+      snapPoints={[Math.min(contentHeight, maxHeight), "100%"]}
+      enableDynamicSizing={false}
+      topInset={insets.top + spacing.sm}
+      backdropComponent={isOverMap ? undefined : renderBackdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      style={{ marginHorizontal: Math.max(0, (frame.width - sizes.readableWidth) / 2) }}
+      onClose={panelProps.onClose}
+    >
+      <BottomSheetScrollView
+        key={panelProps.tagId}
+        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+      >
+        <TagPanel
+          {...panelProps}
+          onSummaryLayout={handleSummaryLayout}
+          onShowHistory={isOverMap ? () => sheetRef.current?.expand() : undefined}
+        />
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+};
+
+const getStyles = createStyleFactory(({ colors, radius, floatingShadow }) => ({
+  backdrop: { backgroundColor: colors.scrim },
+  background: {
+    borderRadius: radius.sheet,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    backgroundColor: colors.surface,
+    boxShadow: floatingShadow,
+  },
+  handle: { width: 40, height: 5, backgroundColor: colors.controlBorder },
+}));

@@ -1,0 +1,151 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useMemo, useState } from "react";
+import { Keyboard } from "react-native";
+
+import { createPointTarget, TAG_ZOOM } from "@/app/tags/cameraTargets";
+import { usePinChooser } from "@/app/tags/usePinChooser";
+import { useSiteCamera } from "@/app/tags/useSiteCamera";
+import { useTagPins } from "@/app/tags/useTagQueries";
+import { useUserLocation } from "@/app/tags/useUserLocation";
+import { useToast } from "@/src/components/useToast";
+import type { Site } from "@/src/domain/company";
+import type { Coordinates } from "@/src/domain/tag";
+import { getSiteWorkRefusal } from "@/src/domain/tagValidation";
+import { useProfile } from "@/src/hooks/useProfile";
+import { useReasonText } from "@/src/hooks/useReasonText";
+import { useDependencies } from "@/src/hooks/useRuntime";
+import type { MapPadding, MapPin, MapViewProps } from "@/src/types/map";
+
+import { filterPins, type TagFilter } from "./tagFilters";
+import { getMoveRefusal } from "./tagPermissions";
+import { type PinDrag, usePinDrag } from "./usePinDrag";
+import { type TagEditor, useTagEditor } from "./useTagEditor";
+
+type OpenForm = { kind: "create"; point?: Coordinates } | { kind: "move"; pin: MapPin } | null;
+
+export interface MapController {
+  pinsQuery: ReturnType<typeof useTagPins>;
+  viewProps: Pick<
+    MapViewProps,
+    | "pins"
+    | "selectedPin"
+    | "draggablePin"
+    | "userLocation"
+    | "cameraTarget"
+    | "onPress"
+    | "onLongPress"
+    | "onPinDragEnd"
+  >;
+  drag: PinDrag;
+  editor: TagEditor;
+  openForm: OpenForm;
+  setOpenForm: (form: OpenForm) => void;
+  requestLocation: () => void;
+}
+
+interface MapControllerOptions {
+  site: Site;
+  filter: TagFilter;
+  selectedTagId: string | null;
+  onSelect: (tagId: string | null) => void;
+  /** The parts of the map that controls cover, without and with the tag sheet. */
+  padding: MapPadding;
+  selectionPadding: MapPadding;
+}
+
+const NO_PINS: MapPin[] = [];
+
+/** Turns the map's gestures into selection, camera moves, tag creation and dragging. */
+export const useMapController = ({
+  site,
+  filter,
+  selectedTagId,
+  onSelect,
+  padding,
+  selectionPadding,
+}: MapControllerOptions): MapController => {
+  const { system } = useDependencies();
+  const { user } = useProfile();
+  const toast = useToast();
+  const getReasonText = useReasonText();
+  const choosePin = usePinChooser();
+  const editor = useTagEditor("map");
+  const drag = usePinDrag(site, editor);
+  const pinsQuery = useTagPins(site.id);
+  const [openForm, setOpenForm] = useState<OpenForm>(null);
+  const [cameraTarget, setCameraTarget] = useSiteCamera(site, padding);
+  const [centeredTagId, setCenteredTagId] = useState<string | null>(null);
+  const { position, requestLocation } = useUserLocation(useIsFocused(), (point) =>
+    setCameraTarget(createPointTarget(point, selectedTagId ? selectionPadding : padding, TAG_ZOOM)),
+  );
+
+  const allPins = pinsQuery.data ?? NO_PINS;
+  // Memoized explicitly, because a new array makes the map serialize every pin again.
+  const pins = useMemo(() => filterPins(allPins, filter), [allPins, filter]);
+  const selectedPin = allPins.find(({ id }) => id === selectedTagId) ?? null;
+
+  // A selection from the list, a form or another screen zooms in once its pin has loaded.
+  if (selectedPin && selectedPin.id !== centeredTagId) {
+    setCenteredTagId(selectedPin.id);
+    setCameraTarget(createPointTarget(selectedPin, selectionPadding, TAG_ZOOM));
+  }
+  if (selectedTagId === null && centeredTagId !== null) setCenteredTagId(null);
+
+  const selectPin = (pin: MapPin): void => {
+    setCenteredTagId(pin.id);
+    setCameraTarget(createPointTarget(pin, selectionPadding));
+    onSelect(pin.id);
+  };
+
+  const handlePress = async (_point: Coordinates, pinIds: string[]): Promise<void> => {
+    Keyboard.dismiss();
+    if (drag.pin) return;
+    if (pinIds.length === 0) return onSelect(null);
+    const pin = await choosePin(allPins, pinIds);
+    if (pin) selectPin(pin);
+  };
+
+  const startCreation = (point: Coordinates): void => {
+    const refusal = getSiteWorkRefusal(user, site.id);
+    if (refusal) return toast.showInfo(getReasonText(refusal));
+    system.playHaptic("selection");
+    onSelect(null);
+    setOpenForm({ kind: "create", point });
+  };
+
+  const handleLongPress = async (point: Coordinates, pinIds: string[]): Promise<void> => {
+    if (drag.pin) return;
+    if (pinIds.length === 0) return startCreation(point);
+    const refusal = getMoveRefusal(user, site.id, point);
+    if (refusal) return toast.showInfo(getReasonText(refusal));
+    const pin =
+      selectedPin && pinIds.includes(selectedPin.id) ? selectedPin : await choosePin(allPins, pinIds);
+    if (!pin) return;
+    system.playHaptic("selection");
+    drag.startDrag(pin);
+  };
+
+  const handleDragEnd = async (point: Coordinates): Promise<void> => {
+    const draggedPin = drag.pin;
+    if (draggedPin && (await drag.confirmDrop(point))) selectPin({ ...draggedPin, ...point });
+  };
+
+  return {
+    pinsQuery,
+    viewProps: {
+      pins,
+      selectedPin: drag.pin ? null : selectedPin,
+      draggablePin: drag.pin,
+      userLocation: position,
+      cameraTarget,
+      onPress: handlePress,
+      onLongPress: handleLongPress,
+      onPinDragEnd: handleDragEnd,
+    },
+    drag,
+    editor,
+    openForm,
+    setOpenForm,
+    requestLocation,
+  };
+};
