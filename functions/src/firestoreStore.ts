@@ -8,21 +8,17 @@ import {
   type Transaction,
 } from "firebase-admin/firestore";
 
-import type { DocumentQuery, ServerDocument } from "@/src/domain/documents";
+import {
+  convertFromMicros,
+  convertToMicros,
+  type DocumentQuery,
+  type ServerDocument,
+} from "@/src/domain/documents";
 
 import type { DocumentReader, DocumentStore, DocumentTransaction } from "./types";
 
-const MICROS_PER_SECOND = 1_000_000;
-const NANOS_PER_MICRO = 1000;
-
 // The SDK's default of 5 is too low when many sheets that share a person arrive together.
 const TRANSACTION_ATTEMPT_LIMIT = 15;
-
-const convertToMicros = (timestamp: Timestamp): number =>
-  timestamp.seconds * MICROS_PER_SECOND + Math.floor(timestamp.nanoseconds / NANOS_PER_MICRO);
-
-const convertToTimestamp = (micros: number): Timestamp =>
-  new Timestamp(Math.floor(micros / MICROS_PER_SECOND), (micros % MICROS_PER_SECOND) * NANOS_PER_MICRO);
 
 const convertSnapshot = (snapshot: DocumentSnapshot): ServerDocument => {
   const { updatedAt, ...data } = snapshot.data() ?? {};
@@ -44,7 +40,8 @@ const buildQuery = (firestore: Firestore, documentQuery: DocumentQuery): Query =
     .orderBy(FieldPath.documentId(), direction)
     .limit(limit);
   if (!startAfter) return query;
-  const timestamp = convertToTimestamp(startAfter.updatedAtMicros);
+  const { seconds, nanoseconds } = convertFromMicros(startAfter.updatedAtMicros);
+  const timestamp = new Timestamp(seconds, nanoseconds);
   return startAfter.id === "" ? query.startAt(timestamp) : query.startAfter(timestamp, startAfter.id);
 };
 
