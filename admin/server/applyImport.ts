@@ -150,6 +150,6 @@ export const applyImport = async (
   }
   const users = await importUsers(dependencies, records, stored.users);
   summary.users = users.counts;
-  summary.tags = await importTags(dependencies, companyId, records.tags);
+  summary.tags = await importTags(dependencies, records.company, records.tags);
   return { summary, errors: users.errors };
 };

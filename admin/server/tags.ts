@@ -1,81 +1,76 @@
 import { z } from "zod";
 
 import { readDocumentsById } from "@/functions/src/readDocuments";
+import { writeTagUpdate } from "@/functions/src/tags/writeTagUpdate";
 import type { DocumentTransaction } from "@/functions/src/types";
+import type { Company } from "@/src/domain/company";
 import { getDocumentPath } from "@/src/domain/documents";
-import { createTag, type Tag, tagSchema } from "@/src/domain/tag";
-import { listChangedFields } from "@/src/domain/tagChanges";
+import { createTag, type Tag, TAG_FORMAT_VERSION, type TagChangeRequest, tagSchema } from "@/src/domain/tag";
+import { applyChangeToTag, reduceEdit } from "@/src/domain/tagChanges";
 import { getTagNumberIndexId } from "@/src/domain/tagNumber";
 
 import type { TagRecord } from "../input/records";
 import { splitIntoBatches, WRITE_BATCH_SIZE } from "./documents";
 import { type ChangeCounts, createChangeCounts, type ImportDependencies } from "./types";
 
+type Outcome = keyof ChangeCounts;
+
+interface BatchContext {
+  transaction: DocumentTransaction;
+  company: Company;
+  now: number;
+}
+
 const reservationSchema = z.object({ tagId: z.string() });
 
 const getReservationId = ({ siteId, number }: TagRecord): string => getTagNumberIndexId(siteId, number);
 
-const writeNewTag = (
-  transaction: DocumentTransaction,
-  companyId: string,
-  record: TagRecord,
-  now: number,
-): void => {
+const writeNewTag = ({ transaction, company, now }: BatchContext, record: TagRecord): Outcome => {
   const { id: tagId, siteId, number } = record;
   const id = getReservationId(record);
-  transaction.setDocument(
-    getDocumentPath(companyId, "tags", tagId),
-    createTag({ ...record, createdAt: now }),
-  );
-  transaction.setDocument(getDocumentPath(companyId, "tagNumberIndex", id), { id, siteId, number, tagId });
+  writeTagUpdate(transaction, company.id, { tag: createTag({ ...record, createdAt: now }), events: [] });
+  transaction.setDocument(getDocumentPath(company.id, "tagNumberIndex", id), { id, siteId, number, tagId });
+  return "created";
 };
 
-/** Leaves the tag's status, failures and inspections as they are. */
-const updateTag = (
-  transaction: DocumentTransaction,
-  companyId: string,
-  tag: Tag,
-  { scaffoldType, size, description, lat, lng }: TagRecord,
-  now: number,
-): keyof ChangeCounts => {
-  const fields = { scaffoldType, size, description, lat, lng };
-  if (listChangedFields(tag, { ...tag, ...fields }).length === 0) return "unchanged";
+/** Applies the same edit as a user would, so the tag keeps its failures and its history shows the change. */
+const updateTag = ({ transaction, company, now }: BatchContext, tag: Tag, record: TagRecord): Outcome => {
+  const { scaffoldType, size, description } = record;
+  const fields = reduceEdit(tag, { scaffoldType, size, description, location: record });
+  if (Object.keys(fields).length === 0) return "unchanged";
   if (tag.isEditedInField) return "skipped";
 
-  const revision = tag.revision + 1;
-  const needsInspection = size !== tag.size || scaffoldType !== tag.scaffoldType;
-  transaction.updateDocument(getDocumentPath(companyId, "tags", tag.id), {
-    ...fields,
-    version: tag.version + 1,
-    revision,
-    configurationId: needsInspection ? `import-${revision}` : tag.configurationId,
-    editedAt: now,
-  });
+  const request: TagChangeRequest = {
+    formatVersion: TAG_FORMAT_VERSION,
+    mutationId: `import-${tag.id}-${tag.version}`,
+    authorId: company.id,
+    tagId: tag.id,
+    siteId: tag.siteId,
+    source: "import",
+    at: now,
+    change: { kind: "edit", version: tag.version, fields },
+  };
+  writeTagUpdate(transaction, company.id, applyChangeToTag(tag, request, company.name));
   return "updated";
 };
 
-const writeBatch = async (
-  transaction: DocumentTransaction,
-  companyId: string,
-  records: TagRecord[],
-  now: number,
-): Promise<(keyof ChangeCounts)[]> => {
+const writeBatch = async (context: BatchContext, records: TagRecord[]): Promise<Outcome[]> => {
+  const { transaction, company } = context;
+  const reservationIds = records.map(getReservationId);
   const reservations = await readDocumentsById(
     transaction,
-    companyId,
+    company.id,
     "tagNumberIndex",
-    records.map(getReservationId),
+    reservationIds,
     reservationSchema,
   );
   const tagIds = [...reservations.values()].map((reservation) => reservation.tagId);
-  const tags = await readDocumentsById(transaction, companyId, "tags", tagIds, tagSchema);
+  const tags = await readDocumentsById(transaction, company.id, "tags", tagIds, tagSchema);
 
   return records.map((record) => {
     const reservation = reservations.get(getReservationId(record));
     const tag = reservation && tags.get(reservation.tagId);
-    if (tag) return updateTag(transaction, companyId, tag, record, now);
-    writeNewTag(transaction, companyId, record, now);
-    return "created";
+    return tag ? updateTag(context, tag, record) : writeNewTag(context, record);
   });
 };
 
@@ -85,14 +80,14 @@ const writeBatch = async (
  */
 export const importTags = async (
   { store, clock, reportProgress }: ImportDependencies,
-  companyId: string,
+  company: Company,
   records: TagRecord[],
 ): Promise<ChangeCounts> => {
   const counts = createChangeCounts();
   let completedCount = 0;
   for (const batch of splitIntoBatches(records, WRITE_BATCH_SIZE)) {
     const outcomes = await store.runTransaction((transaction) =>
-      writeBatch(transaction, companyId, batch, clock.getTime()),
+      writeBatch({ transaction, company, now: clock.getTime() }, batch),
     );
     for (const outcome of outcomes) counts[outcome] += 1;
     completedCount += batch.length;
