@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { Logo } from "@/src/components/Logo";
@@ -16,7 +16,12 @@ const RAIL_WIDTH = 96;
 const FULL_LABEL_MIN_WIDTH = 76;
 
 /** A floating bar on a phone and a side rail in the wide layout. */
-export const TabBar = ({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement => {
+export const TabBar = ({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement | null => {
   const styles = useStyles(getStyles);
   const { spacing } = useTheme();
   const isWideLayout = useIsWideLayout();
@@ -58,6 +63,10 @@ export const TabBar = ({ state, descriptors, navigation, insets }: BottomTabBarP
       </View>
     );
   }
+  // A tab hides the bar while its own bottom sheet is open.
+  const barStyle = descriptors[state.routes[state.index]?.key ?? ""]?.options.tabBarStyle;
+  if (StyleSheet.flatten(barStyle as StyleProp<ViewStyle>)?.display === "none") return null;
+
   return (
     <View
       role="tablist"

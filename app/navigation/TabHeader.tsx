@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { AccessChangeNotice } from "@/app/auth/AccessChangeNotice";
 import { SyncBanner } from "@/app/unsent/SyncBanner";
 import { AppText } from "@/src/components/AppText";
 import { IconButton } from "@/src/components/IconButton";
@@ -36,6 +37,7 @@ export const TabHeader = ({ title, subtitle }: TabHeaderProps): ReactElement => 
         />
       </View>
       <SyncBanner />
+      <AccessChangeNotice />
     </View>
   );
 };

@@ -6,7 +6,7 @@ import type { ComponentType } from "react";
 export type HomeTabParamList = {
   Timesheets: undefined;
   Inspections: undefined;
-  Map: { tagId?: string; isMoving?: boolean } | undefined;
+  Map: { tagId?: string } | undefined;
   Reports: undefined;
   Approvals: undefined;
 };

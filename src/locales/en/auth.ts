@@ -32,5 +32,15 @@ export const auth = {
     stoppedTitle: "The download stopped",
     resumeHint: "It picks up where it left off.",
   },
+  access: {
+    title: "Your access changed",
+    rolesAdded_one: "You have a new role: {{names}}.",
+    rolesAdded_other: "You have new roles: {{names}}.",
+    rolesRemoved_one: "You no longer have the role {{names}}.",
+    rolesRemoved_other: "You no longer have the roles {{names}}.",
+    jobsLost: "You're no longer on {{names}}.",
+    manyJobsLost: "You were taken off {{count}} jobs.",
+    workKept: "Any unsent work is kept.",
+  },
   startFailed: "Putlog couldn't open",
 };

@@ -1,1 +1,62 @@
-export const sync = {};
+export const sync = {
+  title: "Waiting to send",
+  subtitle: "Everything here is saved on this device",
+  allSent: "Everything is sent",
+  lastSync: "Last synced {{age}}",
+  neverSynced: "Not synced yet",
+  sendNow: "Send now",
+  syncNow: "Sync now",
+  banner: {
+    waiting_one: "{{count}} item waiting to send",
+    waiting_other: "{{count}} items waiting to send",
+    blocked_one: "{{count}} item needs you",
+    blocked_other: "{{count}} items need you",
+  },
+  problems: {
+    offline: { title: "Offline", message: "Keep working. Everything sends by itself when you have signal." },
+    unreachable: {
+      title: "No answer from the server",
+      message: "Keep working. Putlog keeps trying by itself.",
+    },
+    pullFailed: { title: "Couldn't update" },
+    sessionExpired: {
+      title: "Sign in again",
+      message: "Your session ended, so nothing can be sent or updated. Your work is kept on this device.",
+    },
+    accountDisabled: {
+      title: "Account turned off",
+      message:
+        "Ask your company's office to turn it back on, then sign in again. Your unsent work is kept on this device.",
+    },
+  },
+  sections: { blocked: "Needs you", pending: "Sending" },
+  items: {
+    timesheet: "Timesheet, {{date}}",
+    deletedDraft: "Deleted draft, {{date}}",
+    review: "Decision on the {{date}} sheet",
+    tag: "Tag {{number}}",
+    tagFailure: "{{number}} marked failed",
+    inspection: "Inspection of {{number}}",
+    photo: "Photo for {{number}}",
+  },
+  sendingNow: "Sending now",
+  wait: {
+    signIn: "Waiting for you to sign in",
+    signal: "Waiting for signal",
+    dependency: "Waiting for an earlier item",
+    turn: "In line to send",
+    seconds_one: "Next try in {{count}} second",
+    seconds_other: "Next try in {{count}} seconds",
+    minutes_one: "Next try in {{count}} minute",
+    minutes_other: "Next try in {{count}} minutes",
+  },
+  noAnswer: "No answer after {{count}} tries",
+  openAndFix: "Open and fix",
+  openSheet: "Open sheet",
+  dismiss: "Dismiss",
+  copy: {
+    title: "The {{date}} sheet also changed",
+    subtitle: "{{jobName}} · your edits are kept as a copy",
+    review: "Review my copy",
+  },
+};

@@ -36,5 +36,15 @@ export const auth: Translation<typeof source> = {
     stoppedTitle: "La descarga se detuvo",
     resumeHint: "Continúa donde se quedó.",
   },
+  access: {
+    title: "Su acceso cambió",
+    rolesAdded_one: "Tiene un rol nuevo: {{names}}.",
+    rolesAdded_other: "Tiene roles nuevos: {{names}}.",
+    rolesRemoved_one: "Ya no tiene el rol {{names}}.",
+    rolesRemoved_other: "Ya no tiene los roles {{names}}.",
+    jobsLost: "Ya no está en {{names}}.",
+    manyJobsLost: "Ya no está en {{count}} trabajos.",
+    workKept: "Su trabajo sin enviar se conserva.",
+  },
   startFailed: "No se pudo abrir Putlog",
 };

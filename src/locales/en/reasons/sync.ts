@@ -9,4 +9,8 @@ export const syncReasons = {
   rateLimited: "Too many tries. Wait a few minutes and try again.",
   accountDisabled: "This account is turned off. Ask your company's office.",
   sessionExpired: "Your session has ended. Sign in again.",
+  noCompany: "This account doesn't belong to a company yet. Ask your company's office.",
+  databaseTooNew: "The work on this device was saved by a newer Putlog. Update the app to open it.",
+  unreadableEntry: "This version of Putlog can't send this item. Update the app and try again.",
+  notifiedTimesheetUnavailable: "That timesheet isn't available to your account.",
 };

@@ -12,4 +12,10 @@ export const syncReasons: Translation<typeof source> = {
   rateLimited: "Demasiados intentos. Espere unos minutos e intente de nuevo.",
   accountDisabled: "Esta cuenta está desactivada. Consulte a la oficina de su empresa.",
   sessionExpired: "Su sesión terminó. Inicie sesión de nuevo.",
+  noCompany: "Esta cuenta aún no pertenece a una empresa. Consulte a la oficina de su empresa.",
+  databaseTooNew:
+    "El trabajo de este dispositivo se guardó con un Putlog más nuevo. Actualice la aplicación para abrirlo.",
+  unreadableEntry:
+    "Esta versión de Putlog no puede enviar este registro. Actualice la aplicación e intente de nuevo.",
+  notifiedTimesheetUnavailable: "Esa hoja de horas no está disponible para su cuenta.",
 };

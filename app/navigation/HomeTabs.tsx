@@ -1,0 +1,42 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+
+import { approvalRoutes } from "@/app/approvals/routes";
+import { inspectionRoutes } from "@/app/inspections/routes";
+import { mapRoutes } from "@/app/map/routes";
+import { reportRoutes } from "@/app/reports/routes";
+import { timesheetRoutes } from "@/app/timesheets/routes";
+import { isApprover, isFieldUser } from "@/src/domain/permissions";
+import { useProfile } from "@/src/hooks/useProfile";
+import { useIsWideLayout } from "@/src/theme/useIsWideLayout";
+
+import type { HomeTabParamList } from "./routes";
+import { TabBar } from "./TabBar";
+import { TabScreen } from "./TabScreen";
+
+const Tab = createBottomTabNavigator<HomeTabParamList>();
+
+export const HomeTabs = (): ReactElement => {
+  const { user } = useProfile();
+  const isWideLayout = useIsWideLayout();
+
+  return (
+    <Tab.Navigator
+      initialRouteName={
+        isApprover(user) && !isFieldUser(user) && approvalRoutes.tab ? "Approvals" : undefined
+      }
+      screenOptions={{ headerShown: false, tabBarPosition: isWideLayout ? "left" : "bottom" }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Timesheets" component={timesheetRoutes.tab ?? EmptyTab} />
+      {inspectionRoutes.tab && <Tab.Screen name="Inspections" component={inspectionRoutes.tab} />}
+      {mapRoutes.tab && <Tab.Screen name="Map" component={mapRoutes.tab} />}
+      {reportRoutes.tab && <Tab.Screen name="Reports" component={reportRoutes.tab} />}
+      {approvalRoutes.tab && isApprover(user) && (
+        <Tab.Screen name="Approvals" component={approvalRoutes.tab} />
+      )}
+    </Tab.Navigator>
+  );
+};
+
+const EmptyTab = (): ReactElement => <TabScreen title="">{null}</TabScreen>;
