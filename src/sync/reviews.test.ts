@@ -1,0 +1,76 @@
+import { dismissRefusedReview, listUnsentItems } from "@/src/services/unsentItems";
+import { APPROVER, SECOND_APPROVER } from "@/tests/support/fixtures";
+import {
+  addDevice,
+  decideSheet,
+  readLocalSheet,
+  setUpDevice,
+  submitSheet,
+  TIMESHEET_ID,
+} from "@/tests/support/syncSetup";
+
+const setUpPendingSheet = async () => {
+  const { server, account } = await setUpDevice();
+  await submitSheet(account);
+  await account.sync.sendNow();
+  await server.runTriggers();
+  return setUpDevice(APPROVER, server);
+};
+
+const setUpLostRace = async () => {
+  const { server, account } = await setUpPendingSheet();
+  await decideSheet(account, "approved");
+  const other = await addDevice(server, SECOND_APPROVER);
+  await decideSheet(other.account, "rejected");
+  await other.account.sync.sendNow();
+  await account.sync.sendNow();
+  return account;
+};
+
+test("stores the server's sheet when a decision is acknowledged", async () => {
+  const { account } = await setUpPendingSheet();
+  await decideSheet(account, "approved");
+
+  await account.sync.sendNow();
+
+  expect(await readLocalSheet(account)).toMatchObject({ status: "approved", reviewerName: "Dana Whitlock" });
+});
+
+test("acknowledges a replayed decision without a refusal", async () => {
+  const { device, account } = await setUpPendingSheet();
+  await decideSheet(account, "approved");
+  device.faults.nextWrites.push("dropReply");
+  await account.sync.sendNow();
+
+  await account.sync.sendNow();
+
+  expect(await listUnsentItems(account)).toEqual([]);
+});
+
+test("tells the approver who decided first", async () => {
+  const account = await setUpLostRace();
+
+  expect(await listUnsentItems(account)).toMatchObject([
+    {
+      state: "failed",
+      lastError: { code: "alreadyReviewed", params: { name: "Lee Marsh", status: "rejected" } },
+    },
+  ]);
+});
+
+test("dismisses a refused decision", async () => {
+  const account = await setUpLostRace();
+
+  await dismissRefusedReview(account, TIMESHEET_ID);
+
+  expect(await listUnsentItems(account)).toEqual([]);
+});
+
+test("does not dismiss a decision that is still being sent", async () => {
+  const { account } = await setUpPendingSheet();
+  await decideSheet(account, "approved");
+
+  await dismissRefusedReview(account, TIMESHEET_ID);
+
+  expect(await listUnsentItems(account)).toHaveLength(1);
+});
