@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
+import { type ReactElement, useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -7,8 +7,9 @@ import { TabScreen } from "@/app/navigation/TabScreen";
 import { useSelectedSite } from "@/app/tags/useSelectedSite";
 import { EmptyState } from "@/src/components/EmptyState";
 import { QueryBoundary } from "@/src/components/QueryBoundary";
-import { useToast } from "@/src/components/useToast";
-import { useAccount } from "@/src/hooks/useAccount";
+import { HOUR_MS } from "@/src/domain/dates";
+import { useLocalQueryWith } from "@/src/hooks/useLocalQuery";
+import { useNow } from "@/src/hooks/useNow";
 import { getTagDetail } from "@/src/services/tags";
 import { spacing } from "@/src/theme/scales";
 
@@ -16,32 +17,30 @@ import { SiteTagMap } from "./SiteTagMap";
 
 export const MapTab = ({ navigation, route }: TabScreenProps<"Map">): ReactElement => {
   const { t } = useTranslation(["map", "common"]);
-  const account = useAccount();
-  const toast = useToast();
   const { site, isLoading, error, refetch, selectSite, pickSite } = useSelectedSite();
-  const [selection, setSelection] = useState<{ siteId: string; tagId: string } | null>(null);
-  const requestedTagId = route.params?.tagId;
-
-  // Another screen can ask for a tag on any of the user's sites.
-  const showTag = useEffectEvent(async (tagId: string): Promise<void> => {
-    navigation.setParams({ tagId: undefined });
-    const detail = await getTagDetail(account, { tagId, now: account.dependencies.clock.getTime() });
-    if (!detail) return toast.showInfo(t("tagMissing.title"));
-    selectSite(detail.tag.siteId);
-    setSelection({ siteId: detail.tag.siteId, tagId });
+  // The selection is a route parameter, so another screen can open a tag on any of the user's sites.
+  const tagId = route.params?.tagId ?? null;
+  const { data: detail } = useLocalQueryWith({ enabled: tagId !== null }, getTagDetail, {
+    tagId: tagId ?? "",
+    now: useNow(HOUR_MS),
   });
+  const tagSiteId = detail?.tag.siteId;
+  const isTagOnOtherSite = tagSiteId !== undefined && tagSiteId !== site?.id;
 
+  const showSite = useEffectEvent((siteId: string): void => {
+    if (siteId !== site?.id) selectSite(siteId);
+  });
   useEffect(() => {
-    if (requestedTagId !== undefined) void showTag(requestedTagId);
-  }, [requestedTagId]);
+    if (tagSiteId !== undefined) showSite(tagSiteId);
+  }, [tagId, tagSiteId]);
 
   if (site) {
     return (
       <SiteTagMap
         key={site.id}
         site={site}
-        selectedTagId={selection?.siteId === site.id ? selection.tagId : null}
-        onSelect={(tagId) => setSelection(tagId === null ? null : { siteId: site.id, tagId })}
+        selectedTagId={isTagOnOtherSite ? null : tagId}
+        onSelect={(id) => navigation.setParams({ tagId: id ?? undefined })}
         onPickSite={pickSite}
       />
     );

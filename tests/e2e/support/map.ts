@@ -36,3 +36,17 @@ export const pressPin = async (page: Page, tagNumber: string): Promise<void> => 
 
 export const longPressAt = (page: Page, { x, y }: { x: number; y: number }): Promise<void> =>
   page.mouse.click(x, y, { delay: LONG_PRESS_DURATION_MS });
+
+/** Makes the pin draggable with a long press, and drags it by `offset` pixels. */
+export const dragPin = async (
+  page: Page,
+  tagNumber: string,
+  offset: { x: number; y: number },
+): Promise<void> => {
+  const { x, y } = await waitForPin(page, tagNumber);
+  await longPressAt(page, { x, y });
+  await page.getByTestId("draggable-pin").hover();
+  await page.mouse.down();
+  await page.mouse.move(x + offset.x, y + offset.y, { steps: 5 });
+  await page.mouse.up();
+};
