@@ -15,7 +15,9 @@ import { SignInScreen } from "./sign-in";
 
 /** Keeps the splash screen up until `children`, the first screen, is mounted. */
 const FirstScreen = ({ children }: { children: ReactElement }): ReactElement => {
-  useEffect(() => hideSplashScreen(), []);
+  useEffect(() => {
+    hideSplashScreen();
+  }, []);
   return children;
 };
 

@@ -1,7 +1,13 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 
 import { Logo } from "@/src/components/Logo";
 import { useTheme } from "@/src/theme/ThemeProvider";
@@ -25,7 +31,7 @@ export const TabBar = ({
   const styles = useStyles(getStyles);
   const { spacing } = useTheme();
   const isWideLayout = useIsWideLayout();
-  const isCompact = useSafeAreaFrame().width / state.routes.length < FULL_LABEL_MIN_WIDTH;
+  const isCompact = useWindowDimensions().width / state.routes.length < FULL_LABEL_MIN_WIDTH;
 
   const items = state.routes.map((route, index) => {
     const isSelected = index === state.index;

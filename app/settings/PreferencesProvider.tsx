@@ -17,10 +17,9 @@ export const PreferencesProvider = ({ children }: { children: ReactNode }): Reac
 
   const deviceScheme = useColorScheme() === "dark" ? "dark" : "light";
   const scheme = theme === "system" ? deviceScheme : theme;
-  useEffect(
-    () => system.applyAppearance(theme === "system" ? null : theme, PALETTES[scheme].background),
-    [system, theme, scheme],
-  );
+  useEffect(() => {
+    system.applyAppearance(theme === "system" ? null : theme, PALETTES[scheme].background);
+  }, [system, theme, scheme]);
 
   // Android keeps the app running when its language changes, so the language is read again on return.
   const deviceLocale = useSyncExternalStore(lifecycle.onChange, () =>

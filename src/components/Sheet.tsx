@@ -5,8 +5,8 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useHardwareBack } from "@/src/hooks/useHardwareBack";
 import { useTheme } from "@/src/theme/ThemeProvider";
@@ -44,7 +44,7 @@ export const Sheet = ({
   const { spacing, sizes } = useTheme();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
+  const { width } = useWindowDimensions();
   useHardwareBack(onClose);
 
   const renderBackdrop = (props: BottomSheetBackdropProps): ReactElement => (
@@ -73,7 +73,7 @@ export const Sheet = ({
         backdropComponent={renderBackdrop}
         backgroundStyle={styles.background}
         handleIndicatorStyle={styles.handle}
-        style={{ marginHorizontal: Math.max(0, (frame.width - sizes.readableWidth) / 2) }}
+        style={{ marginHorizontal: Math.max(0, (width - sizes.readableWidth) / 2) }}
         onClose={onClose}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">

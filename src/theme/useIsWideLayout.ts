@@ -1,6 +1,6 @@
-import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { useWindowDimensions } from "react-native";
 
 import { sizes } from "./scales";
 
-/** Measures the app's own frame, so it also holds in a tablet's split screen. */
-export const useIsWideLayout = (): boolean => useSafeAreaFrame().width >= sizes.wideLayoutMinWidth;
+/** Measures the app's window, so it also holds in a tablet's split screen. */
+export const useIsWideLayout = (): boolean => useWindowDimensions().width >= sizes.wideLayoutMinWidth;

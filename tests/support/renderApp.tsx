@@ -1,5 +1,5 @@
 import { act, render, screen } from "@testing-library/react-native";
-import { initialWindowMetrics } from "react-native-safe-area-context";
+import { Dimensions } from "react-native";
 
 import { AppRoot } from "@/app/app-root";
 import type { UserProfile } from "@/src/domain/company";
@@ -36,6 +36,8 @@ afterEach(stopRuntimes);
 
 const launchApp = async (device: TestDevice) => {
   const dependencies = { ...device.dependencies, ...fakeViews, MapView: FakeMapView };
+  // Sync and queries update the screens from their own timers, as on a phone, so no test can wrap them in `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   const runtime = createRuntime(dependencies);
   runningRuntimes.add(runtime);
   render(<AppRoot runtime={runtime} dependencies={dependencies} />);
@@ -51,7 +53,7 @@ export const renderApp = async ({
   isTablet = false,
   beforeLaunch,
 }: RenderAppOptions = {}) => {
-  Object.assign(initialWindowMetrics!.frame, isTablet ? TABLET_SIZE : PHONE_SIZE);
+  Dimensions.set({ window: { ...(isTablet ? TABLET_SIZE : PHONE_SIZE), scale: 2, fontScale: 1 } });
   if (user) {
     const account = await device.signIn(user);
     await beforeLaunch?.(account, device);
