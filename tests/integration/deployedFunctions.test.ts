@@ -8,7 +8,9 @@ import { getFirestore } from "firebase-admin/firestore";
 import { createFirestoreStore } from "@/functions/src/firestoreStore";
 import { createHandlerScenario } from "@/tests/support/handlerScenario";
 
-const { GCLOUD_PROJECT, FUNCTIONS_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST } = process.env;
+const GCLOUD_PROJECT = process.env.GCLOUD_PROJECT;
+const FUNCTIONS_EMULATOR_HOST = process.env.FUNCTIONS_EMULATOR_HOST;
+const FIREBASE_AUTH_EMULATOR_HOST = process.env.FIREBASE_AUTH_EMULATOR_HOST;
 const POLL_INTERVAL_MS = 100;
 
 const app = initializeApp({ projectId: GCLOUD_PROJECT }, randomUUID());
