@@ -131,7 +131,7 @@ export const TAG_EVENT_FIELDS = [
 export type TagEventField = (typeof TAG_EVENT_FIELDS)[number];
 
 export const tagEventSchema = z.object({
-  /** `<mutation or inspection id>-<field>`, so the device and the server derive the same id. */
+  /** Derived from the change and the field, so the device and the server give an event the same id. */
   id: z.string(),
   tagId: idSchema,
   siteId: idSchema,

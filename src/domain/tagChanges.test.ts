@@ -1,17 +1,17 @@
+import { TEST_TIME } from "@/tests/support/builders";
 import {
   buildFailedInspection,
   buildInspection,
   buildTag,
   buildTagChangeRequest,
   buildTagFailure,
-  INSPECTION_TIME,
 } from "@/tests/support/scaffoldBuilders";
 
 import type { Tag, TagChange } from "./tag";
 import { applyChangeToTag, applyInspectionToTag, reduceEdit } from "./tagChanges";
 
 const applyChange = (tag: Tag, change: TagChange) =>
-  applyChangeToTag(tag, buildTagChangeRequest({ change }), "Fay Moss");
+  applyChangeToTag(tag, buildTagChangeRequest({ change }), "Sam Ortega");
 
 test("an edit writes one event for each changed field", () => {
   const fields = {
@@ -24,13 +24,17 @@ test("an edit writes one event for each changed field", () => {
 
   expect(events).toMatchObject([
     {
-      id: "mutation-1-size",
+      id: "foreman-1:mutation-1:size",
       oldValue: "21 x 5 x 32 ft",
       newValue: "40 ft",
       source: "map",
-      userName: "Fay Moss",
+      userName: "Sam Ortega",
     },
-    { id: "mutation-1-location", oldValue: "37.940000, -122.390000", newValue: "37.950000, -122.400000" },
+    {
+      id: "foreman-1:mutation-1:location",
+      oldValue: "29.705000, -95.005000",
+      newValue: "37.950000, -122.400000",
+    },
   ]);
 });
 
@@ -66,7 +70,7 @@ test("an import does not mark a tag as edited in the field", () => {
 });
 
 test("an inspection that changes the status writes an event with source inspection", () => {
-  expect(applyInspectionToTag(buildTag(), buildFailedInspection(), INSPECTION_TIME).events).toMatchObject([
+  expect(applyInspectionToTag(buildTag(), buildFailedInspection(), TEST_TIME).events).toMatchObject([
     {
       field: "status",
       oldValue: "active",
@@ -78,9 +82,9 @@ test("an inspection that changes the status writes an event with source inspecti
 });
 
 test("an inspection that keeps the status writes no event", () => {
-  expect(applyInspectionToTag(buildTag(), buildInspection(), INSPECTION_TIME).events).toEqual([]);
+  expect(applyInspectionToTag(buildTag(), buildInspection(), TEST_TIME).events).toEqual([]);
 });
 
 test("reduceEdit drops a location that differs only past six decimals", () => {
-  expect(reduceEdit(buildTag(), { location: { lat: 37.94000004, lng: -122.39 } })).toEqual({});
+  expect(reduceEdit(buildTag(), { location: { lat: 29.70500004, lng: -95.005 } })).toEqual({});
 });

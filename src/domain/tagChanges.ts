@@ -54,7 +54,8 @@ export const reduceEdit = (tag: Tag, edit: TagEdit): TagEdit => {
 const createUpdate = (tag: Tag, { originId, ...origin }: EventOrigin, changes: FieldChange[]): TagUpdate => ({
   tag,
   events: changes.map((change) => ({
-    id: `${originId}-${change.field}`,
+    // Whether a failure changes the status depends on arrival order, and its event's id must not.
+    id: `${originId}:${change.field === "failure" ? "status" : change.field}`,
     tagId: tag.id,
     siteId: tag.siteId,
     tagRevision: tag.revision,
@@ -80,7 +81,9 @@ const applyEdit = (tag: Tag, edit: TagEdit, mutationId: string): Tag => {
 /** `tag` is null only for a creation. The caller has checked permissions, values and the version. */
 export const applyChangeToTag = (tag: Tag | null, request: TagChangeRequest, userName: string): TagUpdate => {
   const { change, mutationId, at, source } = request;
-  const origin = { originId: mutationId, userId: request.authorId, userName, at, source, inspectionId: null };
+  // The author's id is part of each event's id, so no request can overwrite another user's event.
+  const originId = `${request.authorId}:${mutationId}`;
+  const origin = { originId, userId: request.authorId, userName, at, source, inspectionId: null };
   const isEditedInField = source !== "import" || (tag?.isEditedInField ?? false);
   const authorship = { editedAt: at, editedByName: userName, isEditedInField };
 

@@ -1,9 +1,9 @@
+import { TEST_TIME } from "@/tests/support/builders";
 import {
   buildInspection,
   buildTag,
   buildTagChangeRequest,
   buildTagFailure,
-  INSPECTION_TIME,
 } from "@/tests/support/scaffoldBuilders";
 
 import type { InspectionSchedule } from "./company";
@@ -64,16 +64,16 @@ describe("getDueCutoff", () => {
 });
 
 describe("getTagState", () => {
-  const passedTag = buildTag({ passAt: INSPECTION_TIME });
+  const passedTag = buildTag({ passAt: TEST_TIME });
 
   test.each([
     ["due", "has no pass", buildTag()],
     ["active", "passed at the cutoff", passedTag],
-    ["due", "passed before the cutoff", buildTag({ passAt: INSPECTION_TIME - 1 })],
+    ["due", "passed before the cutoff", buildTag({ passAt: TEST_TIME - 1 })],
     [
       "failed",
       "has a current pass and an open failure",
-      buildTag({ passAt: INSPECTION_TIME, openFailures: [buildTagFailure()] }),
+      buildTag({ passAt: TEST_TIME, openFailures: [buildTagFailure()] }),
     ],
     [
       "released",
@@ -98,23 +98,23 @@ describe("getTagState", () => {
       editTag(passedTag, { description: "North", location: { lat: 1, lng: 2 } }),
     ],
   ])("is %s for a tag that %s", (expected, _, tag) => {
-    expect(getTagState(tag, INSPECTION_TIME)).toBe(expected);
+    expect(getTagState(tag, TEST_TIME)).toBe(expected);
   });
 
   test("ignores a later pass of the previous size", () => {
     const resized = editTag(buildTag(), { size: "40 ft" });
 
-    const { tag } = applyInspectionToTag(resized, buildInspection(), INSPECTION_TIME);
+    const { tag } = applyInspectionToTag(resized, buildInspection(), TEST_TIME);
 
-    expect(getTagState(tag, INSPECTION_TIME)).toBe("due");
+    expect(getTagState(tag, TEST_TIME)).toBe("due");
   });
 
   test("counts a pass that arrived before the size change that it followed", () => {
     const inspection = buildInspection({ size: "40 ft", configurationId: "edit-1" });
 
-    const tag = editTag(applyInspectionToTag(buildTag(), inspection, INSPECTION_TIME).tag, { size: "40 ft" });
+    const tag = editTag(applyInspectionToTag(buildTag(), inspection, TEST_TIME).tag, { size: "40 ft" });
 
-    expect(getTagState(tag, INSPECTION_TIME)).toBe("active");
+    expect(getTagState(tag, TEST_TIME)).toBe("active");
   });
 });
 

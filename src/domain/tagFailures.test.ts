@@ -1,12 +1,12 @@
 import fc from "fast-check";
 
+import { TEST_TIME } from "@/tests/support/builders";
 import {
   buildFailedInspection,
   buildInspection,
   buildInspectionItem,
   buildTag,
   buildTagFailure,
-  INSPECTION_TIME,
 } from "@/tests/support/scaffoldBuilders";
 
 import { HOUR_MS } from "./dates";
@@ -15,7 +15,7 @@ import type { Tag } from "./tag";
 import { getPassAt } from "./tagDue";
 import { mergeInspection } from "./tagFailures";
 
-const RECEIVED_AT = INSPECTION_TIME + 9 * HOUR_MS;
+const RECEIVED_AT = TEST_TIME + 9 * HOUR_MS;
 
 const mergeAll = (inspections: Inspection[], initialTag: Tag = buildTag()) =>
   inspections.reduce((tag, inspection) => mergeInspection(tag, inspection, RECEIVED_AT), initialTag);
@@ -27,8 +27,8 @@ test("a failed item opens a failure that carries its wording and note", () => {
     {
       id: "inspection-1",
       inspectionId: "inspection-1",
-      at: INSPECTION_TIME,
-      userName: "Fay Moss",
+      at: TEST_TIME,
+      userName: "Sam Ortega",
       note: "Midrail missing",
       failedItemIds: ["item-1"],
       failedItems: [{ itemId: "item-1", text: "Check 1", note: "Midrail missing" }],
@@ -37,7 +37,7 @@ test("a failed item opens a failure that carries its wording and note", () => {
 });
 
 test("a pass with a later timestamp leaves an unlisted failure open", () => {
-  const pass = buildInspection({ id: "pass", startedAt: INSPECTION_TIME + HOUR_MS });
+  const pass = buildInspection({ id: "pass", startedAt: TEST_TIME + HOUR_MS });
 
   expect(mergeAll([buildFailedInspection(), pass]).status).toBe("failed");
 });
@@ -96,7 +96,7 @@ describe("for any arrival order, clock skew and redelivery", () => {
       steps.map(({ isFailed, hourOffset, listedIndexes }, index) =>
         (isFailed ? buildFailedInspection : buildInspection)({
           id: `inspection-${index}`,
-          startedAt: INSPECTION_TIME + hourOffset * HOUR_MS,
+          startedAt: TEST_TIME + hourOffset * HOUR_MS,
           clearedFailureIds: listedIndexes.map((listedIndex) => `inspection-${listedIndex}`),
         }),
       ),

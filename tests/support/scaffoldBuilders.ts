@@ -4,16 +4,15 @@ import { createTag, getTagStatus, type Tag, type TagChangeRequest, type TagFailu
 import { getConfigurationKey } from "@/src/domain/tagDue";
 import { getTagNumberIndexId } from "@/src/domain/tagNumber";
 
-/** 07:00 in Los Angeles on a Monday. */
-export const INSPECTION_TIME = Date.parse("2027-01-11T15:00:00Z");
+import { TEST_TIME } from "./builders";
 
 export const TAG_FIELDS = {
   number: "SC-0042",
   scaffoldType: "frame",
   size: "21 x 5 x 32 ft",
   description: "Crude unit, south face",
-  lat: 37.94,
-  lng: -122.39,
+  lat: 29.705,
+  lng: -95.005,
 };
 
 /** The tag has never been inspected, and is therefore due, unless `passAt` is given. */
@@ -29,7 +28,7 @@ export const buildTag = ({ passAt, ...fields }: Partial<Tag> & { passAt?: number
 export const buildTagFailure = (fields: Partial<TagFailure> = {}): TagFailure => ({
   id: "failure-1",
   inspectionId: null,
-  at: INSPECTION_TIME,
+  at: TEST_TIME,
   userName: "Sam Ortega",
   note: "Midrail missing",
   failedItemIds: [],
@@ -40,11 +39,11 @@ export const buildTagFailure = (fields: Partial<TagFailure> = {}): TagFailure =>
 export const buildTagChangeRequest = (fields: Partial<TagChangeRequest> = {}): TagChangeRequest => ({
   formatVersion: 1,
   mutationId: "mutation-1",
-  authorId: "foreman",
+  authorId: "foreman-1",
   tagId: "tag-1",
   siteId: "site-1",
   source: "map",
-  at: INSPECTION_TIME,
+  at: TEST_TIME,
   change: { kind: "create", fields: TAG_FIELDS },
   ...fields,
 });
@@ -90,12 +89,12 @@ export const buildInspection = (fields: Partial<Inspection> = {}): Inspection =>
     description: TAG_FIELDS.description,
     configurationId: null,
     clearedFailureIds: [],
-    inspectorId: "foreman",
-    inspectorName: "Fay Moss",
+    inspectorId: "foreman-1",
+    inspectorName: "Sam Ortega",
     inspectorPosition: "foreman",
     locale: "en",
-    startedAt: INSPECTION_TIME,
-    submittedAt: fields.startedAt ?? INSPECTION_TIME,
+    startedAt: TEST_TIME,
+    submittedAt: fields.startedAt ?? TEST_TIME,
     lat: TAG_FIELDS.lat,
     lng: TAG_FIELDS.lng,
     accuracyM: 8,
@@ -108,10 +107,10 @@ export const buildInspection = (fields: Partial<Inspection> = {}): Inspection =>
     signatures: [
       {
         signerRole: "inspector",
-        signerId: "foreman",
-        signerName: "Fay Moss",
+        signerId: "foreman-1",
+        signerName: "Sam Ortega",
         imageRef: "M0 0L40 20",
-        signedAt: INSPECTION_TIME,
+        signedAt: TEST_TIME,
       },
     ],
     receivedAt: null,

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
-import { hasSiteAccess } from "@/src/domain/permissions";
 import { getDocumentPath } from "@/src/domain/documents";
+import { hasSiteAccess } from "@/src/domain/permissions";
 import type { Reason } from "@/src/domain/reason";
 import {
   type Tag,
