@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { parseHours } from "./hours";
 import { LIMITS } from "./limits";
-import { EXTRA_KINDS } from "./timesheet";
+import { EXTRA_KINDS, type ExtraKind, type LaborColumn, type TimesheetExtra } from "./timesheet";
 import { getDescriptionRefusal, getQuantityRefusal } from "./timesheetValidation";
 
 // Each issue's message is a reason code.
@@ -48,3 +48,35 @@ export const extraFormSchema = extraFieldsSchema
     }
   })
   .transform((fields) => ({ ...fields, quantity: parseQuantity(fields.quantity) }));
+
+export const createExtraFields = (id: string, kind: ExtraKind, column: LaborColumn): ExtraFields => ({
+  id,
+  kind,
+  columnId: column.id,
+  description: "",
+  quantity: "",
+  unit: kind === "production" ? column.unit : "",
+});
+
+export const getExtraFields = ({
+  id,
+  kind,
+  columnId,
+  description,
+  quantity,
+  unit,
+}: TimesheetExtra): ExtraFields => ({
+  id,
+  kind,
+  columnId,
+  description,
+  quantity: String(quantity),
+  unit,
+});
+
+/** `storedExtra` is undefined while the form adds an extra. */
+export const hasUnsavedInput = (fields: ExtraFields, storedExtra: TimesheetExtra | undefined): boolean => {
+  if (!storedExtra) return fields.description !== "" || fields.quantity !== "";
+  const storedFields = getExtraFields(storedExtra);
+  return extraFieldsSchema.keyof().options.some((name) => fields[name] !== storedFields[name]);
+};

@@ -115,3 +115,10 @@ export const resplitHours = (
       ? result
       : setEmployeeHours(result, employeeId, getSuggestedSplits(result, employeeId, context));
   }, content);
+
+/** Each person's hours on the other sheets of the same date. */
+export const getSameDayHours = (context: SplitContext): Map<string, number> =>
+  new Map(Object.entries(context.knownHoursByEmployeeId).map(([id, known]) => [id, known.sameDayHours]));
+
+export const hasSameDayHours = (context: SplitContext): boolean =>
+  Object.values(context.knownHoursByEmployeeId).some((known) => known.sameDayHours > 0);

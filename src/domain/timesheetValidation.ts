@@ -12,7 +12,7 @@ import type {
 } from "./timesheet";
 import { getCountRefusal, getSizeRefusal, getTextRefusal } from "./timesheetLimits";
 
-export const MAX_EXTRA_QUANTITY = 1_000_000;
+const MAX_EXTRA_QUANTITY = 1_000_000;
 
 export interface SubmissionContext {
   /** The latest calendar date that a sheet may have. */
@@ -73,7 +73,10 @@ export const listDayTotalRefusals = (
   });
 };
 
-const listHoursRefusals = (content: TimesheetContent): Reason[] => {
+export const listHoursRefusals = (
+  content: TimesheetContent,
+  otherHoursByEmployeeId: Map<string, number>,
+): Reason[] => {
   const invalidLines = content.laborLines.filter((line) =>
     [line.regular, line.overtime, line.doubleTime].some((hours) => getHoursRefusal(hours) !== null),
   );
@@ -84,13 +87,11 @@ const listHoursRefusals = (content: TimesheetContent): Reason[] => {
       .map(({ name }) => ({ code: "laborHoursInvalid", params: { name } }));
   }
   if (getTotalHours(sumHours(content.laborLines)) === 0) return [{ code: "laborRequired" }];
-  return listDayTotalRefusals(content, new Map());
+  return listDayTotalRefusals(content, otherHoursByEmployeeId);
 };
 
 export const getQuantityRefusal = (quantity: number): Reason | null =>
-  quantity > 0 && quantity <= MAX_EXTRA_QUANTITY
-    ? null
-    : { code: "extraQuantityInvalid", params: { limit: MAX_EXTRA_QUANTITY } };
+  quantity > 0 && quantity <= MAX_EXTRA_QUANTITY ? null : { code: "extraQuantityInvalid" };
 
 /** Production needs no description, since its cost code says what was built. */
 export const getDescriptionRefusal = (extra: Pick<TimesheetExtra, "kind" | "description">): Reason | null =>
@@ -141,7 +142,7 @@ export const validateSubmission = (content: TimesheetContent, context: Submissio
   const reasons: (Reason | null)[] = [
     content.date > context.latestDate ? { code: "dateTooLate" } : null,
     content.crew.length === 0 ? { code: "crewRequired" } : null,
-    ...listHoursRefusals(content),
+    ...listHoursRefusals(content, new Map()),
     getExtrasRefusal(content.extras),
     ...listSignatureRefusals(content),
   ];

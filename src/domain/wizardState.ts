@@ -1,8 +1,10 @@
 import { z } from "zod";
 
+import type { Reason } from "./reason";
 import { timesheetContentSchema, type TimesheetContent } from "./timesheet";
 import { extraFieldsSchema } from "./timesheetForms";
-import { type HoursCell, PAY_TYPES } from "./timesheetHours";
+import { getSameDayHours, type HoursCell, PAY_TYPES, type SplitContext } from "./timesheetHours";
+import { listHoursRefusals } from "./timesheetValidation";
 
 export const WIZARD_STEPS = ["job", "crew", "hours", "extras", "signatures"] as const;
 export type WizardStep = (typeof WIZARD_STEPS)[number];
@@ -59,4 +61,16 @@ export const pruneWizardState = (state: WizardState, content: TimesheetContent):
     ),
     extraFields: state.extraFields && hasColumn(state.extraFields.columnId) ? state.extraFields : null,
   };
+};
+
+/** Returns what has to be fixed before anyone signs, and the step on which to fix it. */
+export const getSigningBlocker = (
+  content: TimesheetContent,
+  state: WizardState,
+  splitContext: SplitContext,
+): { step: WizardStep; reason: Reason } | null => {
+  if (content.crew.length === 0) return { step: "crew", reason: { code: "crewRequired" } };
+  if (state.invalidEntries.length > 0) return { step: "hours", reason: { code: "hoursEntriesInvalid" } };
+  const [reason] = listHoursRefusals(content, getSameDayHours(splitContext));
+  return reason ? { step: "hours", reason } : null;
 };

@@ -1,1 +1,31 @@
-export const timesheetReasons = {};
+export const timesheetReasons = {
+  hoursNotNumber: "Enter hours like 8, 7.5 or 7:30",
+  hoursNegative: "Hours can't be negative",
+  hoursAboveLimit: "Enter 0 to {{limit}} hours",
+  hoursNotQuarter: "Use quarter hours: .25, .5 or .75",
+  hoursEntriesInvalid: "Fix the hours marked in red first.",
+  laborHoursInvalid: "{{name}} has hours that aren't between 0 and 24 in quarter hours.",
+  laborRequired: "Enter hours for at least one person.",
+  dayTotalExceeded:
+    "{{name}} would have {{hours}} hours that day across all sheets. The most allowed is {{limit}}.",
+  dateTooLate: "The date can't be later than tomorrow.",
+  crewRequired: "Add at least one person to the crew.",
+  extraQuantityInvalid: "Enter a quantity above 0 and up to a million, like 12 or 2.5.",
+  extraDescriptionRequired: "Say what equipment or material was used.",
+  crewSignatureRequired: "{{name}} has to sign or be marked as not signing.",
+  foremanSignatureRequired: "The foreman has to sign the sheet.",
+  signatureOutdated: "The hours changed after {{name}} signed. A new signature is needed.",
+  tooManyPeople: "A sheet holds up to {{limit}} people. Start another sheet for the rest.",
+  tooManyColumns: "A sheet holds up to {{limit}} cost codes. Start another sheet for the rest.",
+  tooManyLaborLines: "A sheet holds up to {{limit}} lines of hours. Start another sheet for the rest.",
+  tooManyExtras: "A sheet holds up to {{limit}} extras. Start another sheet for the rest.",
+  tooManyTouchedTags: "A sheet lists up to {{limit}} tags. The change to the tag itself was kept.",
+  sheetTextTooLong: "Some text is too long. Keep it to {{limit}} characters or fewer.",
+  sheetTooLarge: "This sheet is too large to send. Split the crew over two sheets.",
+  sheetInconsistent:
+    "The hours on this sheet don't match its crew and cost codes. Enter it again on a new sheet.",
+  repeatUnavailable:
+    "That sheet can't be repeated because its job is no longer open to you. Start a new sheet.",
+  timesheetNotEditable: "This sheet can't be edited any more.",
+  timesheetNotDeletable: "Only a draft can be deleted.",
+};

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button, type ButtonProps } from "@/src/components/Button";
+import { IconButton } from "@/src/components/IconButton";
+import { spacing } from "@/src/theme/scales";
+import { useIsWideLayout } from "@/src/theme/useIsWideLayout";
+
+import { useStepNavigation } from "./useStepNavigation";
+
+interface StepFooterProps {
+  next: Pick<ButtonProps, "label" | "onPress" | "isDisabled">;
+  /** The step's total, and why `next` is disabled. */
+  summary?: ReactNode;
+  /** Further buttons, which only a wide layout has room for. */
+  actions?: ReactNode;
+}
+
+export const StepFooter = ({ next, summary, actions }: StepFooterProps): ReactElement => {
+  const { t } = useTranslation();
+  const { openPreviousStep } = useStepNavigation();
+  const isWide = useIsWideLayout();
+  return (
+    <View style={styles.footer}>
+      {isWide ? (
+        <Button variant="outline" icon="arrow-back" label={t("actions.back")} onPress={openPreviousStep} />
+      ) : (
+        <IconButton
+          variant="outline"
+          size="large"
+          icon="arrow-back"
+          label={t("actions.back")}
+          onPress={openPreviousStep}
+        />
+      )}
+      {actions}
+      {(summary || isWide) && <View style={[styles.summary, isWide && styles.wideSummary]}>{summary}</View>}
+      <Button
+        {...next}
+        trailingIcon="arrow-forward"
+        style={summary || isWide ? styles.next : styles.fullNext}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 10 },
+  summary: { flexGrow: 1, flexBasis: 56 },
+  wideSummary: { alignItems: "flex-end", paddingRight: spacing.sm },
+  next: { maxWidth: "100%" },
+  fullNext: { flex: 1 },
+});

@@ -1,0 +1,40 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { SavedIndicator } from "@/src/components/SavedIndicator";
+import { ScreenHeader } from "@/src/components/ScreenHeader";
+import { WIZARD_STEPS } from "@/src/domain/wizardState";
+import { useFormatters } from "@/src/hooks/useFormatters";
+
+import { StepIndicator } from "./StepIndicator";
+import { useWizard } from "./wizardContext";
+
+export const WizardSaveIndicator = (): ReactElement | null => {
+  const saveState = useWizard((wizard) => wizard.saveState);
+  return saveState && <SavedIndicator state={saveState} />;
+};
+
+export const WizardHeader = (): ReactElement => {
+  const { t } = useTranslation("wizard");
+  const { formatDate } = useFormatters();
+  const navigation = useNavigation();
+  const step = useWizard((wizard) => wizard.state.step);
+  const jobName = useWizard((wizard) => wizard.content.jobName);
+  const date = useWizard((wizard) => wizard.content.date);
+  const isSentBack = useWizard((wizard) => wizard.sentBackEvent !== null);
+  const progress = t("progress", { number: WIZARD_STEPS.indexOf(step) + 1, total: WIZARD_STEPS.length });
+  const firstStepTitle = isSentBack ? t("editTitle") : t("newTitle");
+
+  return (
+    <>
+      <ScreenHeader
+        title={step === "job" ? firstStepTitle : jobName}
+        subtitle={step === "job" ? progress : `${formatDate(date)} · ${progress}`}
+        onClose={navigation.goBack}
+        trailing={<WizardSaveIndicator />}
+      />
+      <StepIndicator />
+    </>
+  );
+};

@@ -1,0 +1,79 @@
+import { useTranslation } from "react-i18next";
+
+import { useOptionPicker } from "@/src/components/useOptionPicker";
+import type { CostCode, JobTask } from "@/src/domain/company";
+import type { LaborColumn } from "@/src/domain/timesheet";
+import {
+  addColumn,
+  createColumn,
+  findColumn,
+  removeColumn,
+  replaceColumn,
+} from "@/src/domain/timesheetColumns";
+import { useAccount } from "@/src/hooks/useAccount";
+
+import { getColumnLabel } from "../columnLabels";
+import { useEditContent } from "../useEditContent";
+import { useWizardSession } from "../wizardContext";
+
+interface ColumnEditing {
+  /** A null `columnId` opens the sheet to add a column. */
+  openColumnSheet: (columnId: string | null) => void;
+  /** Adds a column, or changes the one for which the sheet is open. */
+  chooseColumn: (costCode: CostCode, task: JobTask | null) => Promise<void>;
+  openColumnMenu: (column: LaborColumn) => Promise<void>;
+}
+
+export const useColumnEditing = (): ColumnEditing => {
+  const { t } = useTranslation(["wizard", "common"]);
+  const account = useAccount();
+  const pickOption = useOptionPicker();
+  const { store } = useWizardSession();
+  const editContent = useEditContent();
+
+  const openColumnSheet = (columnId: string | null): void =>
+    store.setState({ columnSheet: { columnId }, keypadTarget: null });
+
+  const chooseColumn = async (costCode: CostCode, task: JobTask | null): Promise<void> => {
+    const changedColumnId = store.getState().columnSheet?.columnId;
+    const column = createColumn(changedColumnId ?? account.dependencies.createId(), costCode, task);
+    store.setState({ columnSheet: null });
+    await editContent((content) =>
+      changedColumnId ? replaceColumn(content, column) : addColumn(content, column),
+    );
+    const chosenColumn = findColumn(store.getState().content.columns, column.costCodeId, column.fromTaskId);
+    if (chosenColumn) store.setState({ selectedColumnId: chosenColumn.id });
+  };
+
+  const confirmAndRemove = async (column: LaborColumn): Promise<void> => {
+    const { laborLines, extras } = store.getState().content;
+    const isInUse = [...laborLines, ...extras].some((item) => item.columnId === column.id);
+    const confirmation = {
+      title: t("columns.removeTitle", { name: getColumnLabel(column) }),
+      message: t("columns.removeMessage"),
+      confirmLabel: t("common:actions.remove"),
+      isDestructive: true,
+    };
+    await editContent((content) => removeColumn(content, column.id), {
+      confirmation: isInUse ? confirmation : undefined,
+    });
+  };
+
+  const openColumnMenu = async (column: LaborColumn): Promise<void> => {
+    store.setState({ keypadTarget: null });
+    const action = await pickOption<"change" | "remove">({
+      title: column.costCodeName,
+      message: [column.costCode, column.taskName, column.poNumber, column.workOrder]
+        .filter(Boolean)
+        .join(" · "),
+      options: [
+        { label: t("columns.change"), value: "change", icon: "swap-horizontal" },
+        { label: t("columns.remove"), value: "remove", icon: "trash-outline", isDestructive: true },
+      ],
+    });
+    if (action === "change") openColumnSheet(column.id);
+    if (action === "remove") await confirmAndRemove(column);
+  };
+
+  return { openColumnSheet, chooseColumn, openColumnMenu };
+};
