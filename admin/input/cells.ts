@@ -13,8 +13,13 @@ export const splitList = (text: string): string[] =>
     .map((item) => item.trim())
     .filter(Boolean);
 
+const SPREADSHEET_ERROR_PATTERN = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|#+)$/;
+
 export const createTextCell = (maxLength: number): z.ZodString =>
-  z.string().max(maxLength, `is longer than ${maxLength} characters`);
+  z
+    .string()
+    .max(maxLength, `is longer than ${maxLength} characters`)
+    .refine((text) => !SPREADSHEET_ERROR_PATTERN.test(text), "is a spreadsheet error, not a value");
 
 export const requiredCell = z.string().min(1, { error: "a value is required", abort: true });
 
@@ -58,12 +63,19 @@ export const identifierCell = requiredCell
   .transform(normalizeKeyword)
   .pipe(z.string().regex(/^[a-z0-9]\w{0,63}$/, "must be 1 to 64 unaccented letters, digits, spaces, - or _"));
 
+const DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
+
 /** A coordinate has no thousands separator, so a comma can only be a decimal mark. */
 const createDegreesCell = (maxDegrees: number): z.ZodType<number, string> =>
   requiredCell
     .transform((text) => text.replace(",", ".").replace("−", "-"))
     .pipe(
-      z.string().regex(/^[+-]?(\d+(\.\d*)?|\.\d+)$/, "is not a number of decimal degrees, such as -122.0915"),
+      z
+        .string()
+        .regex(DECIMAL_PATTERN, {
+          error: "is not a number of decimal degrees, such as -122.0915",
+          abort: true,
+        }),
     )
     .transform(Number)
     .refine((degrees) => Math.abs(degrees) <= maxDegrees, `is outside -${maxDegrees} to ${maxDegrees}`);

@@ -43,7 +43,7 @@ interface Header {
 const normalizeCell = (text: string): string =>
   text
     .replace(/[\u200b\ufeff]/g, "")
-    .replace(/\s+/g, " ")
+    .replace(/[\s\p{Cc}]+/gu, " ")
     .trim()
     .normalize();
 

@@ -94,6 +94,8 @@ describe("files as offices save them", () => {
     ["a repeated header", { "rosters.csv": appendRow("job_code,employee_number") }],
     ["decomposed accents", { "employees.csv": (text) => text.normalize("NFD") }],
     ["a roster without leading zeros", { "rosters.csv": replaceText(/,00/g, ",") }],
+    ["NUL padding", { "employees.csv": replaceText("Muñoz", "Muñoz\0\0") }],
+    ["an exponent", { "tags.csv": replaceText("29.72178", "2.972178E+01") }],
     ["a decimal comma", { "tags.csv": replaceText("29.72178", '"29,72178"') }],
     ["keywords in other spellings", { "tags.csv": replaceText("tube_and_clamp", "Tube and Clamp") }],
     ["an uppercase email", { "users.csv": replaceText("maria.lopez", "Maria.Lopez") }],
@@ -175,6 +177,12 @@ describe("errors", () => {
       "scientific notation",
       { "employees.csv": appendRow("1.23E+11,Pat Lee,,yes") },
       "is in scientific notation",
+    ],
+    ["a spreadsheet error", { "tasks.csv": replaceText("PO-1001", "#N/A") }, "is a spreadsheet error"],
+    [
+      "a bound that is no number",
+      { "sites.csv": replaceText("-95.1012", "95.1012 W") },
+      "is not a number of decimal degrees",
     ],
     ["an unknown employee", { "rosters.csv": appendRow("J-100,999") }, '"999" is not in employees.csv'],
     [

@@ -11,20 +11,23 @@ export interface AccountPlan {
   /** Their email belongs to an account that this company did not issue. */
   foreignUsers: UserProfile[];
   usersWithoutAccount: UserProfile[];
+  /** Their own account has another email by now, so a link for the listed one would not reach it. */
+  usersWithChangedEmail: UserProfile[];
 }
 
 /** An account is this company's only if it has the uid from `getUserId`. Emails and claims prove nothing. */
 export const planAccounts = async (auth: AccountService, users: UserProfile[]): Promise<AccountPlan> => {
-  const plan: AccountPlan = { foreignUsers: [], usersWithoutAccount: [] };
+  const plan: AccountPlan = { foreignUsers: [], usersWithoutAccount: [], usersWithChangedEmail: [] };
   const activeUsers = users.filter((user) => user.active);
   for (const batch of splitIntoBatches(activeUsers, LOOKUP_BATCH_SIZE)) {
     const { users: accounts } = await auth.getUsers(
       batch.flatMap(({ id, email }) => [{ uid: id }, { email }]),
     );
     for (const user of batch) {
-      if (accounts.some((account) => account.uid === user.id)) continue;
-      const isEmailTaken = accounts.some((account) => account.email?.toLowerCase() === user.email);
-      (isEmailTaken ? plan.foreignUsers : plan.usersWithoutAccount).push(user);
+      const ownAccount = accounts.find((account) => account.uid === user.id);
+      const emailAccount = accounts.find((account) => account.email?.toLowerCase() === user.email);
+      if (!ownAccount) (emailAccount ? plan.foreignUsers : plan.usersWithoutAccount).push(user);
+      else if (emailAccount?.uid !== user.id) plan.usersWithChangedEmail.push(user);
     }
   }
   return plan;
@@ -37,12 +40,15 @@ export const planAccounts = async (auth: AccountService, users: UserProfile[]): 
 export const issueAccounts = async (
   { auth, reportProgress, reportPasswordLink }: ImportDependencies,
   users: UserProfile[],
-  { usersWithoutAccount }: AccountPlan,
+  { usersWithoutAccount, usersWithChangedEmail }: AccountPlan,
   storedUsers: StoredRecords,
 ): Promise<void> => {
   const missingAccountIds = new Set(usersWithoutAccount.map((user) => user.id));
   const newUsers = users.filter(
-    (user) => user.active && (missingAccountIds.has(user.id) || !storedUsers.has(user.id)),
+    (user) =>
+      user.active &&
+      !usersWithChangedEmail.includes(user) &&
+      (missingAccountIds.has(user.id) || !storedUsers.has(user.id)),
   );
   for (const [index, { id, email, name }] of newUsers.entries()) {
     if (missingAccountIds.has(id)) await auth.createUser({ uid: id, email, displayName: name });

@@ -1,10 +1,11 @@
 import type { CompanyRecords } from "@/admin/input/records";
-import type { DocumentStore, HandlerContext } from "@/functions/src/types";
+import type { MemoryStore } from "@/dev/fakes/memoryStore";
+import type { HandlerContext } from "@/functions/src/types";
 import type { UserProfile } from "@/src/domain/company";
 
 /** What the generators of the demo company's history work on. */
 export interface HistoryContext {
-  store: DocumentStore;
+  store: MemoryStore;
   records: CompanyRecords;
   now: number;
   /** False keeps only the latest sheets and routine inspections. */

@@ -1,5 +1,4 @@
 import type { TagRecord } from "@/admin/input/records";
-import { writeDocuments } from "@/admin/server/documents";
 import { applyInspection } from "@/functions/src/inspections/applyInspection";
 import { readDocument } from "@/functions/src/readDocuments";
 import { applyTagChange } from "@/functions/src/tags/applyTagChange";
@@ -125,7 +124,7 @@ const runStep = async (
 
   if (step.kind === "inspect") {
     const path = getDocumentPath(companyId, "inspections", origin.id);
-    await writeDocuments(store, [{ path, data: buildInspection(tag, step, origin) }]);
+    store.putDocument(path, buildInspection(tag, step, origin), origin.finishedAt);
     await applyInspection(handlerContext, companyId, origin.id);
     return;
   }

@@ -1,4 +1,3 @@
-import { writeDocuments } from "@/admin/server/documents";
 import { readDocument } from "@/functions/src/readDocuments";
 import { acceptTimesheet } from "@/functions/src/timesheets/acceptTimesheet";
 import { reviewTimesheet } from "@/functions/src/timesheets/reviewTimesheet";
@@ -91,9 +90,7 @@ const runStep = async (
     createdAt: stored?.createdAt ?? time - HOUR_MS,
     submittedAt: isDraft ? null : time,
   };
-  await writeDocuments(store, [
-    { path: getDocumentPath(companyId, "timesheets", id), data: { ...stored, ...upload } },
-  ]);
+  store.putDocument(getDocumentPath(companyId, "timesheets", id), { ...stored, ...upload }, time);
   await acceptTimesheet(handlerContext, companyId, id);
 
   const result = await readSheet(context, id);

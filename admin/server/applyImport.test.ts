@@ -1,0 +1,350 @@
+import { createFakeMediaUrlSigner } from "@/dev/fakes/fakeMediaUrlSigner";
+import { createMemoryStore } from "@/dev/fakes/memoryStore";
+import { applyTagChange } from "@/functions/src/tags/applyTagChange";
+import type { TagChange } from "@/src/domain/tag";
+import { createFakeAccountService } from "@/tests/support/fakeAccountService";
+import { createImportDirectory, type FileOverrides } from "@/tests/support/importDirectory";
+
+import { deriveId, getSiteId, getUserId } from "../input/keys";
+import { formatProblem } from "../input/problems";
+import { readCompanyDirectory } from "../input/readCompanyDirectory";
+import { applyImport, type ImportOptions } from "./applyImport";
+import type { Account } from "./types";
+
+const COMPANY_ID = "example-scaffolding";
+const MARIA = "maria.lopez@example.com";
+const TAG_ID = deriveId({ site_code: "MILL", tag_number: "SC-0001" });
+
+const removeRows = (pattern: RegExp) => (text: string) =>
+  text
+    .split("\n")
+    .filter((row) => !pattern.test(row))
+    .join("\n");
+const resizeTag = { "tags.csv": (text: string) => text.replace("40 ft", "46 ft") };
+
+let fetchSpy: jest.SpyInstance;
+
+beforeEach(() => {
+  fetchSpy = jest.spyOn(globalThis, "fetch").mockResolvedValue(new Response());
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+const createScenario = (accounts?: Account[]) => {
+  const store = createMemoryStore();
+  const auth = createFakeAccountService(accounts);
+  const clock = { getTime: () => 1_800_000_000_000 };
+
+  const runImport = async (overrides?: FileOverrides, options?: ImportOptions) => {
+    const { input, errors } = readCompanyDirectory(createImportDirectory(overrides));
+    if (!input) throw new Error(errors.map(formatProblem).join("\n"));
+    const writtenCollections: (string | undefined)[] = [];
+    const linkedEmails: string[] = [];
+    store.onWrite = (path) => writtenCollections.push(path.split("/").at(-2));
+    const result = await applyImport(
+      {
+        store,
+        auth,
+        clock,
+        getMediaUrlSigner: () => createFakeMediaUrlSigner("http://127.0.0.1"),
+        reportProgress: () => {},
+        reportPasswordLink: (email) => linkedEmails.push(email),
+      },
+      input,
+      options,
+    );
+    return {
+      summary: result.summary,
+      errors: result.errors.map(formatProblem),
+      writtenCollections,
+      linkedEmails,
+    };
+  };
+
+  const listData = (collection: string) =>
+    [...store.documents]
+      .filter(([path]) => path.split("/").at(-2) === collection)
+      .map(([, { data }]) => data);
+  const findData = (collection: string, field: string, value: string) =>
+    listData(collection).find((data) => data[field] === value);
+
+  const changeTagInField = (tagId: string, change: TagChange) => {
+    const userId = getUserId(COMPANY_ID, MARIA);
+    const request = {
+      formatVersion: 1,
+      mutationId: "mutation-1",
+      authorId: userId,
+      tagId,
+      siteId: getSiteId("MILL"),
+      source: "map",
+      at: 0,
+      change,
+    };
+    return applyTagChange(
+      { store, clock, logger: { reportError: jest.fn() } },
+      { userId, companyId: COMPANY_ID },
+      request,
+    );
+  };
+
+  return { store, auth, runImport, listData, findData, changeTagInField };
+};
+
+const createImportedScenario = async () => {
+  const scenario = createScenario();
+  await scenario.runImport();
+  return scenario;
+};
+
+describe("repeated runs", () => {
+  test("writes, uploads and links nothing when the files are unchanged", async () => {
+    const { runImport } = await createImportedScenario();
+    fetchSpy.mockClear();
+
+    expect(await runImport()).toMatchObject({ writtenCollections: [], linkedEmails: [] });
+    expect(fetchSpy).not.toHaveBeenCalled();
+  });
+
+  test("writes only the record that differs", async () => {
+    const { runImport } = await createImportedScenario();
+
+    const result = await runImport({ "employees.csv": (text) => text.replace("Apprentice", "Scaffolder") });
+
+    expect(result).toMatchObject({
+      writtenCollections: ["employees"],
+      summary: { employees: { updated: 1, unchanged: 4 } },
+    });
+  });
+
+  test("compares collections larger than one page", async () => {
+    const { runImport } = createScenario();
+    const rows = Array.from({ length: 1200 }, (_, index) => `${2000 + index},Person ${index},,yes\n`);
+    const overrides = { "employees.csv": (text: string) => text + rows.join("") };
+    await runImport(overrides);
+
+    expect((await runImport(overrides)).summary?.employees).toMatchObject({ created: 0, unchanged: 1205 });
+  });
+
+  test.each([1, 4, 7, 8])(
+    "completes a run that was interrupted at transaction %i",
+    async (transactionNumber) => {
+      const { store, runImport } = createScenario();
+      const { runTransaction } = store;
+      let transactionCount = 0;
+      jest.spyOn(store, "runTransaction").mockImplementation((work) => {
+        transactionCount += 1;
+        return transactionCount === transactionNumber
+          ? Promise.reject(new Error("Connection lost"))
+          : runTransaction(work);
+      });
+      await expect(runImport()).rejects.toThrow("Connection lost");
+
+      const { errors, linkedEmails } = await runImport();
+
+      const listEntries = (documents: typeof store.documents) =>
+        [...documents].map(([path, { data }]) => [path, data]);
+      expect(listEntries(store.documents)).toEqual(
+        listEntries((await createImportedScenario()).store.documents),
+      );
+      expect([errors, linkedEmails.length]).toEqual([[], 3]);
+    },
+  );
+
+  test("writes nothing when the media server refuses a site map", async () => {
+    const { store, runImport } = createScenario();
+    fetchSpy.mockResolvedValue(new Response(null, { status: 403 }));
+
+    await expect(runImport()).rejects.toThrow("HTTP 403");
+
+    expect(store.documents.size).toBe(0);
+  });
+});
+
+describe("deactivation", () => {
+  const truncatedFiles = { "employees.csv": removeRows(/0010[234]/), "rosters.csv": removeRows(/0010[234]/) };
+
+  test("deactivates a user whose row is gone", async () => {
+    const { runImport, findData } = await createImportedScenario();
+
+    await runImport({ "users.csv": removeRows(/maria/) });
+
+    expect(findData("users", "email", MARIA)).toMatchObject({ name: "María López", active: false });
+  });
+
+  test("reactivates a user whose row returns", async () => {
+    const { runImport, findData } = await createImportedScenario();
+    await runImport({ "users.csv": removeRows(/maria/) });
+
+    await runImport();
+
+    expect(findData("users", "email", MARIA)?.active).toBe(true);
+  });
+
+  test("refuses files that lack many active records", async () => {
+    const { runImport } = await createImportedScenario();
+
+    expect(await runImport(truncatedFiles)).toMatchObject({
+      writtenCollections: [],
+      errors: [
+        expect.stringContaining("employees.csv: 3 of the 4 active"),
+        expect.stringContaining("rosters.csv: 3 of the 4 active"),
+      ],
+    });
+  });
+
+  test("accepts those files with allowsMassDeactivation", async () => {
+    const { runImport } = await createImportedScenario();
+
+    const { summary } = await runImport(truncatedFiles, { allowsMassDeactivation: true });
+
+    expect(summary?.employees?.deactivated).toBe(3);
+  });
+
+  test("accepts any number of rows that are marked inactive", async () => {
+    const { runImport } = await createImportedScenario();
+
+    const { summary } = await runImport({ "employees.csv": (text) => text.replaceAll(",yes", ",no") });
+
+    expect(summary?.employees?.deactivated).toBe(4);
+  });
+});
+
+describe("accounts", () => {
+  test.each([
+    ["a self-registered account", "random-uid"],
+    ["another company's account", getUserId("other-company", MARIA)],
+  ])("gives %s no access and imports the other users", async (_name, uid) => {
+    const { runImport, listData } = createScenario([{ uid, email: MARIA }]);
+
+    const { errors, linkedEmails } = await runImport();
+
+    expect(errors).toEqual([
+      expect.stringContaining(`"${MARIA}" has an account that this company did not issue`),
+    ]);
+    expect(listData("users").map(({ email }) => email)).toEqual([
+      "ken.adams@example.com",
+      "ruth.clark@example.com",
+    ]);
+    expect(linkedEmails).not.toContain(MARIA);
+  });
+
+  test("issues no account to an inactive user", async () => {
+    const { auth, runImport } = createScenario();
+
+    await runImport({ "users.csv": (text) => text.replace("J-100,yes", "J-100,no") });
+
+    expect(auth.accounts.map(({ email }) => email)).toEqual([
+      "ken.adams@example.com",
+      "ruth.clark@example.com",
+    ]);
+  });
+
+  test("recreates a deleted account and rewrites its document", async () => {
+    const { auth, runImport } = await createImportedScenario();
+    auth.accounts.shift();
+
+    expect(await runImport()).toMatchObject({ linkedEmails: [MARIA], writtenCollections: ["users"] });
+  });
+
+  test("reports no link when the user has changed the account's email", async () => {
+    const { runImport } = createScenario([{ uid: getUserId(COMPANY_ID, MARIA), email: "maria@example.org" }]);
+
+    expect((await runImport()).linkedEmails).toEqual(["ken.adams@example.com", "ruth.clark@example.com"]);
+  });
+});
+
+describe("checklists", () => {
+  const ownFrameChecklist = {
+    "checklists.csv": (text: string) => `${text}frame,braces,Frames,Braces on,,,,,\n`,
+  };
+
+  test("adds the five default templates to the company's own", async () => {
+    const { listData } = await createImportedScenario();
+
+    expect(listData("checklistTemplates").map(({ id }) => id)).toEqual([
+      "frame",
+      "system",
+      "tube_and_clamp",
+      "mobile",
+      "suspended",
+      "stair_tower",
+    ]);
+  });
+
+  test("replaces the default template of a listed type", async () => {
+    const { runImport, findData } = createScenario();
+
+    await runImport(ownFrameChecklist);
+
+    expect(findData("checklistTemplates", "id", "frame")?.items).toMatchObject([
+      { id: "braces", text: { en: "Braces on" } },
+    ]);
+  });
+
+  test("keeps the stored templates when the file is absent", async () => {
+    const { runImport } = createScenario();
+    await runImport(ownFrameChecklist);
+
+    expect((await runImport({ "checklists.csv": null, "tags.csv": null })).writtenCollections).toEqual([]);
+  });
+});
+
+describe("tags", () => {
+  const fields = {
+    number: "sc-0001",
+    scaffoldType: "frame",
+    size: "",
+    description: "From the field",
+    lat: 29.721,
+    lng: -95.1,
+  };
+
+  test("reserves an imported number", async () => {
+    const { changeTagInField } = await createImportedScenario();
+
+    expect((await changeTagInField("new-tag", { kind: "create", fields })).refusal?.code).toBe(
+      "tagNumberTaken",
+    );
+  });
+
+  test("records a changed size in the tag's history", async () => {
+    const { runImport, listData } = await createImportedScenario();
+
+    await runImport(resizeTag);
+
+    expect(listData("tagEvents")).toMatchObject([
+      { field: "size", newValue: "14 × 7 × 46 ft", source: "import" },
+    ]);
+  });
+
+  test("keeps a failure when it updates a tag", async () => {
+    const { runImport, findData, changeTagInField } = await createImportedScenario();
+    await changeTagInField(TAG_ID, { kind: "fail", note: "Struck by a forklift" });
+
+    await runImport(resizeTag);
+
+    expect(findData("tags", "id", TAG_ID)).toMatchObject({
+      status: "failed",
+      size: "14 × 7 × 46 ft",
+      version: 2,
+    });
+  });
+
+  test("skips a tag that was edited in the field", async () => {
+    const { runImport, changeTagInField } = await createImportedScenario();
+    await changeTagInField(TAG_ID, { kind: "edit", version: 1, fields: { description: "North wall" } });
+
+    expect(await runImport(resizeTag)).toMatchObject({
+      writtenCollections: [],
+      summary: { tags: { skipped: 1 } },
+    });
+  });
+
+  test("skips a number that was created in the field", async () => {
+    const { runImport, changeTagInField } = createScenario();
+    await runImport({ "tags.csv": null });
+    await changeTagInField("new-tag", { kind: "create", fields });
+
+    expect((await runImport()).summary?.tags).toMatchObject({ created: 2, skipped: 1 });
+  });
+});
