@@ -52,6 +52,8 @@ export const INSPECTION = inspectionUploadSchema.parse(
     id: "inspection",
     siteId: "site",
     tagId: "tag",
+    inspectorId: "foreman",
+    inspectorName: "Fay Moss",
     items: [buildInspectionItem({ photoIds: ["photo"] })],
   }),
 );
