@@ -9,7 +9,7 @@ const MIN_NODE_VERSION = "20.19.0";
 const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome", "google-chrome-stable"];
 
 const findExecutable = (names: string[]): string | undefined => {
-  const directories = (process.env.PATH ?? "").split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? "").split(path.delimiter);
   return names.flatMap((name) => directories.map((directory) => path.join(directory, name))).find(existsSync);
 };
 

@@ -12,6 +12,8 @@ export const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
 export const OFFLINE_ENVIRONMENT = {
   EXPO_OFFLINE: "1",
   EXPO_NO_TELEMETRY: "1",
+  // Without it, the Expo CLI downloads the DevTools desktop app and announces itself on the network.
+  EXPO_UNSTABLE_HEADLESS: "1",
   METADATA_SERVER_DETECTION: "none",
   NO_UPDATE_NOTIFIER: "1",
   npm_config_offline: "true",

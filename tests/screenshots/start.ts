@@ -1,0 +1,12 @@
+import { signIn } from "@/tests/e2e/support/appDriver";
+import { capture } from "@/tests/e2e/support/capture";
+import { expect, test } from "@/tests/e2e/support/fixtures";
+
+test("captures sign-in and the first Home screen", async ({ company, openDevice }) => {
+  const page = await openDevice();
+  await expect(page.getByRole("button", { name: "Sign in" })).toBeVisible();
+  await capture(page, "sign-in");
+
+  await signIn(page, company.logins.foreman);
+  await capture(page, "home");
+});
