@@ -129,20 +129,21 @@ const writeUnlessSuperseded = (
 ): Promise<EditOutcome> =>
   account.database.write(async (db) => {
     const timesheet = await readTimesheet(db, timesheetId);
+    const { workingCopy } = await readEditor(db, timesheetId);
     const isCurrent =
       baseContent === null ||
-      (canEdit(account, timesheet) &&
-        isSameContent((await readEditor(db, timesheetId)).workingCopy ?? timesheet, baseContent));
+      (canEdit(account, timesheet) && isSameContent(workingCopy ?? timesheet, baseContent));
     if (isCurrent) {
       await write(db, timesheet);
       return "stored";
     }
     await deleteEditor(db, timesheetId);
-    if (content !== baseContent) {
+    const unsentContent = content === baseContent ? workingCopy : content;
+    if (unsentContent) {
       const { clock, createId } = account.dependencies;
       await db
         .insert(timesheetCopies)
-        .values({ id: createId(), timesheetId, createdAt: clock.getTime(), content });
+        .values({ id: createId(), timesheetId, createdAt: clock.getTime(), content: unsentContent });
     }
     return "superseded";
   });
