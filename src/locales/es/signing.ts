@@ -1,4 +1,87 @@
 import type { signing as source } from "../en/signing";
 import type { Translation } from "../translation";
 
-export const signing: Translation<typeof source> = {};
+export const signing: Translation<typeof source> = {
+  discard: "Descartar",
+  goBack: "Volver",
+  field: {
+    pad: "Recuadro de firma de {{name}}",
+    image: "Firma de {{name}}",
+    hints: {
+      empty: "Firme arriba",
+      tooShort: "Continúe. Es muy corto para una firma.",
+      tooManyStrokes: "Demasiados trazos. Borre y firme de nuevo.",
+    },
+  },
+  states: { signed: "Firmó", unsigned: "Sin firmar" },
+  list: {
+    subtitle: "{{date}} · Paso 5 de 5",
+    crew: "Cuadrilla · {{doneCount}} de {{total}} listos",
+    tapToSign: "Toque para firmar",
+    tapToChange: "Toque para cambiar",
+    foremanSignsLast: "Usted firma al final",
+    passTo: "Pasar a {{name}}",
+    signAsForeman: "Firmar como capataz",
+    submit: "Enviar",
+    noHours: "{{name}} no tiene horas en esta hoja.",
+    remove: "Quitar a {{name}}",
+    replaceTitle: "{{name}} ya firmó",
+    replaceMessage: "La firma nueva reemplaza la que está en la hoja.",
+    replace: "Firmar de nuevo",
+  },
+  pad: {
+    title: "Firmas",
+    progress: "{{position}} de {{total}} · pase el teléfono",
+    foremanProgress: "{{position}} de {{total}} · capataz",
+    otherLanguage: "English",
+    doneNext: "Listo · sigue {{name}}",
+    doneNextForeman: "Listo · sigue el capataz",
+    signAndSubmit: "Firmar y enviar",
+    discardTitle: "¿Descartar esta firma?",
+    discardMessage: "Aún no está en la hoja. Las demás firmas están guardadas.",
+  },
+  statement: {
+    crew: "{{hours}}, {{breaks}} y {{injury}}.",
+    affirmed: {
+      hours: "Estas horas son correctas",
+      breaks: "tomé mis descansos",
+      injury: "no me lesioné en este turno",
+    },
+    reported: {
+      hours: "Estas horas no son correctas",
+      breaks: "me faltó un descanso",
+      injury: "me lesioné en este turno",
+    },
+    foreman: "Esta hoja es un registro fiel de las horas de mi cuadrilla y de lo que reportaron.",
+  },
+  problems: {
+    title: "Reportar problema",
+    subtitle: "Marque lo que corresponda. Lo verán su capataz y la oficina.",
+    edit: "Editar mi reporte",
+    save: "Guardar reporte",
+    withdraw: "Retirar reporte",
+    noNote: "No se agregó ninguna nota.",
+    discardTitle: "¿Descartar lo que ingresó?",
+    discardMessage: "No se ha guardado en la hoja.",
+    options: { hours: "Mis horas están mal", breaks: "Me faltó un descanso", injury: "Me lesioné" },
+    notes: {
+      hours: "¿Cuántas deberían ser? (opcional)",
+      breaks: "¿Cuál descanso? (opcional)",
+      injury: "¿Qué pasó? (opcional)",
+    },
+    labels: { hours: "Horas incorrectas", breaks: "Faltó un descanso", injury: "Lesión reportada" },
+    reportedBy: {
+      hours: "{{name}} dice que las horas están mal",
+      breaks: "A {{name}} le faltó un descanso",
+      injury: "{{name}} reportó una lesión",
+    },
+  },
+  refusal: {
+    action: "No firma",
+    title: "¿Por qué no firma {{name}}?",
+    message: "Sus horas quedan en la hoja y el aprobador ve el motivo.",
+    options: { refused: "Se negó", not_present: "No está presente" },
+    states: { refused: "Se negó a firmar", not_present: "Ausente al firmar" },
+    summary: "No firmaron: {{names}}",
+  },
+};

@@ -1,0 +1,95 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { type StyleProp, View, type ViewStyle } from "react-native";
+
+import { AppText } from "@/src/components/AppText";
+import { Button } from "@/src/components/Button";
+import { encodeSignature, type SignatureRefusal } from "@/src/domain/signaturePath";
+import { useDependencies } from "@/src/hooks/useRuntime";
+import { useTheme } from "@/src/theme/ThemeProvider";
+import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
+import type { SignatureStroke } from "@/src/types/views";
+
+interface SignatureFieldProps {
+  signerName: string;
+  /** Receives the encoded path after each stroke, or null while the pad holds no acceptable signature. */
+  onChange: (path: string | null) => void;
+  /** A parent scroll view must set `scrollEnabled` to false while this reports true. */
+  onDrawingChange?: (isDrawing: boolean) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export const SignatureField = ({
+  signerName,
+  onChange,
+  onDrawingChange,
+  style,
+}: SignatureFieldProps): ReactElement => {
+  const { t } = useTranslation(["signing", "common"]);
+  const styles = useStyles(getStyles);
+  const { colors } = useTheme();
+  const { SignaturePad } = useDependencies();
+  const [padKey, setPadKey] = useState(0);
+  const [refusal, setRefusal] = useState<SignatureRefusal | null>("empty");
+
+  const handleStrokesChange = (strokes: SignatureStroke[]): void => {
+    const encoding = encodeSignature(strokes);
+    setRefusal(encoding.success ? null : encoding.reason);
+    onChange(encoding.success ? encoding.path : null);
+  };
+
+  const clearPad = (): void => {
+    setPadKey(padKey + 1);
+    handleStrokesChange([]);
+  };
+
+  return (
+    <View style={[styles.frame, style]}>
+      <View style={styles.baseline}>
+        <View style={styles.lineClip}>
+          <View style={styles.line} />
+        </View>
+        <AppText
+          variant="secondary"
+          color={refusal === null || refusal === "empty" ? "textSecondary" : "warning"}
+          aria-live="polite"
+          maxFontSizeMultiplier={1.4}
+        >
+          {t(`field.hints.${refusal ?? "empty"}`)}
+        </AppText>
+      </View>
+      <SignaturePad
+        key={padKey}
+        inkColor={colors.textPrimary}
+        accessibilityLabel={t("field.pad", { name: signerName })}
+        onStrokesChange={handleStrokesChange}
+        onDrawingChange={onDrawingChange}
+      />
+      {refusal !== "empty" && (
+        <Button variant="text" label={t("common:actions.clear")} onPress={clearPad} style={styles.clear} />
+      )}
+    </View>
+  );
+};
+
+const getStyles = createStyleFactory(({ colors, spacing, radius }) => ({
+  frame: {
+    minHeight: 200,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+    overflow: "hidden",
+  },
+  baseline: {
+    position: "absolute",
+    left: spacing.xl,
+    right: spacing.xl,
+    bottom: spacing.lg,
+    gap: spacing.sm,
+  },
+  // iOS draws a dashed border only when all four sides have one, so the other three are clipped.
+  lineClip: { height: 1, overflow: "hidden" },
+  line: { height: 4, borderWidth: 1, borderStyle: "dashed", borderColor: colors.controlBorder },
+  clear: { position: "absolute", top: 0, right: spacing.sm },
+}));
