@@ -1,3 +1,7 @@
 import type { FeatureRoutes } from "@/app/navigation/routes";
 
-export const wizardRoutes: FeatureRoutes = { screens: {} };
+import { TimesheetWizardScreen } from "./timesheet-wizard";
+
+export const wizardRoutes: FeatureRoutes = {
+  screens: { TimesheetWizard: { component: TimesheetWizardScreen } },
+};
