@@ -12,6 +12,8 @@ export interface MemoryStore extends DocumentStore {
   putDocument(path: string, data: Data, updatedAt?: number): void;
   /** Runs after each write of a document. */
   onWrite: (path: string, data: Data) => void;
+  /** Runs before each query, and can throw to refuse it. */
+  onQuery: (query: DocumentQuery) => void;
 }
 
 /** Copies `value`, and rejects what Firestore rejects. */
@@ -71,12 +73,18 @@ export const createMemoryStore = (
   const reader: DocumentReader = {
     getDocuments: async (paths) =>
       paths.map((path) => documents.get(path)).map((document) => (document ? copyDocument(document) : null)),
-    queryDocuments: async (query) => runQuery(documents, query),
+    queryDocuments: async (query) => {
+      store.onQuery(query);
+      return runQuery(documents, query);
+    },
   };
 
-  const putDocument: MemoryStore["putDocument"] = (path, data, updatedAt) => {
+  const createWriteTime = (): number => {
     lastWriteMicros = Math.max(lastWriteMicros + 1, clock.getTime() * 1000);
-    const updatedAtMicros = updatedAt === undefined ? lastWriteMicros : updatedAt * 1000;
+    return lastWriteMicros;
+  };
+
+  const writeDocument = (path: string, data: Data, updatedAtMicros: number): void => {
     const id = path.slice(path.lastIndexOf("/") + 1);
     documents.set(path, copyDocument({ id, updatedAtMicros, data }));
     store.onWrite(path, data);
@@ -106,8 +114,9 @@ export const createMemoryStore = (
       },
       deleteDocument: (path) => void writes.set(path, null),
     });
+    const updatedAtMicros = createWriteTime();
     for (const [path, data] of writes) {
-      if (data) putDocument(path, data);
+      if (data) writeDocument(path, data, updatedAtMicros);
       else documents.delete(path);
     }
     return result;
@@ -116,8 +125,10 @@ export const createMemoryStore = (
   const store: MemoryStore = {
     ...reader,
     documents,
-    putDocument,
+    putDocument: (path, data, updatedAt) =>
+      writeDocument(path, data, updatedAt === undefined ? createWriteTime() : updatedAt * 1000),
     onWrite: () => undefined,
+    onQuery: () => undefined,
     runTransaction: (work) => {
       const result = queueTail.then(() => commitTransaction(work));
       queueTail = result.catch(() => undefined);

@@ -1,23 +1,23 @@
 import { createMemoryStore } from "@/dev/fakes/memoryStore";
-import { type Company, userSchema } from "@/src/domain/company";
+import type { Company } from "@/src/domain/company";
 import {
   type CollectionName,
   getCollectionPath,
   getCompanyPath,
   getDocumentPath,
 } from "@/src/domain/documents";
-import { type AuthIdentity, type AuthService, ServerError } from "@/src/types/server";
 import type { KeyValueStore } from "@/src/types/storage";
 
 import { buildCompany, COMPANY_ID, TEST_TIME } from "./builders";
+import { createFakeAuthServer } from "./fakeAuth";
 import { createFakeLogger } from "./fakeDevice";
 import { createFakeMediaStore } from "./fakeMediaStore";
-import { REFERENCE_DOCUMENTS, TEST_PASSWORD } from "./fixtures";
+import { REFERENCE_DOCUMENTS } from "./fixtures";
 import { createMemoryGateway } from "./memoryGateway";
+import { findQueryIndex } from "./queryIndexes";
 import { createServerHandlers } from "./serverHandlers";
 import { createTestClock } from "./testClock";
 
-const AUTH_USER_KEY = "authUserId";
 const REFERENCE_DATA_TIME = TEST_TIME - 3_600_000;
 
 interface TestServerOptions {
@@ -59,57 +59,19 @@ export const createTestServer = ({ company, hasManualTriggers, startTime }: Test
   for (const [collection, records] of REFERENCE_DOCUMENTS) {
     records.forEach((record) => putDocument(collection, record, REFERENCE_DATA_TIME));
   }
+  store.onQuery = findQueryIndex;
   store.onWrite = (path) => {
     pendingPaths.push(path);
     if (!hasManualTriggers) void runTriggers();
   };
 
-  const expiredUserIds = new Set<string>();
-  const passwordResetEmails: string[] = [];
+  const authServer = createFakeAuthServer(clock, async (email) =>
+    listData("users").find((data) => data.email === email),
+  );
 
-  /** One device's Auth client and gateway. Like Firebase, it keeps its user in `secureStore`. */
+  /** One device's Auth client and gateway. */
   const connectClient = (secureStore: KeyValueStore, getIsOnline: () => boolean) => {
-    let userId: string | null = null;
-    const createIdentity = (id: string): AuthIdentity => ({
-      userId: id,
-      companyId: COMPANY_ID,
-      issuedAt: clock.getTime(),
-    });
-    const assertIsOnline = (): void => {
-      if (!getIsOnline()) throw new ServerError("unreachable", "The device is offline");
-    };
-
-    const auth: AuthService = {
-      signIn: async (email, password) => {
-        assertIsOnline();
-        const user = userSchema.safeParse(
-          listData("users").find((data) => data.email === email.toLowerCase()),
-        ).data;
-        if (!user || password !== TEST_PASSWORD)
-          throw new ServerError("invalidCredentials", `Refused "${email}"`);
-        if (!user.active) throw new ServerError("accountDisabled", `User "${user.id}" is disabled`);
-        expiredUserIds.delete(user.id);
-        userId = user.id;
-        await secureStore.setItem(AUTH_USER_KEY, user.id);
-        return createIdentity(user.id);
-      },
-      signOut: async () => {
-        userId = null;
-        await secureStore.removeItem(AUTH_USER_KEY);
-      },
-      sendPasswordReset: async (email) => {
-        assertIsOnline();
-        passwordResetEmails.push(email);
-      },
-      getIdentity: async () => {
-        userId = await secureStore.getItem(AUTH_USER_KEY);
-        assertIsOnline();
-        if (userId === null || expiredUserIds.has(userId))
-          throw new ServerError("sessionExpired", "No valid token");
-        return createIdentity(userId);
-      },
-    };
-    const getCaller = () => ({ userId: userId ?? "signed-out", companyId: COMPANY_ID });
+    const { auth, getCaller } = authServer.connectClient(secureStore, getIsOnline);
     return { auth, server: createMemoryGateway(store, getCaller, handlers.handleCall) };
   };
 
@@ -119,14 +81,14 @@ export const createTestServer = ({ company, hasManualTriggers, startTime }: Test
     logger,
     mediaStore: createFakeMediaStore(),
     pushMessages: handlers.pushMessages,
-    passwordResetEmails,
+    passwordResetEmails: authServer.passwordResetEmails,
     connectClient,
     runTriggers,
+    handleWrite: handlers.handleWrite,
     putDocument,
     listData,
     getData: (collection: CollectionName, id: string) =>
       store.documents.get(getDocumentPath(COMPANY_ID, collection, id))?.data,
-    /** Makes the user's token refreshes fail until they sign in again, as a changed password does. */
-    expireSession: (userId: string): void => void expiredUserIds.add(userId),
+    expireSession: authServer.expireSession,
   };
 };
