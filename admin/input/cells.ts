@@ -70,12 +70,10 @@ const createDegreesCell = (maxDegrees: number): z.ZodType<number, string> =>
   requiredCell
     .transform((text) => text.replace(",", ".").replace("−", "-"))
     .pipe(
-      z
-        .string()
-        .regex(DECIMAL_PATTERN, {
-          error: "is not a number of decimal degrees, such as -122.0915",
-          abort: true,
-        }),
+      z.string().regex(DECIMAL_PATTERN, {
+        error: "is not a number of decimal degrees, such as -122.0915",
+        abort: true,
+      }),
     )
     .transform(Number)
     .refine((degrees) => Math.abs(degrees) <= maxDegrees, `is outside -${maxDegrees} to ${maxDegrees}`);

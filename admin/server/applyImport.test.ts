@@ -1,26 +1,12 @@
-import { createFakeMediaUrlSigner } from "@/dev/fakes/fakeMediaUrlSigner";
-import { createMemoryStore } from "@/dev/fakes/memoryStore";
-import { applyTagChange } from "@/functions/src/tags/applyTagChange";
-import type { TagChange } from "@/src/domain/tag";
-import { createFakeAccountService } from "@/tests/support/fakeAccountService";
-import { createImportDirectory, type FileOverrides } from "@/tests/support/importDirectory";
+import { COMPANY_ID, createImportedScenario, createScenario, MARIA } from "@/tests/support/importScenario";
 
-import { deriveId, getSiteId, getUserId } from "../input/keys";
-import { formatProblem } from "../input/problems";
-import { readCompanyDirectory } from "../input/readCompanyDirectory";
-import { applyImport, type ImportOptions } from "./applyImport";
-import type { Account } from "./types";
-
-const COMPANY_ID = "example-scaffolding";
-const MARIA = "maria.lopez@example.com";
-const TAG_ID = deriveId({ site_code: "MILL", tag_number: "SC-0001" });
+import { getUserId } from "../input/keys";
 
 const removeRows = (pattern: RegExp) => (text: string) =>
   text
     .split("\n")
     .filter((row) => !pattern.test(row))
     .join("\n");
-const resizeTag = { "tags.csv": (text: string) => text.replace("40 ft", "46 ft") };
 
 let fetchSpy: jest.SpyInstance;
 
@@ -29,72 +15,6 @@ beforeEach(() => {
 });
 
 afterEach(() => jest.restoreAllMocks());
-
-const createScenario = (accounts?: Account[]) => {
-  const store = createMemoryStore();
-  const auth = createFakeAccountService(accounts);
-  const clock = { getTime: () => 1_800_000_000_000 };
-
-  const runImport = async (overrides?: FileOverrides, options?: ImportOptions) => {
-    const { input, errors } = readCompanyDirectory(createImportDirectory(overrides));
-    if (!input) throw new Error(errors.map(formatProblem).join("\n"));
-    const writtenCollections: (string | undefined)[] = [];
-    const linkedEmails: string[] = [];
-    store.onWrite = (path) => writtenCollections.push(path.split("/").at(-2));
-    const result = await applyImport(
-      {
-        store,
-        auth,
-        clock,
-        getMediaUrlSigner: () => createFakeMediaUrlSigner("http://127.0.0.1"),
-        reportProgress: () => {},
-        reportPasswordLink: (email) => linkedEmails.push(email),
-      },
-      input,
-      options,
-    );
-    return {
-      summary: result.summary,
-      errors: result.errors.map(formatProblem),
-      writtenCollections,
-      linkedEmails,
-    };
-  };
-
-  const listData = (collection: string) =>
-    [...store.documents]
-      .filter(([path]) => path.split("/").at(-2) === collection)
-      .map(([, { data }]) => data);
-  const findData = (collection: string, field: string, value: string) =>
-    listData(collection).find((data) => data[field] === value);
-
-  const changeTagInField = (tagId: string, change: TagChange) => {
-    const userId = getUserId(COMPANY_ID, MARIA);
-    const request = {
-      formatVersion: 1,
-      mutationId: "mutation-1",
-      authorId: userId,
-      tagId,
-      siteId: getSiteId("MILL"),
-      source: "map",
-      at: 0,
-      change,
-    };
-    return applyTagChange(
-      { store, clock, logger: { reportError: jest.fn() } },
-      { userId, companyId: COMPANY_ID },
-      request,
-    );
-  };
-
-  return { store, auth, runImport, listData, findData, changeTagInField };
-};
-
-const createImportedScenario = async () => {
-  const scenario = createScenario();
-  await scenario.runImport();
-  return scenario;
-};
 
 describe("repeated runs", () => {
   test("writes, uploads and links nothing when the files are unchanged", async () => {
@@ -286,65 +206,5 @@ describe("checklists", () => {
     await runImport(ownFrameChecklist);
 
     expect((await runImport({ "checklists.csv": null, "tags.csv": null })).writtenCollections).toEqual([]);
-  });
-});
-
-describe("tags", () => {
-  const fields = {
-    number: "sc-0001",
-    scaffoldType: "frame",
-    size: "",
-    description: "From the field",
-    lat: 29.721,
-    lng: -95.1,
-  };
-
-  test("reserves an imported number", async () => {
-    const { changeTagInField } = await createImportedScenario();
-
-    expect((await changeTagInField("new-tag", { kind: "create", fields })).refusal?.code).toBe(
-      "tagNumberTaken",
-    );
-  });
-
-  test("records a changed size in the tag's history", async () => {
-    const { runImport, listData } = await createImportedScenario();
-
-    await runImport(resizeTag);
-
-    expect(listData("tagEvents")).toMatchObject([
-      { field: "size", newValue: "14 × 7 × 46 ft", source: "import" },
-    ]);
-  });
-
-  test("keeps a failure when it updates a tag", async () => {
-    const { runImport, findData, changeTagInField } = await createImportedScenario();
-    await changeTagInField(TAG_ID, { kind: "fail", note: "Struck by a forklift" });
-
-    await runImport(resizeTag);
-
-    expect(findData("tags", "id", TAG_ID)).toMatchObject({
-      status: "failed",
-      size: "14 × 7 × 46 ft",
-      version: 2,
-    });
-  });
-
-  test("skips a tag that was edited in the field", async () => {
-    const { runImport, changeTagInField } = await createImportedScenario();
-    await changeTagInField(TAG_ID, { kind: "edit", version: 1, fields: { description: "North wall" } });
-
-    expect(await runImport(resizeTag)).toMatchObject({
-      writtenCollections: [],
-      summary: { tags: { skipped: 1 } },
-    });
-  });
-
-  test("skips a number that was created in the field", async () => {
-    const { runImport, changeTagInField } = createScenario();
-    await runImport({ "tags.csv": null });
-    await changeTagInField("new-tag", { kind: "create", fields });
-
-    expect((await runImport()).summary?.tags).toMatchObject({ created: 2, skipped: 1 });
   });
 });

@@ -6,14 +6,10 @@ import { createFirestoreStore } from "@/functions/src/firestoreStore";
 import { createS3UrlSigner } from "@/functions/src/media/s3UrlSigner";
 import type { MediaUrlSigner } from "@/functions/src/types";
 
+import { getRequiredVariable } from "../environment";
 import type { ImportDependencies } from "./types";
 
-const getVariable = (name: string): string => {
-  const value = process.env[name];
-  if (!value)
-    throw new Error(`Uploading a site map needs the environment variable ${name}. See docs/import.md`);
-  return value;
-};
+const getVariable = (name: string): string => getRequiredVariable(process.env, name, "Uploading a site map");
 
 const getMediaUrlSigner = (): MediaUrlSigner =>
   createS3UrlSigner({

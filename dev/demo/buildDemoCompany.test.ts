@@ -3,6 +3,7 @@ import path from "node:path";
 import type { DocumentWrite } from "@/admin/server/documents";
 import { createFakeMediaUrlSigner } from "@/dev/fakes/fakeMediaUrlSigner";
 import { getLocalDate } from "@/src/domain/dates";
+import { isSignaturePath } from "@/src/domain/signaturePath";
 import { tagSchema } from "@/src/domain/tag";
 import { getDueCutoff, getTagState } from "@/src/domain/tagDue";
 import { timesheetSchema } from "@/src/domain/timesheet";
@@ -10,6 +11,7 @@ import { createFakeAccountService } from "@/tests/support/fakeAccountService";
 
 import { buildDemoCompany, readDemoDirectory } from "./buildDemoCompany";
 import { DEMO_COMPANY_ID, DEMO_LOGINS, OTHER_COMPANY_ID } from "./logins";
+import { drawSignature } from "./signatures";
 
 const input = readDemoDirectory(path.join(__dirname, DEMO_COMPANY_ID));
 
@@ -24,6 +26,12 @@ test("every login matches a row of users.csv", () => {
   expect([...input.records.users, ...otherUsers]).toMatchObject(
     Object.values(DEMO_LOGINS).map(({ name, email, roles }) => ({ name, email, roles })),
   );
+});
+
+test("draws a valid signature for every person", () => {
+  const { employees, users } = input.records;
+
+  expect([...employees, ...users].filter(({ name }) => !isSignaturePath(drawSignature(name)))).toEqual([]);
 });
 
 describe.each(["2027-01-11T06:45", "2027-03-16T00:05", "2027-11-07T23:55"])("built at %s", (localTime) => {

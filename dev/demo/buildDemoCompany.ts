@@ -51,7 +51,13 @@ export const buildDemoCompany = async (
   if (errors.length > 0) throw createInputError(errors);
 
   if (historySize !== "none") {
-    const context = { store, records, now, hasFullHistory: historySize === "full" };
+    const context = {
+      store,
+      mediaUrlSigner: services.getMediaUrlSigner(),
+      records,
+      now,
+      hasFullHistory: historySize === "full",
+    };
     await addTimesheetHistory(context);
     await addTagHistory(context);
   }

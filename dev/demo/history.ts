@@ -1,11 +1,12 @@
 import type { CompanyRecords } from "@/admin/input/records";
 import type { MemoryStore } from "@/dev/fakes/memoryStore";
-import type { HandlerContext } from "@/functions/src/types";
+import type { HandlerContext, MediaUrlSigner } from "@/functions/src/types";
 import type { UserProfile } from "@/src/domain/company";
 
 /** What the generators of the demo company's history work on. */
 export interface HistoryContext {
   store: MemoryStore;
+  mediaUrlSigner: MediaUrlSigner;
   records: CompanyRecords;
   now: number;
   /** False keeps only the latest sheets and routine inspections. */

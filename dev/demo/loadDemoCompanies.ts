@@ -6,6 +6,7 @@ import { type App, getApps, initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 
+import { getRequiredVariable } from "@/admin/environment";
 import { SETTINGS_FILE_NAME } from "@/admin/input/settings";
 import { REQUIRED_FILE_NAMES } from "@/admin/input/tables";
 import { writeDocuments } from "@/admin/server/documents";
@@ -31,11 +32,8 @@ export interface DemoCopy {
   logins: Record<Exclude<DemoLoginKey, "otherCompanyForeman">, DemoLogin>;
 }
 
-const getVariable = (name: string): string => {
-  const value = process.env[name];
-  if (!value) throw new Error(`The demo company loads only into the emulators, but ${name} is not set`);
-  return value;
-};
+const getVariable = (name: string): string =>
+  getRequiredVariable(process.env, name, "Loading the demo company");
 
 const getEmulatorApp = (): App => {
   // Without both addresses, firebase-admin would put the test logins into a real project.

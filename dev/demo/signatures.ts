@@ -1,7 +1,6 @@
 const BOX = { left: 24, width: 220, baseline: 80 };
-const POINTS_PER_LOOP = 12;
+const POINTS_PER_LOOP = 16;
 const MAX_LOOP_COUNT = 8;
-const SLANT = 0.3;
 
 const getLoopHeight = (letter: string): number => {
   if (letter !== letter.toLowerCase()) return 58;
@@ -18,14 +17,16 @@ export const drawSignature = (name: string): string => {
       .join(""),
   ].slice(0, MAX_LOOP_COUNT);
   const loopWidth = BOX.width / MAX_LOOP_COUNT;
+  const slant = (name.charCodeAt(0) % 7) / 10 - 0.05;
+  const tallCurl = 5 + (name.charCodeAt(1) % 4) * 4;
   const points = letters.flatMap((letter, letterIndex) => {
     const height = getLoopHeight(letter);
-    const curl = Math.abs(height) > 24 ? 12 : 2 + (letter.charCodeAt(0) % 6);
+    const curl = Math.abs(height) > 24 ? tallCurl : 2 + (letter.charCodeAt(0) % 6);
     return Array.from({ length: POINTS_PER_LOOP }, (_, pointIndex) => {
       const progress = pointIndex / POINTS_PER_LOOP;
       const angle = 2 * Math.PI * progress;
       const rise = (height * (1 - Math.cos(angle))) / 2;
-      const x = BOX.left + (letterIndex + progress) * loopWidth + curl * Math.sin(angle) + SLANT * rise;
+      const x = BOX.left + (letterIndex + progress) * loopWidth + curl * Math.sin(angle) + slant * rise;
       return `${Math.round(x)} ${Math.round(BOX.baseline - rise - letterIndex)}`;
     });
   });

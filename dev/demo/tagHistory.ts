@@ -1,4 +1,7 @@
+import path from "node:path";
+
 import type { TagRecord } from "@/admin/input/records";
+import { uploadImage } from "@/admin/server/siteMaps";
 import { applyInspection } from "@/functions/src/inspections/applyInspection";
 import { readDocument } from "@/functions/src/readDocuments";
 import { applyTagChange } from "@/functions/src/tags/applyTagChange";
@@ -11,7 +14,9 @@ import {
   INSPECTION_FORMAT_VERSION,
   type InspectionItem,
   type InspectionUpload,
+  type PhotoLink,
 } from "@/src/domain/inspection";
+import { getPhotoKey } from "@/src/domain/media";
 import { hasSiteAccess, isSupervisor } from "@/src/domain/permissions";
 import {
   type Tag,
@@ -57,7 +62,7 @@ const buildInspection = (
       answer: note ? "fail" : safeAnswer,
       isBulkPass: false,
       note,
-      photoIds: [],
+      photoIds: note ? (step.photoIds ?? []) : [],
     };
   });
   return {
@@ -84,7 +89,7 @@ const buildInspection = (
     locationSource: "gps",
     result: getInspectionResult(items),
     items,
-    photoIds: [],
+    photoIds: items.flatMap((item) => item.photoIds),
     actionTaken: step.actionTaken ?? "",
     furtherAction: step.furtherAction ?? "",
     signatures: [
@@ -97,6 +102,19 @@ const buildInspection = (
       },
     ],
   };
+};
+
+const addPhotos = async (
+  { store, mediaUrlSigner, records }: HistoryContext,
+  { id: inspectionId, siteId, inspectorId, photoIds }: InspectionUpload,
+): Promise<void> => {
+  const companyId = records.company.id;
+  for (const photoId of photoIds) {
+    const remoteRef = getPhotoKey({ companyId, inspectionId, photoId });
+    await uploadImage(mediaUrlSigner, remoteRef, path.join(__dirname, "photos", `${photoId}.jpg`), "jpg");
+    const link: PhotoLink = { id: photoId, inspectionId, siteId, inspectorId, remoteRef };
+    store.putDocument(getDocumentPath(companyId, "photos", photoId), link);
+  }
 };
 
 const buildChange = (tag: Tag, step: ChangeStep): TagChange => {
@@ -123,8 +141,13 @@ const runStep = async (
   );
 
   if (step.kind === "inspect") {
-    const path = getDocumentPath(companyId, "inspections", origin.id);
-    store.putDocument(path, buildInspection(tag, step, origin), origin.finishedAt);
+    const inspection = buildInspection(tag, step, origin);
+    store.putDocument(
+      getDocumentPath(companyId, "inspections", inspection.id),
+      inspection,
+      origin.finishedAt,
+    );
+    await addPhotos(context, inspection);
     await applyInspection(handlerContext, companyId, origin.id);
     return;
   }

@@ -6,6 +6,8 @@ export interface InspectionStep {
   kind: "inspect";
   /** Notes by the id of each failed checklist item. A pass has none. */
   failures?: Record<string, string>;
+  /** The failed item's photos, as file names in photos/ without ".jpg". */
+  photoIds?: string[];
   actionTaken?: string;
   furtherAction?: string;
 }
@@ -40,6 +42,7 @@ export const TAG_PLANS: Record<string, TagStep[]> = {
       daysAgo: 0,
       userName: foreman,
       failures: { guardrails: "Midrail missing on north side, lift 3." },
+      photoIds: ["missing-midrail", "open-coupler"],
       actionTaken: "Closed the ladder and hung the red tag.",
       furtherAction: "Replace the midrail and inspect again.",
     },

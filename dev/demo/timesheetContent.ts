@@ -1,18 +1,19 @@
 import type { CompanyRecords } from "@/admin/input/records";
+import { getStatement } from "@/app/timesheets/wizard/signatures/signingText";
 import type { UserProfile } from "@/src/domain/company";
 import { MINUTE_MS } from "@/src/domain/dates";
 import { getTotalHours, sumHours } from "@/src/domain/hoursTotals";
 import { NO_KNOWN_HOURS, splitColumnHours } from "@/src/domain/overtime";
-import {
-  type LaborColumn,
-  type LaborLine,
-  type ReportedProblem,
-  STATEMENT_PARTS,
-  type TimesheetContent,
-  type TimesheetExtra,
-  type TimesheetSignature,
-} from "@/src/domain/timesheet";
+import type { LaborColumn, LaborLine, TimesheetContent, TimesheetExtra } from "@/src/domain/timesheet";
 import { createColumn, createExtra, createLaborLine } from "@/src/domain/timesheetColumns";
+import {
+  getForemanSigner,
+  listCrewSigners,
+  recordProblems,
+  recordSignature,
+  type SigningInput,
+} from "@/src/domain/timesheetSigning";
+import { createI18n } from "@/src/locales/createI18n";
 
 import { getRequired } from "./history";
 import { drawSignature } from "./signatures";
@@ -21,6 +22,8 @@ import type { CrewPlan, SheetVariation } from "./timesheetPlans";
 const SQUARE_FEET_PER_HOUR = 18;
 const SECOND_COLUMN_HOURS = 3;
 const SECOND_COLUMN_CREW_COUNT = 3;
+
+const translateSigning = createI18n("en").getFixedT("en", "signing");
 
 export interface SheetDraft {
   plan: CrewPlan;
@@ -113,41 +116,18 @@ export const signContent = (
   submittedAt: number,
 ): TimesheetContent => {
   const { problem, refusedBy } = variation;
-  const reportedProblems: ReportedProblem[] = content.crew.flatMap(({ employeeId, name }) =>
-    problem?.name === name
-      ? [{ signerId: employeeId, signerName: name, part: problem.part, note: problem.note }]
-      : [],
-  );
-  const signers = [
-    ...content.crew.map(({ employeeId, name }) => ({
-      signerId: employeeId,
-      signerName: name,
-      signerRole: "crew" as const,
-    })),
-    { signerId: foreman.id, signerName: foreman.name, signerRole: "foreman" as const },
-  ];
+  const reporter = listCrewSigners(content).find(({ name }) => name === problem?.name);
+  const reportedContent =
+    reporter && problem ? { ...content, ...recordProblems(content, reporter, [problem]) } : content;
+  const signers = [...listCrewSigners(reportedContent), getForemanSigner(reportedContent, foreman)];
 
-  const signatures = signers.map((signer, index): TimesheetSignature => {
-    const refused = signer.signerName === refusedBy;
-    const affirmedParts = STATEMENT_PARTS.filter(
-      (part) => !refused && (problem?.name !== signer.signerName || problem.part !== part),
-    );
-    const lines = content.laborLines.filter(
-      (line) => signer.signerRole === "foreman" || line.employeeId === signer.signerId,
-    );
-    return {
-      ...signer,
-      imageRef: refused ? "" : drawSignature(signer.signerName),
-      refused,
-      refusalReason: refused ? "refused" : null,
-      signedAt: submittedAt - (signers.length - index) * MINUTE_MS,
+  return signers.reduce((signedContent, signer, index) => {
+    const input: SigningInput = {
+      mark: signer.name === refusedBy ? { refusalReason: "refused" } : { path: drawSignature(signer.name) },
+      statement: getStatement(translateSigning, signer),
       locale: "en",
-      statement: affirmedParts.includes("injury")
-        ? "These hours are right, I took my breaks, and I was not hurt today."
-        : "These hours are right and I took my breaks.",
-      affirmedParts,
-      coveredHours: sumHours(lines),
     };
-  });
-  return { ...content, signatures, reportedProblems };
+    const signedAt = submittedAt - (signers.length - index) * MINUTE_MS;
+    return { ...signedContent, ...recordSignature(signedContent, signer, input, signedAt) };
+  }, reportedContent);
 };

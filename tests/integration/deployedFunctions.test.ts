@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { setTimeout as sleep } from "node:timers/promises";
 
 import { deleteApp, initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
@@ -7,20 +6,15 @@ import { getFirestore } from "firebase-admin/firestore";
 
 import { createFirestoreStore } from "@/functions/src/firestoreStore";
 import { createHandlerScenario } from "@/tests/support/handlerScenario";
+import { waitUntil } from "@/tests/support/waitUntil";
 
 const GCLOUD_PROJECT = process.env.GCLOUD_PROJECT;
 const FUNCTIONS_EMULATOR_HOST = process.env.FUNCTIONS_EMULATOR_HOST;
 const FIREBASE_AUTH_EMULATOR_HOST = process.env.FIREBASE_AUTH_EMULATOR_HOST;
-const POLL_INTERVAL_MS = 100;
 
 const app = initializeApp({ projectId: GCLOUD_PROJECT }, randomUUID());
 
 afterAll(() => deleteApp(app));
-
-/** Jest's test timeout bounds the wait. */
-const waitUntil = async (isDone: () => Promise<boolean>) => {
-  while (!(await isDone())) await sleep(POLL_INTERVAL_MS, undefined, { ref: false });
-};
 
 const postJson = async (url: string, body: unknown, idToken?: string) => {
   const headers = {

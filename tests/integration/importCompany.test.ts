@@ -24,7 +24,9 @@ import { createImportDirectory, EXAMPLE_DIRECTORY } from "@/tests/support/import
 import { createTestDevice } from "@/tests/support/testDevice";
 import { waitUntil } from "@/tests/support/waitUntil";
 
-const { FAKE_SERVICES_URL = "", FIREBASE_AUTH_EMULATOR_HOST, GCLOUD_PROJECT } = process.env;
+const FAKE_SERVICES_URL = process.env.FAKE_SERVICES_URL ?? "";
+const FIREBASE_AUTH_EMULATOR_HOST = process.env.FIREBASE_AUTH_EMULATOR_HOST;
+const GCLOUD_PROJECT = process.env.GCLOUD_PROJECT;
 const PASSWORD = "chosen-by-the-user";
 const SHEET_ID = "first-sheet";
 
