@@ -7,18 +7,24 @@ import { mapRoutes } from "@/app/map/routes";
 import { reportRoutes } from "@/app/reports/routes";
 import { timesheetRoutes } from "@/app/timesheets/routes";
 import { isApprover, isFieldUser } from "@/src/domain/permissions";
+import { useLocalQueryWith } from "@/src/hooks/useLocalQuery";
 import { useProfile } from "@/src/hooks/useProfile";
+import { countPendingApprovals } from "@/src/services/approvals";
 import { useIsWideLayout } from "@/src/theme/useIsWideLayout";
 
 import type { HomeTabParamList } from "./routes";
 import { TabBar } from "./TabBar";
-import { TabScreen } from "./TabScreen";
 
 const Tab = createBottomTabNavigator<HomeTabParamList>();
 
 export const HomeTabs = (): ReactElement => {
   const { user } = useProfile();
   const isWideLayout = useIsWideLayout();
+  const { data: pendingCount } = useLocalQueryWith(
+    { enabled: isApprover(user) },
+    countPendingApprovals,
+    null,
+  );
 
   return (
     <Tab.Navigator
@@ -28,15 +34,13 @@ export const HomeTabs = (): ReactElement => {
       screenOptions={{ headerShown: false, tabBarPosition: isWideLayout ? "left" : "bottom" }}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <Tab.Screen name="Timesheets" component={timesheetRoutes.tab ?? EmptyTab} />
+      <Tab.Screen name="Timesheets" component={timesheetRoutes.tab!} />
       {inspectionRoutes.tab && <Tab.Screen name="Inspections" component={inspectionRoutes.tab} />}
       {mapRoutes.tab && <Tab.Screen name="Map" component={mapRoutes.tab} />}
       {reportRoutes.tab && <Tab.Screen name="Reports" component={reportRoutes.tab} />}
       {approvalRoutes.tab && isApprover(user) && (
-        <Tab.Screen name="Approvals" component={approvalRoutes.tab} />
+        <Tab.Screen name="Approvals" component={approvalRoutes.tab} options={{ tabBarBadge: pendingCount }} />
       )}
     </Tab.Navigator>
   );
 };
-
-const EmptyTab = (): ReactElement => <TabScreen title="">{null}</TabScreen>;

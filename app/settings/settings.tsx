@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { useSignOut } from "@/app/auth/useSignOut";
 import type { RootScreenProps } from "@/app/navigation/routes";
 import { useLastSyncText } from "@/app/unsent/useLastSyncText";
-import { AppText } from "@/src/components/AppText";
 import { Button } from "@/src/components/Button";
 import { RowGroup } from "@/src/components/GroupedRow";
 import { IconSquare } from "@/src/components/IconSquare";
@@ -31,7 +30,15 @@ export const SettingsScreen = ({ navigation }: RootScreenProps<"Settings">): Rea
     updatePreferences(change).catch(toast.showError);
 
   return (
-    <Screen header={<ScreenHeader title={t("title")} onBack={() => navigation.goBack()} />}>
+    <Screen
+      header={
+        <ScreenHeader
+          title={t("title")}
+          subtitle={t("version", { version: system.appVersion })}
+          onBack={() => navigation.goBack()}
+        />
+      }
+    >
       <AccountCard />
 
       <SectionHeader title={t("theme.title")} />
@@ -84,9 +91,6 @@ export const SettingsScreen = ({ navigation }: RootScreenProps<"Settings">): Rea
         isLoading={isSigningOut}
         onPress={requestSignOut}
       />
-      <AppText variant="secondary" align="center">
-        {t("version", { version: system.appVersion })}
-      </AppText>
     </Screen>
   );
 };

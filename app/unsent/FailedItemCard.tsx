@@ -12,6 +12,7 @@ import { useToast } from "@/src/components/useToast";
 import { useCommand } from "@/src/hooks/useCommand";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import { useReasonText } from "@/src/hooks/useReasonText";
+import { discardMissingPhoto } from "@/src/services/photos";
 import {
   dismissRefusedReview,
   reopenRefusedTimesheet,
@@ -29,6 +30,7 @@ const useItemActions = (item: UnsentItem, title: string): ButtonProps[] => {
   const retry = useCommand(retryUnsentItem);
   const reopen = useCommand(reopenRefusedTimesheet);
   const dismiss = useCommand(dismissRefusedReview);
+  const discardPhoto = useCommand(discardMissingPhoto);
 
   const createAction = (label: string, onPress: () => void): ButtonProps => ({
     label,
@@ -36,6 +38,9 @@ const useItemActions = (item: UnsentItem, title: string): ButtonProps[] => {
     onPress,
   });
   const retryAction = createAction(t("common:actions.retry"), () => retry.mutate(item, { onError }));
+  if (item.lastError?.code === "photoMissing") {
+    return [createAction(t("dismiss"), () => discardPhoto.mutate(item.entityId, { onError }))];
+  }
   const timesheetId = item.entityId;
   if (item.outcome !== "refused" || item.op === "delete") return [retryAction];
 

@@ -4,6 +4,7 @@ import { ActivityIndicator, type StyleProp, type ViewStyle } from "react-native"
 import type { IconName } from "@/src/theme/icons";
 import type { ColorName } from "@/src/theme/palette";
 import { useTheme } from "@/src/theme/ThemeProvider";
+import { useIsLargeText } from "@/src/theme/useIsLargeText";
 import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
 
 import { AppText } from "./AppText";
@@ -49,6 +50,7 @@ export const Button = ({
 }: ButtonProps): ReactElement => {
   const styles = useStyles(getStyles);
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const color = isDisabled ? "textSecondary" : LABEL_COLORS[variant];
   const iconSize = size === "large" ? 22 : 20;
   return (
@@ -62,6 +64,7 @@ export const Button = ({
         styles[size],
         styles[variant],
         isDisabled && variant !== "text" && styles.disabled,
+        isLargeText && variant !== "text" && styles.largeText,
         style,
       ]}
     >
@@ -98,5 +101,6 @@ const getStyles = createStyleFactory(({ colors, spacing, radius, sizes }) => ({
   danger: { backgroundColor: colors.danger },
   dangerTonal: { backgroundColor: colors.dangerTint },
   disabled: { backgroundColor: colors.surfaceInset, borderColor: colors.divider },
+  largeText: { minWidth: sizes.largeTextMinWidth },
   label: { flexShrink: 1 },
 }));

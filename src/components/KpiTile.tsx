@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import type { IconName } from "@/src/theme/icons";
 import type { Tone } from "@/src/theme/theme";
+import { useIsLargeText } from "@/src/theme/useIsLargeText";
 import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
 
 import { AppText } from "./AppText";
@@ -27,11 +28,12 @@ export const KpiTile = ({
   isSelected = false,
 }: KpiTileProps): ReactElement => {
   const styles = useStyles(getStyles);
+  const isLargeText = useIsLargeText();
   return (
     <Card
       accessibilityLabel={`${label}: ${value}`}
       onPress={onPress}
-      style={[styles.tile, isSelected && styles.selected]}
+      style={[styles.tile, isLargeText && styles.largeTextTile, isSelected && styles.selected]}
     >
       <IconSquare icon={icon} tone={tone} size="small" />
       <View>
@@ -44,7 +46,8 @@ export const KpiTile = ({
   );
 };
 
-const getStyles = createStyleFactory(({ colors, spacing }) => ({
+const getStyles = createStyleFactory(({ colors, spacing, sizes }) => ({
   tile: { flex: 1, padding: spacing.md, gap: spacing.xs },
+  largeTextTile: { minWidth: sizes.largeTextMinWidth },
   selected: { borderColor: colors.primary },
 }));

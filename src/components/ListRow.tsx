@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 
+import { useIsLargeText } from "@/src/theme/useIsLargeText";
 import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
 
 import { AppText } from "./AppText";
@@ -40,6 +41,7 @@ export const ListRow = ({
   style,
 }: ListRowProps): ReactElement => {
   const styles = useStyles(getStyles);
+  const isLargeText = useIsLargeText();
   const rowStyle = [styles.row, isPadded && styles.padded, isSelected && styles.selected, style];
   const content = (
     <>
@@ -49,8 +51,9 @@ export const ListRow = ({
           {title}
         </AppText>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+        {trailing && isLargeText ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing && !isLargeText ? <View style={styles.trailing}>{trailing}</View> : null}
       {chevron && <Icon name={`chevron-${chevron}`} size={20} />}
     </>
   );
@@ -76,5 +79,6 @@ const getStyles = createStyleFactory(({ colors, spacing }) => ({
   padded: { minHeight: 64, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   selected: { backgroundColor: colors.primaryTint },
   text: { flex: 1 },
+  stackedTrailing: { alignItems: "flex-start", gap: spacing.xs, paddingTop: spacing.xs },
   trailing: { maxWidth: "55%", alignItems: "flex-end", gap: spacing.xs },
 }));

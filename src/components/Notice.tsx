@@ -81,6 +81,6 @@ const getStyles = createStyleFactory(({ spacing, radius }) => ({
   },
   content: { flexGrow: 1, flexShrink: 1, flexBasis: 220, flexDirection: "row", gap: 10, paddingVertical: 14 },
   text: { flex: 1, gap: 2 },
-  action: { justifyContent: "center" },
+  action: { alignItems: "flex-end", justifyContent: "center" },
   actionLabel: { textDecorationLine: "underline" },
 }));

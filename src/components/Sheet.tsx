@@ -3,9 +3,9 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
-import type { ReactElement, ReactNode } from "react";
+import { useLayoutEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useHardwareBack } from "@/src/hooks/useHardwareBack";
@@ -46,6 +46,10 @@ export const Sheet = ({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   useHardwareBack(onClose);
+  // A keyboard that the screen opened would cover the sheet.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   const renderBackdrop = (props: BottomSheetBackdropProps): ReactElement => (
     <BottomSheetBackdrop

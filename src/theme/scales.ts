@@ -6,6 +6,8 @@ export const sizes = {
   /** The smallest touch target. */
   target: 48,
   mainAction: 56,
+  /** The minimum width of a tile or button at large text sizes, which makes a full `Row` wrap. */
+  largeTextMinWidth: 150,
   /** The maximum width of forms and text on a tablet. */
   readableWidth: 680,
   wideLayoutMinWidth: 768,

@@ -17,7 +17,7 @@ export const settings = {
   },
   siteMaps: { title: "Offline site maps", subtitle: "Use the map with no signal" },
   sync: "Sync",
-  version: "Putlog {{version}}",
+  version: "Putlog version {{version}}",
   signOut: {
     action: "Sign out",
     title: "Sign out?",

@@ -20,7 +20,7 @@ export const settings: Translation<typeof source> = {
   },
   siteMaps: { title: "Planos sin conexión", subtitle: "Use el mapa sin señal" },
   sync: "Sincronización",
-  version: "Putlog {{version}}",
+  version: "Putlog, versión {{version}}",
   signOut: {
     action: "Cerrar sesión",
     title: "¿Cerrar sesión?",

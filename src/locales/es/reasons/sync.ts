@@ -8,7 +8,7 @@ export const syncReasons: Translation<typeof source> = {
   timeout: "El servidor no respondió a tiempo. Intente de nuevo.",
   denied: "Su cuenta no tiene permiso para esto. Consulte a la oficina de su empresa.",
   invalid: "El servidor no pudo aceptar esto. Revíselo e intente de nuevo.",
-  invalidCredentials: "El correo y la contraseña no coinciden. Revíselos e intente de nuevo.",
+  invalidCredentials: "Correo o contraseña incorrectos. Revíselos e intente de nuevo.",
   rateLimited: "Demasiados intentos. Espere unos minutos e intente de nuevo.",
   accountDisabled: "Esta cuenta está desactivada. Consulte a la oficina de su empresa.",
   sessionExpired: "Su sesión terminó. Inicie sesión de nuevo.",
