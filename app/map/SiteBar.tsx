@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/src/components/Chip";
 import { IconButton } from "@/src/components/IconButton";
 import { Row } from "@/src/components/Row";
-import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
+import { useTheme } from "@/src/theme/ThemeProvider";
 
 interface SiteBarProps {
   siteName: string;
@@ -18,7 +18,7 @@ interface SiteBarProps {
 
 export const SiteBar = ({ siteName, onPickSite, listToggle, onCreateTag }: SiteBarProps): ReactElement => {
   const { t } = useTranslation("map");
-  const styles = useStyles(getStyles);
+  const { colors } = useTheme();
   return (
     <Row style={styles.bar}>
       <View style={styles.site}>
@@ -43,16 +43,15 @@ export const SiteBar = ({ siteName, onPickSite, listToggle, onCreateTag }: SiteB
           color="onPrimary"
           label={t("newTag")}
           onPress={onCreateTag}
-          style={styles.createButton}
+          style={{ backgroundColor: colors.primary, borderColor: colors.primary }}
         />
       )}
     </Row>
   );
 };
 
-const getStyles = createStyleFactory(({ colors }) => ({
+const styles = StyleSheet.create({
   bar: { alignItems: "center", pointerEvents: "box-none" },
   site: { flexShrink: 1 },
   spacer: { flexGrow: 1, pointerEvents: "none" },
-  createButton: { backgroundColor: colors.primary, borderColor: colors.primary },
-}));
+});

@@ -1,7 +1,6 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView, View } from "react-native";
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { TabScreenProps } from "@/app/navigation/routes";
@@ -9,9 +8,6 @@ import { useTabBarInset } from "@/app/navigation/useTabBarInset";
 import { CreateTagForm } from "@/app/tags/CreateTagForm";
 import { MapButtons } from "@/app/tags/MapButtons";
 import { useSiteLayers } from "@/app/tags/useSiteLayers";
-import { SyncBanner } from "@/app/unsent/SyncBanner";
-import { Row } from "@/src/components/Row";
-import { SearchField } from "@/src/components/SearchField";
 import type { Site } from "@/src/domain/company";
 import { useProfile } from "@/src/hooks/useProfile";
 import { useDependencies } from "@/src/hooks/useRuntime";
@@ -23,15 +19,14 @@ import type { MapPin } from "@/src/types/map";
 
 import { DragPrompt } from "./DragPrompt";
 import { HardwareBackHandler } from "./HardwareBackHandler";
-import { MapNotices, SyncAgePill } from "./MapNotices";
+import { MapNotices } from "./MapNotices";
 import { MoveTagPicker } from "./MoveTagPicker";
+import { SidePanel } from "./SidePanel";
 import { SiteBar } from "./SiteBar";
-import { TagFilterChips } from "./TagFilterChips";
+import { TagBrowser } from "./TagBrowser";
 import type { TagFilter } from "./tagFilters";
-import { TagList } from "./TagList";
-import { TagPanel } from "./TagPanel";
 import { canEditTags } from "./tagPermissions";
-import { ESTIMATED_SHEET_HEIGHT, TagSheet } from "./TagSheet";
+import { getSheetHeight, TagSheet } from "./TagSheet";
 import { useMapController } from "./useMapController";
 
 interface SiteTagMapProps {
@@ -46,7 +41,6 @@ const TOP_CONTROLS_HEIGHT = 2 * sizes.target + 2 * spacing.md;
 const SITE_BAR_HEIGHT = sizes.target + spacing.sm;
 
 export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTagMapProps): ReactElement => {
-  const { t } = useTranslation("map");
   const styles = useStyles(getStyles);
   const { MapView } = useDependencies();
   const { user } = useProfile();
@@ -59,7 +53,8 @@ export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTa
   const [filter, setFilter] = useState<TagFilter>("all");
   const [searchText, setSearchText] = useState("");
   const [isListView, setIsListView] = useState(false);
-  const [sheetHeight, setSheetHeight] = useState(ESTIMATED_SHEET_HEIGHT);
+  const [sheetContentHeight, setSheetContentHeight] = useState<number>();
+  const sheetHeight = getSheetHeight(useWindowDimensions().height, sheetContentHeight);
   const [bottomControlsHeight, setBottomControlsHeight] = useState(0);
 
   const padding = {
@@ -72,8 +67,7 @@ export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTa
   const controller = useMapController({ site, filter, selectedTagId, onSelect, padding, selectionPadding });
   const { drag, openForm, setOpenForm, pinsQuery } = controller;
 
-  const search = searchText.trim();
-  const isMapCovered = !isWideLayout && (isListView || search !== "");
+  const isMapCovered = !isWideLayout && (isListView || searchText.trim() !== "");
   const openTagId = drag.pin ? null : selectedTagId;
   const isSheetOpen = !isWideLayout && openTagId !== null;
   const closeTag = (): void => onSelect(null);
@@ -88,10 +82,6 @@ export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTa
     if (!isWideLayout && !isListView) setSearchText("");
     onSelect(id);
   };
-  const clearFilters = (): void => {
-    setFilter("all");
-    setSearchText("");
-  };
   const toggleList = (): void => {
     setIsListView(!isMapCovered);
     setSearchText("");
@@ -102,7 +92,8 @@ export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTa
   };
   const handleCreated = (tagId: string): void => {
     closeForm();
-    clearFilters();
+    setFilter("all");
+    setSearchText("");
     onSelect(tagId);
   };
 
@@ -116,56 +107,27 @@ export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTa
     />
   );
   const browser = (
-    <>
-      <View style={styles.controls}>
-        {isWideLayout && siteBar}
-        <Row>
-          <SearchField
-            label={t("search")}
-            value={searchText}
-            onChangeText={setSearchText}
-            onFocus={closeTag}
-            style={styles.fill}
-          />
-          {!isWideLayout && !isMapCovered && mapButtons}
-        </Row>
-        <TagFilterChips pins={pinsQuery.data} filter={filter} onChange={setFilter} />
-        {(!isSheetOpen || isMapCovered) && <SyncBanner />}
-        <SyncAgePill />
-      </View>
-      {(isWideLayout || isMapCovered) && (
-        <TagList
-          key={filter}
-          siteId={site.id}
-          filter={filter}
-          search={search}
-          bottomInset={padding.bottom}
-          onSelect={selectListedTag}
-          onClearFilters={clearFilters}
-        />
-      )}
-    </>
+    <TagBrowser
+      siteId={site.id}
+      pins={pinsQuery.data}
+      filter={filter}
+      searchText={searchText}
+      isListShown={isWideLayout || isMapCovered}
+      isBannerShown={!isSheetOpen || isMapCovered}
+      listBottomInset={padding.bottom}
+      buttons={!isWideLayout && !isMapCovered && mapButtons}
+      onFilterChange={setFilter}
+      onSearchChange={setSearchText}
+      onSearchFocus={closeTag}
+      onSelect={selectListedTag}
+    />
   );
   const draggedPin = drag.pin;
 
   return (
     <View style={styles.screen}>
       {isWideLayout && (
-        <View style={[styles.sidePanel, { paddingTop: insets.top + spacing.sm }]}>
-          {openTagId === null ? (
-            browser
-          ) : (
-            <ScrollView
-              key={openTagId}
-              contentContainerStyle={{ paddingBottom: tabBarInset, paddingTop: spacing.xs }}
-            >
-              <View style={styles.sideBanner}>
-                <SyncBanner />
-              </View>
-              <TagPanel tagId={openTagId} site={site} source="map" onClose={closeTag} />
-            </ScrollView>
-          )}
-        </View>
+        <SidePanel site={site} tagId={openTagId} onCloseTag={closeTag} siteBar={siteBar} browser={browser} />
       )}
       <View style={styles.fill}>
         <View aria-hidden={isMapCovered} style={styles.fill}>
@@ -175,12 +137,21 @@ export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTa
             bottomInset={isSheetOpen ? sheetHeight : tabBarInset + bottomControlsHeight}
           />
         </View>
-        <View style={[styles.overlay, isMapCovered && styles.cover, { paddingTop: insets.top + spacing.xs }]}>
+        {layers.viewProps.baseLayer === "satellite" && (
+          <View style={[styles.statusBarScrim, { height: insets.top }]} />
+        )}
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            isMapCovered ? styles.cover : touchStyles.passThrough,
+            { paddingTop: insets.top + spacing.xs },
+          ]}
+        >
           {isWideLayout ? <View style={styles.sideButtons}>{mapButtons}</View> : browser}
         </View>
         <View
           aria-hidden={isSheetOpen}
-          style={[styles.bottomControls, { bottom: tabBarInset }]}
+          style={[styles.bottomControls, touchStyles.passThrough, { bottom: tabBarInset }]}
           onLayout={(event) => setBottomControlsHeight(event.nativeEvent.layout.height)}
         >
           {draggedPin ? (
@@ -211,7 +182,7 @@ export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTa
           site={site}
           source="map"
           onClose={closeTag}
-          onHeightChange={setSheetHeight}
+          onHeightChange={setSheetContentHeight}
         />
       )}
       {openForm?.kind === "create" && (
@@ -230,31 +201,27 @@ export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTa
   );
 };
 
+const touchStyles = StyleSheet.create({ passThrough: { pointerEvents: "box-none" } });
+
 const getStyles = createStyleFactory(({ colors }) => ({
   screen: { flex: 1, flexDirection: "row", backgroundColor: colors.background },
   fill: { flex: 1 },
-  sidePanel: {
-    width: 360,
-    borderRightWidth: 1,
-    borderRightColor: colors.divider,
-    backgroundColor: colors.surface,
+  // Keeps the status bar's text readable over imagery.
+  statusBarScrim: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    left: 0,
+    opacity: 0.8,
+    backgroundColor: colors.background,
   },
-  sideBanner: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   sideButtons: { alignSelf: "flex-end", padding: spacing.md },
-  overlay: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0, pointerEvents: "box-none" },
-  cover: { backgroundColor: colors.background, pointerEvents: "auto" },
-  controls: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.md,
-    pointerEvents: "box-none",
-  },
+  cover: { backgroundColor: colors.background },
   bottomControls: {
     position: "absolute",
     left: spacing.lg,
     right: spacing.lg,
     maxWidth: sizes.readableWidth,
     gap: spacing.sm,
-    pointerEvents: "box-none",
   },
 }));

@@ -53,13 +53,13 @@ const useResolution = (
 
 const StaleEditCard = ({ tagId, problem: { mine, theirs, fields } }: ProblemProps<"stale">): ReactElement => {
   const { t } = useTranslation("map");
-  const { formatRecentTime } = useFormatters();
+  const { formatAge } = useFormatters();
   const getValueText = useTagValueText();
   const now = useNow(MINUTE_MS);
   const keepMine = useResolution(keepMyTagVersion, tagId);
   const keepTheirs = useResolution(keepServerTagVersion, tagId);
   const name = theirs.editedByName?.split(" ")[0] ?? t("conflict.office");
-  const theirLabel = capitalize(t("conflict.theirs", { name, time: formatRecentTime(theirs.editedAt, now) }));
+  const theirLabel = capitalize(t("conflict.theirs", { name, time: formatAge(theirs.editedAt, now) }));
 
   return (
     <Card>

@@ -4,8 +4,8 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { type ReactElement, useRef, useState } from "react";
-import type { LayoutChangeEvent } from "react-native";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { type LayoutChangeEvent, useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { sizes, spacing } from "@/src/theme/scales";
 import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
@@ -13,29 +13,33 @@ import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
 import { TagPanel, type TagPanelProps } from "./TagPanel";
 
 interface TagSheetProps extends Omit<TagPanelProps, "onSummaryLayout" | "onShowHistory"> {
-  /** Reports the collapsed height, which covers the map. */
+  /** Reports the content height for `getSheetHeight`. */
   onHeightChange?: (height: number) => void;
 }
 
 const HANDLE_HEIGHT = 25;
 /** The share of the screen that the collapsed sheet may cover. */
 const MAX_COLLAPSED_RATIO = 0.62;
-export const ESTIMATED_SHEET_HEIGHT = 400;
+const ESTIMATED_CONTENT_HEIGHT = 400;
+
+/** The collapsed height for a given content height, which is an estimate until the content is measured. */
+export const getSheetHeight = (windowHeight: number, contentHeight = ESTIMATED_CONTENT_HEIGHT): number =>
+  Math.round(Math.min(contentHeight, windowHeight * MAX_COLLAPSED_RATIO));
 
 /** Opens with the tag's summary and expands to its history. Over the map, it leaves the map usable. */
 export const TagSheet = ({ onHeightChange, ...panelProps }: TagSheetProps): ReactElement => {
   const styles = useStyles(getStyles);
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
+  const frame = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
-  const maxHeight = Math.round(frame.height * MAX_COLLAPSED_RATIO);
-  const [contentHeight, setContentHeight] = useState(ESTIMATED_SHEET_HEIGHT);
+
+  const [contentHeight, setContentHeight] = useState<number>();
   const isOverMap = panelProps.source === "map";
 
   const handleSummaryLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
     const height = Math.round(HANDLE_HEIGHT + nativeEvent.layout.height + spacing.md + insets.bottom);
     setContentHeight(height);
-    onHeightChange?.(Math.min(height, maxHeight));
+    onHeightChange?.(height);
   };
 
   const renderBackdrop = (props: BottomSheetBackdropProps): ReactElement => (
@@ -57,7 +61,7 @@ export const TagSheet = ({ onHeightChange, ...panelProps }: TagSheetProps): Reac
       accessibilityLabel={null}
       enablePanDownToClose
       index={isOverMap ? 0 : 1}
-      snapPoints={[Math.min(contentHeight, maxHeight), "100%"]}
+      snapPoints={[getSheetHeight(frame.height, contentHeight), "100%"]}
       enableDynamicSizing={false}
       topInset={insets.top + spacing.sm}
       backdropComponent={isOverMap ? undefined : renderBackdrop}

@@ -10,6 +10,7 @@ import { useUserLocation } from "@/app/tags/useUserLocation";
 import { useToast } from "@/src/components/useToast";
 import type { Site } from "@/src/domain/company";
 import type { Coordinates } from "@/src/domain/tag";
+import { formatCoordinates } from "@/src/domain/tagChanges";
 import { getSiteWorkRefusal } from "@/src/domain/tagValidation";
 import { useProfile } from "@/src/hooks/useProfile";
 import { useReasonText } from "@/src/hooks/useReasonText";
@@ -74,7 +75,8 @@ export const useMapController = ({
   const pinsQuery = useTagPins(site.id);
   const [openForm, setOpenForm] = useState<OpenForm>(null);
   const [cameraTarget, setCameraTarget] = useSiteCamera(site, padding);
-  const [centeredTagId, setCenteredTagId] = useState<string | null>(null);
+  const [touchedPinId, setTouchedPinId] = useState<string | null>(null);
+  const [appliedFocusKey, setAppliedFocusKey] = useState<string | null>(null);
   const { position, requestLocation } = useUserLocation(useIsFocused(), (point) =>
     setCameraTarget(createPointTarget(point, selectedTagId ? selectionPadding : padding, TAG_ZOOM)),
   );
@@ -84,16 +86,19 @@ export const useMapController = ({
   const pins = useMemo(() => filterPins(allPins, filter), [allPins, filter]);
   const selectedPin = allPins.find(({ id }) => id === selectedTagId) ?? null;
 
-  // A selection from the list, a form or another screen zooms in once its pin has loaded.
-  if (selectedPin && selectedPin.id !== centeredTagId) {
-    setCenteredTagId(selectedPin.id);
-    setCameraTarget(createPointTarget(selectedPin, selectionPadding, TAG_ZOOM));
+  // The camera follows the selected pin when it loads or moves, and when the sheet's height changes.
+  const focusKey =
+    selectedPin && `${selectedPin.id} ${formatCoordinates(selectedPin)} ${selectionPadding.bottom}`;
+  if (focusKey !== appliedFocusKey) {
+    setAppliedFocusKey(focusKey);
+    // A pin that the user touched is already at a zoom level of their choice.
+    const zoom = selectedPin?.id === touchedPinId ? undefined : TAG_ZOOM;
+    if (selectedPin) setCameraTarget(createPointTarget(selectedPin, selectionPadding, zoom));
+    else setTouchedPinId(null);
   }
-  if (selectedTagId === null && centeredTagId !== null) setCenteredTagId(null);
 
   const selectPin = (pin: MapPin): void => {
-    setCenteredTagId(pin.id);
-    setCameraTarget(createPointTarget(pin, selectionPadding));
+    setTouchedPinId(pin.id);
     onSelect(pin.id);
   };
 
@@ -122,12 +127,14 @@ export const useMapController = ({
       selectedPin && pinIds.includes(selectedPin.id) ? selectedPin : await choosePin(allPins, pinIds);
     if (!pin) return;
     system.playHaptic("selection");
+    // The drag prompt would cover a pin near the bottom edge.
+    setCameraTarget(createPointTarget(pin, selectionPadding));
     drag.startDrag(pin);
   };
 
   const handleDragEnd = async (point: Coordinates): Promise<void> => {
     const draggedPin = drag.pin;
-    if (draggedPin && (await drag.confirmDrop(point))) selectPin({ ...draggedPin, ...point });
+    if (draggedPin && (await drag.confirmDrop(point))) selectPin(draggedPin);
   };
 
   return {

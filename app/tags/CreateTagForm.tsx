@@ -78,7 +78,7 @@ export const CreateTagForm = ({
       location: initialPoint ?? null,
     },
   });
-  const { dirtyFields, isSubmitting } = useFormState({ control });
+  const { isDirty, isSubmitting } = useFormState({ control });
   const hasLocation = useWatch({ control, name: "location" }) !== null;
   useFixOnSite(site, !hasLocation, (point) => setValue("location", point, { shouldValidate: true }));
 
@@ -102,12 +102,7 @@ export const CreateTagForm = ({
   });
 
   return (
-    <FormSheet
-      title={t("newTag")}
-      subtitle={site.name}
-      isDirty={Object.keys(dirtyFields).length > 0}
-      onClose={onCancel}
-    >
+    <FormSheet title={t("newTag")} subtitle={site.name} isDirty={isDirty} onClose={onCancel}>
       <FormTextField
         control={control}
         name="number"

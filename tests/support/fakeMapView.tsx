@@ -16,8 +16,8 @@ export const FakeMapView: MapViewComponent = (props) => {
           key={id}
           accessibilityRole="button"
           accessibilityLabel={`Pin ${number}, ${state}`}
-          onPress={() => onPress?.({ lat, lng }, getPinIdsAt({ lat, lng }))}
-          onLongPress={() => onLongPress?.({ lat, lng }, getPinIdsAt({ lat, lng }))}
+          onPress={() => void onPress?.({ lat, lng }, getPinIdsAt({ lat, lng }))}
+          onLongPress={() => void onLongPress?.({ lat, lng }, getPinIdsAt({ lat, lng }))}
         />
       ))}
     </View>
@@ -29,7 +29,7 @@ export const getMapProps = (): MapViewProps => screen.getAllByTestId("map-view")
 
 const sendGesture = async (send: (props: MapViewProps) => void): Promise<void> => {
   await screen.findAllByTestId("map-view");
-  await act(async () => send(getMapProps()));
+  await act(async () => void send(getMapProps()));
 };
 
 export const findPin = (tagNumber: string) =>

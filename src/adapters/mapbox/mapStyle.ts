@@ -79,8 +79,8 @@ export const buildLayerStyles = (colors: MapColors, isSatellite: boolean): Layer
   siteImage: {
     rasterFadeDuration: 0,
     // A minimum above the maximum inverts the image, and the hue rotation then restores its colors.
-    rasterBrightnessMin: colors.isDark ? 0.9 : 0,
-    rasterBrightnessMax: colors.isDark ? 0.08 : 1,
+    rasterBrightnessMin: colors.isDark ? 1 : 0,
+    rasterBrightnessMax: colors.isDark ? 0.1 : 1,
     rasterHueRotate: colors.isDark ? 180 : 0,
   },
   siteOutline: { lineColor: colors.siteOutline, lineWidth: 2, lineDasharray: [3, 2] },

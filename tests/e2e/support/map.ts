@@ -43,10 +43,12 @@ export const dragPin = async (
   tagNumber: string,
   offset: { x: number; y: number },
 ): Promise<void> => {
-  const { x, y } = await waitForPin(page, tagNumber);
-  await longPressAt(page, { x, y });
-  await page.getByTestId("draggable-pin").hover();
+  await longPressAt(page, await waitForPin(page, tagNumber));
+  const draggablePin = page.getByTestId("draggable-pin");
+  // Hovering waits until the camera has stopped moving the pin.
+  await draggablePin.hover();
+  const box = (await draggablePin.boundingBox())!;
   await page.mouse.down();
-  await page.mouse.move(x + offset.x, y + offset.y, { steps: 5 });
+  await page.mouse.move(box.x + box.width / 2 + offset.x, box.y + box.height / 2 + offset.y, { steps: 5 });
   await page.mouse.up();
 };
