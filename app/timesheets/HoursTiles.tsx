@@ -4,10 +4,11 @@ import { useWindowDimensions } from "react-native";
 
 import { Row } from "@/src/components/Row";
 import { ValueTile } from "@/src/components/ValueTile";
-import type { HoursSplit, PayType } from "@/src/domain/timesheet";
+import type { HoursSplit } from "@/src/domain/timesheet";
 import { useFormatters } from "@/src/hooks/useFormatters";
 
-const PAY_TYPES: PayType[] = ["regular", "overtime", "doubleTime"];
+import { PAY_TYPES } from "./detail/timesheetText";
+
 /** Above this text scale, a full label no longer fits a third of a phone's width. */
 const MAX_FULL_LABEL_SCALE = 1.2;
 

@@ -19,13 +19,14 @@ import { PROBLEM_APPEARANCES } from "./problemAppearances";
 interface SignerRowProps {
   signer: Signer;
   subtitle: string;
+  isExpanded?: boolean;
   onPress?: () => void;
 }
 
 /** On a narrower screen, the avatar gives its width to the name. */
 const MIN_AVATAR_FRAME_WIDTH = 350;
 
-export const SignerRow = ({ signer, subtitle, onPress }: SignerRowProps): ReactElement => {
+export const SignerRow = ({ signer, subtitle, isExpanded, onPress }: SignerRowProps): ReactElement => {
   const { t } = useTranslation("signing");
   const { formatHours } = useFormatters();
   const hasAvatar = useWindowDimensions().width >= MIN_AVATAR_FRAME_WIDTH;
@@ -63,6 +64,7 @@ export const SignerRow = ({ signer, subtitle, onPress }: SignerRowProps): ReactE
   return (
     <Touchable
       aria-label={[name, formatHours(hours), stateLabel, ...problemLabels].join(", ")}
+      aria-expanded={isExpanded}
       onPress={onPress}
       style={styles.row}
     >

@@ -1,3 +1,13 @@
 import type { FeatureRoutes } from "@/app/navigation/routes";
 
-export const timesheetRoutes: FeatureRoutes<"Timesheets"> = { screens: {} };
+import { TimesheetCopyScreen } from "./timesheet-copy";
+import { TimesheetDetail } from "./timesheet-detail";
+import { TimesheetsTab } from "./timesheets-tab";
+
+export const timesheetRoutes: FeatureRoutes<"Timesheets"> = {
+  tab: TimesheetsTab,
+  screens: {
+    TimesheetDetail: { component: TimesheetDetail },
+    TimesheetCopy: { component: TimesheetCopyScreen },
+  },
+};

@@ -278,8 +278,9 @@ CREATE TABLE `timesheets` (
 	`updated_at_micros` integer NOT NULL
 );
 
-CREATE INDEX `timesheets_by_foreman` ON `timesheets` (`foreman_id`,`status`,`date`);
-CREATE INDEX `timesheets_by_status` ON `timesheets` (`status`,`has_flags`,`date`);
+CREATE INDEX `timesheets_by_foreman` ON `timesheets` (`foreman_id`,`status`,`date`,`created_at`,`job_id`);
+CREATE INDEX `timesheets_by_status_date` ON `timesheets` (`status`,`date`,`created_at`,`job_id`);
+CREATE INDEX `timesheets_by_status` ON `timesheets` (`status`,`has_flags`,`date`,`created_at`);
 CREATE INDEX `timesheets_by_job` ON `timesheets` (`job_id`,`date`);
 CREATE INDEX `timesheets_by_date` ON `timesheets` (`date`);
 CREATE INDEX `timesheets_by_review_time` ON `timesheets` (`reviewed_at`);

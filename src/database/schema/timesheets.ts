@@ -41,8 +41,15 @@ export const timesheets = sqliteTable(
     updatedAtMicros: integer("updated_at_micros").notNull(),
   },
   (table) => [
-    index("timesheets_by_foreman").on(table.foremanId, table.status, table.date),
-    index("timesheets_by_status").on(table.status, table.hasFlags, table.date),
+    index("timesheets_by_foreman").on(
+      table.foremanId,
+      table.status,
+      table.date,
+      table.createdAt,
+      table.jobId,
+    ),
+    index("timesheets_by_status_date").on(table.status, table.date, table.createdAt, table.jobId),
+    index("timesheets_by_status").on(table.status, table.hasFlags, table.date, table.createdAt),
     index("timesheets_by_job").on(table.jobId, table.date),
     index("timesheets_by_date").on(table.date),
     index("timesheets_by_review_time").on(table.reviewedAt),

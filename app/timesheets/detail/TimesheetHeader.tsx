@@ -1,0 +1,24 @@
+import type { ReactElement } from "react";
+
+import { ScreenHeader } from "@/src/components/ScreenHeader";
+import type { Timesheet } from "@/src/domain/timesheet";
+import { useAccount } from "@/src/hooks/useAccount";
+import { useFormatters } from "@/src/hooks/useFormatters";
+
+interface TimesheetHeaderProps {
+  timesheet: Timesheet;
+  onBack?: () => void;
+}
+
+export const TimesheetHeader = ({ timesheet, onBack }: TimesheetHeaderProps): ReactElement => {
+  const { formatDate } = useFormatters();
+  const isOwn = useAccount().userId === timesheet.foremanId;
+  const date = formatDate(timesheet.date);
+  return (
+    <ScreenHeader
+      title={isOwn ? date : timesheet.foremanName}
+      subtitle={isOwn ? timesheet.jobName : `${date} · ${timesheet.jobName}`}
+      onBack={onBack}
+    />
+  );
+};

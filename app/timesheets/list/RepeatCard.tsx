@@ -1,0 +1,84 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Button } from "@/src/components/Button";
+import { Card } from "@/src/components/Card";
+import { IconSquare } from "@/src/components/IconSquare";
+import { ListRow } from "@/src/components/ListRow";
+import { Pill } from "@/src/components/Pill";
+import { Row } from "@/src/components/Row";
+import { useToast } from "@/src/components/useToast";
+import { addCalendarDays } from "@/src/domain/dates";
+import { useCommand } from "@/src/hooks/useCommand";
+import { useFormatters } from "@/src/hooks/useFormatters";
+import { repeatLastTimesheet, type RepeatSuggestion } from "@/src/services/timesheetTemplates";
+
+interface RepeatCardProps {
+  suggestion: RepeatSuggestion;
+  today: string;
+}
+
+export const RepeatCard = ({ suggestion, today }: RepeatCardProps): ReactElement => {
+  const { t } = useTranslation(["timesheets", "common"]);
+  const { formatDate } = useFormatters();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const repetition = useCommand(repeatLastTimesheet);
+  const { timesheetId, options } = suggestion;
+  const hasChoice = options.length > 1;
+
+  const getTitle = ({ date }: RepeatSuggestion): string => {
+    if (date >= today) return t("repeat.titleAgain");
+    if (date === addCalendarDays(today, -1)) return t("repeat.titleYesterday");
+    return t("repeat.title", {
+      day: formatDate(date, date > addCalendarDays(today, -7) ? "weekday" : "monthDay"),
+    });
+  };
+
+  const repeatSheet = (date: string): void =>
+    repetition.mutate(
+      { timesheetId, date },
+      {
+        onSuccess: (draftId) => navigation.navigate("TimesheetWizard", { timesheetId: draftId }),
+        onError: toast.showError,
+      },
+    );
+
+  return (
+    <Card>
+      <ListRow
+        isPadded={false}
+        leading={<IconSquare icon="people" />}
+        title={getTitle(suggestion)}
+        subtitle={`${suggestion.jobName} · ${t("common:units.people", { count: suggestion.crewCount })}`}
+      />
+      {options.map(
+        ({ kind, hasSheetForCrew }) =>
+          hasSheetForCrew && (
+            <Pill key={kind} icon="information-circle" tone="neutral" label={t(`repeat.hasSheet.${kind}`)} />
+          ),
+      )}
+      <Row isWrapping>
+        {options.map(({ kind, date }) => (
+          <Button
+            key={kind}
+            variant="tonal"
+            icon={kind === "today" ? "repeat" : "moon-outline"}
+            label={hasChoice ? t(`repeat.options.${kind}`) : t("repeat.action")}
+            accessibilityLabel={
+              hasChoice ? `${t("repeat.action")}: ${t(`repeat.options.${kind}`)}` : t("repeat.action")
+            }
+            isLoading={repetition.isPending && repetition.variables.date === date}
+            isDisabled={repetition.isPending && repetition.variables.date !== date}
+            onPress={() => repeatSheet(date)}
+            style={styles.option}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({ option: { flexGrow: 1, maxWidth: "100%" } });
