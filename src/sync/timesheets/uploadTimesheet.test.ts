@@ -146,6 +146,18 @@ describe("unknown outcomes", () => {
   );
 });
 
+test("ends on the edit when version 1 lands during its retry, which the rules then refuse", async () => {
+  const { server, device, account } = await setUpDevice();
+  await saveDraft(account, { crewCount: 1 });
+  device.faults.nextWrites.push("dropReply", "deny");
+  await account.sync.sendNow();
+  await saveDraft(account, { crewCount: 3 });
+
+  await account.sync.sendNow();
+
+  expect(server.getData("timesheets", TIMESHEET_ID).crew).toHaveLength(3);
+});
+
 describe("deletion", () => {
   test("sends nothing for a draft that was never uploaded", async () => {
     const { account } = await setUpDevice();

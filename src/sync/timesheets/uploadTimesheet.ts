@@ -1,8 +1,7 @@
 import type { Sql } from "@/src/database/database";
 import { readProfile } from "@/src/database/profile";
-import type { OutboxEntry } from "@/src/database/schema/outbox";
 import { readTimesheet } from "@/src/database/timesheets";
-import { getDocumentPath } from "@/src/domain/documents";
+import { getDocumentPath, type ServerDocument } from "@/src/domain/documents";
 import { hasJobAccess } from "@/src/domain/permissions";
 import { timesheetSchema, type TimesheetUpload, timesheetUploadSchema } from "@/src/domain/timesheet";
 
@@ -23,46 +22,48 @@ const rebaseLaterEdit = async (context: AccountContext, db: Sql, refused: Timesh
   await storeAndQueue(context, db, { ...timesheet, version: refused.version - 1 });
 };
 
-const handleRefusal = async (
+/** The server holds another version than the upload's base: this upload itself, or another device's edit. */
+const handleOtherVersion = (
   context: AccountContext,
-  entry: OutboxEntry,
   upload: TimesheetUpload,
-  error: unknown,
-): Promise<UploadResult> => {
-  const { user } = await context.database.read(readProfile);
-  const entries = await context.database.read((db) => listEntries(db, "timesheet", upload.id));
-  if (entries.some((other) => other.id > entry.id)) {
-    return { outcome: "acknowledged", apply: (db) => rebaseLaterEdit(context, db, upload) };
+  current: ServerDocument,
+): UploadResult => {
+  if (current.data.mutationId === upload.mutationId) {
+    return { outcome: "acknowledged", apply: (db) => reconcileTimesheets(context, db, [current]) };
   }
-  if (!hasJobAccess(user, upload.jobId)) return { outcome: "refused", reason: { code: "noJobAccess" } };
-  throw error;
+  const record = { timesheet: timesheetSchema.parse(current.data), updatedAtMicros: current.updatedAtMicros };
+  return { outcome: "acknowledged", apply: (db) => resolveConflict(context, db, record) };
 };
 
 export const uploadTimesheet: UploadHandler = async (context, entry) => {
   const upload = timesheetUploadSchema.safeParse(entry.payload).data;
   if (!upload) return { outcome: "refused", reason: { code: "unreadableEntry" } };
 
-  // The rules compare the name with the user's document, which may have changed since the edit.
-  const { user } = await context.database.read(readProfile);
+  const { database, dependencies } = context;
+  const { user } = await database.read(readProfile);
   const path = getDocumentPath(context.companyId, "timesheets", upload.id);
   try {
-    const result = await context.dependencies.server.writeVersionedDocument(path, {
+    // The rules compare the name with the user's document, which may have changed since the edit.
+    const result = await dependencies.server.writeVersionedDocument(path, {
       ...upload,
       foremanName: user.name,
     });
-    if (result.isWritten) return { outcome: "acknowledged" };
-
-    const { current } = result;
-    if (current.data.mutationId === upload.mutationId) {
-      return { outcome: "acknowledged", apply: (db) => reconcileTimesheets(context, db, [current]) };
-    }
-    const record = {
-      timesheet: timesheetSchema.parse(current.data),
-      updatedAtMicros: current.updatedAtMicros,
-    };
-    return { outcome: "acknowledged", apply: (db) => resolveConflict(context, db, record) };
+    return result.isWritten
+      ? { outcome: "acknowledged" }
+      : handleOtherVersion(context, upload, result.current);
   } catch (error) {
     if (!isServerError(error, REFUSAL_ERROR_KINDS)) throw error;
-    return handleRefusal(context, entry, upload, error);
+
+    // The rules also refuse a transaction when an earlier attempt lands between its read and its commit.
+    const current = await dependencies.server.getDocument(path);
+    if (current && current.data.version !== upload.version - 1)
+      return handleOtherVersion(context, upload, current);
+
+    const entries = await database.read((db) => listEntries(db, "timesheet", upload.id));
+    if (entries.some((other) => other.id > entry.id)) {
+      return { outcome: "acknowledged", apply: (db) => rebaseLaterEdit(context, db, upload) };
+    }
+    if (!hasJobAccess(user, upload.jobId)) return { outcome: "refused", reason: { code: "noJobAccess" } };
+    throw error;
   }
 };
