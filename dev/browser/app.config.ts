@@ -13,7 +13,7 @@ const config: ExpoConfig = {
   userInterfaceStyle,
   experiments,
   platforms: ["web"],
-  web: { bundler: "metro", output: "single" },
+  web: { bundler: "metro", output: "single", favicon: "../../assets/icon.png" },
 };
 
 export default config;

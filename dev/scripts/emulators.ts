@@ -1,4 +1,4 @@
-import { mkdir, mkdtemp, rm, writeFile } from "node:fs/promises";
+import { mkdir, mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
 
@@ -63,6 +63,7 @@ export const startEmulators = async (
   const cliDirectory = await createCliDirectory();
   supervisor.addCleanup(() => rm(cliDirectory, { recursive: true, force: true }));
 
+  const logPath = path.join(stateDirectory, "emulators.log");
   const persistenceArgs = ["--import", path.join(stateDirectory, "emulators"), "--export-on-exit"];
   await supervisor.startServer(
     {
@@ -83,6 +84,10 @@ export const startEmulators = async (
       },
     },
     /All emulators ready/,
-    path.join(stateDirectory, "emulators.log"),
+    logPath,
   );
+  // The CLI reports that it is ready even when the functions bundle threw while loading.
+  if ((await readFile(logPath, "utf8")).includes("Failed to load function definition")) {
+    throw new Error(`The Functions emulator could not load dev/functions. See ${logPath}.`);
+  }
 };

@@ -33,7 +33,7 @@ export const runSupervised = async (work: (supervisor: Supervisor) => Promise<vo
     }).then(() => resolve(0), reportFailure);
   });
 
-  console.log("\nStopping the local servers…");
+  if (cleanups.length > 0) console.log("\nStopping the local servers…");
   // A start that was in progress can still add a cleanup, so the list is read until it is empty.
   for (let cleanup = cleanups.pop(); cleanup; cleanup = cleanups.pop()) {
     await cleanup().catch(console.error);

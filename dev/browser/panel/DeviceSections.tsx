@@ -20,7 +20,7 @@ const PERMISSION_LABELS: Record<PermissionState, string> = {
   blocked: "Blocked",
 };
 
-const MEDIA_MODE_LABELS: Record<MediaMode, string> = { normal: "Normal", slow: "Slow", refusing: "Refusing" };
+const MODE_LABELS: Record<MediaMode, string> = { normal: "Normal", slow: "Slow", refusing: "Refusing" };
 
 const ACCURACY_LABELS: Record<string, string> = { 6: "6 m", 80: "80 m" };
 
@@ -39,9 +39,15 @@ export const DeviceSections = ({ device }: { device: SimulatedDevice }): ReactEl
           onChange={(isAirplaneMode) => setControls({ isAirplaneMode })}
         />
         <SelectField
-          label="Photo and map storage"
+          label="Firebase"
+          value={controls.serverMode}
+          options={MODE_LABELS}
+          onChange={(serverMode) => setControls({ serverMode })}
+        />
+        <SelectField
+          label="Media server"
           value={controls.mediaMode}
-          options={MEDIA_MODE_LABELS}
+          options={MODE_LABELS}
           onChange={(mediaMode) => setControls({ mediaMode })}
         />
       </section>
@@ -72,7 +78,7 @@ export const DeviceSections = ({ device }: { device: SimulatedDevice }): ReactEl
         />
         <TextAction
           label="Tag number"
-          actionLabel="Show to the scanner"
+          actionLabel="Scan"
           initialText="SC-0142"
           onSubmit={device.scans.emit}
         />

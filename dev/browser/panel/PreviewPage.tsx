@@ -9,7 +9,7 @@ import { DeviceSections } from "./DeviceSections";
 import { SelectField } from "./fields";
 import { LoginSection } from "./LoginSection";
 
-const PANEL_AND_MARGIN_WIDTH = 440;
+const PANEL_AND_MARGIN_WIDTH = 460;
 const MARGIN_HEIGHT = 64;
 const MIN_SCALE = 0.4;
 

@@ -8,7 +8,7 @@
   background: #ccd1dc;
   color: #0f172a;
   font:
-    14px/1.4 system-ui,
+    13px/1.4 system-ui,
     sans-serif;
 }
 
@@ -23,13 +23,14 @@
 .preview-frame iframe {
   display: block;
   border: 0;
+  border-radius: 30px;
   transform-origin: top left;
 }
 
 .preview-panel {
   box-sizing: border-box;
   flex: none;
-  width: 340px;
+  width: 360px;
   max-height: calc(100vh - 32px);
   padding: 18px 20px;
   overflow-y: auto;
@@ -68,13 +69,13 @@
   align-items: center;
   justify-content: space-between;
   gap: 8px;
-  min-height: 28px;
+  min-height: 26px;
 }
 
 .preview-panel :is(select, form input) {
   box-sizing: border-box;
   width: 132px;
-  height: 28px;
+  height: 26px;
   padding: 0 6px;
   border: 1px solid #7c8598;
   border-radius: 8px;

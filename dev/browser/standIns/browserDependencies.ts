@@ -9,20 +9,20 @@ import { openBrowserDatabase } from "./database";
 import { DatePicker } from "./DatePicker";
 import { browserDocumentExporter } from "./documentExporter";
 import { browserLocationService } from "./locationService";
-import { browserNetworkMonitor, installAirplaneMode } from "./network";
+import { browserNetworkMonitor, installNetworkFaults } from "./network";
 import { createBrowserPhotoSource } from "./photoSource";
 import { ScannerView } from "./ScannerView";
 import { SignaturePad } from "./SignaturePad";
 import { browserSecureStore, createBrowserFileStore } from "./storage";
 import { browserLifecycle, browserSystemService, createBrowserBackgroundScheduler } from "./system";
 
-/** Call this before creating the Firebase adapters, because it replaces `fetch` to simulate airplane mode. */
+/** Call this before creating the Firebase adapters, because it replaces `fetch` to simulate network faults. */
 export const createBrowserDependencies = ({
   fakeServicesUrl,
 }: {
   fakeServicesUrl: string;
 }): Omit<Dependencies, "auth" | "server" | "MapView"> => {
-  installAirplaneMode();
+  installNetworkFaults(fakeServicesUrl);
 
   const cameraPermission = createControlledPermission("cameraPermission");
   const pushService = createFakePushService({

@@ -17,6 +17,8 @@ export interface DeviceControls extends Record<PermissionName, PermissionState> 
   accuracyM: number | null;
   hasFix: boolean;
   mediaMode: MediaMode;
+  /** Applies to Firebase requests. */
+  serverMode: MediaMode;
   /** Null uses the browser's languages. */
   languageTags: string[] | null;
 }
@@ -44,6 +46,7 @@ const DEFAULT_CONTROLS: DeviceControls = {
   accuracyM: 6,
   hasFix: true,
   mediaMode: "normal",
+  serverMode: "normal",
   languageTags: null,
 };
 

@@ -2,6 +2,8 @@ import type { NetworkMonitor } from "@/src/types/device";
 
 import { controlsStore } from "./controls";
 
+const SLOW_SERVER_DELAY_MS = 4000;
+
 const getIsOnline = (): boolean => navigator.onLine && !controlsStore.getState().isAirplaneMode;
 
 export const browserNetworkMonitor: NetworkMonitor = {
@@ -21,22 +23,25 @@ export const browserNetworkMonitor: NetworkMonitor = {
   },
 };
 
-/** The page's own origin serves the bundle and assets, which a phone has on the device. */
-const isRemoteRequest = (input: RequestInfo | URL): boolean => {
-  const url = new URL(input instanceof Request ? input.url : input, location.href);
-  return url.protocol.startsWith("http") && url.origin !== location.origin;
-};
-
-/** Makes remote requests fail in airplane mode. A request in flight loses its reply. */
-export const installAirplaneMode = (): void => {
+/**
+ * Makes remote requests fail in airplane mode, where a request in flight loses its reply. Also applies
+ * `serverMode` to every remote request that is not for `fakeServicesUrl`.
+ */
+export const installNetworkFaults = (fakeServicesUrl: string): void => {
   const originalFetch = window.fetch.bind(window);
   const assertRadioIsOn = (): void => {
     if (controlsStore.getState().isAirplaneMode) throw new TypeError("Failed to fetch");
   };
 
   window.fetch = async (input, init) => {
-    if (!isRemoteRequest(input)) return originalFetch(input, init);
+    const { protocol, origin } = new URL(input instanceof Request ? input.url : input, location.href);
+    // The page's own origin serves the bundle and assets, which a phone has on the device.
+    if (!protocol.startsWith("http") || origin === location.origin) return originalFetch(input, init);
+
     assertRadioIsOn();
+    const mode = origin === fakeServicesUrl ? "normal" : controlsStore.getState().serverMode;
+    if (mode === "refusing") return new Response("Service Unavailable", { status: 503 });
+    if (mode === "slow") await new Promise((resolve) => setTimeout(resolve, SLOW_SERVER_DELAY_MS));
     const response = await originalFetch(input, init);
     assertRadioIsOn();
     return response;

@@ -24,7 +24,9 @@ export const loadApp = async (page: Page) => {
 };
 
 /** Drops everything that the app holds in memory, as when the system kills it. */
-export const restartApp = loadApp;
+export const restartApp = async (page: Page) => {
+  await page.reload();
+};
 
 export const submitSignIn = async (
   page: Page,
