@@ -1,1 +1,1 @@
-export const reports = {};
+export const reports = { sharePdf: "Share as PDF" };
