@@ -1,3 +1,10 @@
 import type { FeatureRoutes } from "@/app/navigation/routes";
 
-export const approvalRoutes: FeatureRoutes<"Approvals"> = { screens: {} };
+import { ApprovalDetail } from "./approval-detail";
+import { ApprovalResults } from "./approval-results";
+import { ApprovalsTab } from "./approvals-tab";
+
+export const approvalRoutes: FeatureRoutes<"Approvals"> = {
+  tab: ApprovalsTab,
+  screens: { ApprovalDetail: { component: ApprovalDetail }, ApprovalResults: { component: ApprovalResults } },
+};

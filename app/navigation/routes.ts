@@ -17,6 +17,7 @@ export type RootStackParamList = {
   TimesheetDetail: { timesheetId: string };
   TimesheetCopy: { copyId: string };
   ApprovalDetail: { timesheetId: string };
+  ApprovalResults: { timesheetIds: string[] };
   ScanTag: undefined;
   PickTag: undefined;
   InspectionForm: { inspectionId: string };

@@ -1,4 +1,101 @@
 import type { approvals as source } from "../en/approvals";
 import type { Translation } from "../translation";
 
-export const approvals: Translation<typeof source> = {};
+export const approvals: Translation<typeof source> = {
+  title: "Aprobaciones",
+  views: { pending: "Pendientes", reviewed: "Revisadas" },
+  sections: {
+    flagged: "Requieren atención",
+    unflagged: "Sin alertas",
+    unsent: "Por enviar",
+    own: "Sus propias hojas",
+    reviewed: "Últimas decisiones",
+  },
+  empty: {
+    pending: {
+      title: "Nada por aprobar",
+      message: "Las hojas aparecen aquí cuando los capataces las envían.",
+    },
+    reviewed: {
+      title: "Aún no hay revisiones",
+      message: "Aquí aparecen las hojas aprobadas, rechazadas y devueltas.",
+    },
+    filteredMessage: "Esto es solo de este trabajo. Otros trabajos pueden tener hojas.",
+  },
+  noSelection: { title: "Elija una hoja", message: "Aquí verá sus horas, alertas y firmas." },
+  ownSheet: "Debe revisarla otro aprobador",
+  changesTitle: "Cambios desde el último envío",
+  flags: {
+    title: "Alertas",
+    labels: {
+      injury: "Lesión reportada",
+      wrongHours: "Horas en disputa",
+      missedBreak: "Faltó un descanso",
+      longDay: "{{total}} con más de {{limit}} h",
+      multipleSheets: "{{total}} en dos hojas",
+      overtimeMismatch: "Revisar horas extra",
+      offRoster: "{{total}} fuera de la lista",
+      inactive: "{{total}} de baja",
+      refusal: "{{total}} sin firmar",
+      resubmitted: "Reenviada",
+    },
+    titles: {
+      injury: "Lesión reportada",
+      wrongHours: "Dice que las horas están mal",
+      missedBreak: "Le faltó un descanso",
+      longDay: "Más de {{limit}} horas en un día",
+      multipleSheets: "En otra hoja ese día",
+      overtimeMismatch: "Las horas extra no siguen la regla",
+      offRoster: "No está en la lista de este trabajo",
+      inactive: "Ya no está activo",
+      refusal: "No firmó",
+      resubmitted: "Devuelta y reenviada",
+    },
+    dayHours: "{{hours}} ese día, contando todas las hojas",
+    split: "Ingresado: {{actual}}\nSegún la regla: {{expected}}",
+  },
+  actions: { approved: "Aprobar", rejected: "Rechazar", sent_back: "Pedir cambios" },
+  comment: {
+    label: "Comentario",
+    placeholder: "Agregue un comentario. Hace falta para rechazar o pedir cambios.",
+    discardTitle: "¿Descartar su comentario?",
+    discardMessage: "Solo se envía junto con una decisión.",
+  },
+  rejection: {
+    title: "¿Rechazar esta hoja?",
+    message: "{{name}} no podrá editarla y tendrá que empezar otra. Para que la corrija, mejor pida cambios.",
+    confirm: "Rechazar hoja",
+  },
+  saved: {
+    approved: "Aprobación guardada.",
+    rejected: "Rechazo guardado.",
+    sent_back: "Pedido de cambios guardado.",
+    sendsNow: "Se está enviando.",
+    sendsLater: "Se enviará cuando haya conexión.",
+  },
+  unsent: {
+    approved: "Aprobación aún sin enviar",
+    rejected: "Rechazo aún sin enviar",
+    sent_back: "Pedido de cambios aún sin enviar",
+    message: "Se guardó en este dispositivo. La hoja sigue pendiente hasta que se envíe.",
+  },
+  refusedTitle: "No se aplicó su decisión sobre la hoja del {{date}}",
+  yourComment: "Su comentario: “{{comment}}”",
+  bulk: {
+    include: "Incluir {{sheet}}",
+    selectAll: "Marcar todas",
+    selectNone: "Desmarcar",
+    action_one: "Aprobar {{count}} hoja · {{hours}}",
+    action_other: "Aprobar {{count}} hojas · {{hours}}",
+    confirmTitle_one: "¿Aprobar {{count}} hoja?",
+    confirmTitle_other: "¿Aprobar {{count}} hojas?",
+    confirmMessage: "En total, {{hours}} sin alertas. Una aprobación no se puede deshacer.",
+  },
+  results: {
+    title: "Resultado de la aprobación",
+    progress: "Aprobadas: {{approvedCount}} de {{total}}",
+    unsent:
+      "Sus aprobaciones están guardadas en este dispositivo y se envían solas. Puede salir de esta página.",
+    states: { approved: "Aprobada", unsent: "Sin enviar", refused: "No se aplicó" },
+  },
+};
