@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { Button } from "@/src/components/Button";
 import { Card } from "@/src/components/Card";
-import { IconSquare } from "@/src/components/IconSquare";
+import { IconButton } from "@/src/components/IconButton";
 import { ListRow } from "@/src/components/ListRow";
-import { Row } from "@/src/components/Row";
 import { useToast } from "@/src/components/useToast";
 import { useCommand } from "@/src/hooks/useCommand";
 import { useLocalQuery } from "@/src/hooks/useLocalQuery";
@@ -29,31 +28,31 @@ export const NotificationPrompt = ({ audience, style }: NotificationPromptProps)
 
   if (permission !== "undetermined" || isDismissed) return null;
   return (
-    <Card style={style}>
+    <Card isPadded={false} style={style}>
       <ListRow
-        isPadded={false}
-        leading={<IconSquare icon="notifications" />}
         title={t("notifications.promptTitle")}
         subtitle={t(`notifications.purpose.${audience}`)}
+        style={styles.row}
+        trailing={
+          <View style={styles.actions}>
+            <Button
+              variant="tonal"
+              size="compact"
+              label={t("notifications.turnOn")}
+              onPress={changePermission}
+            />
+            <IconButton
+              variant="plain"
+              icon="close"
+              color="textSecondary"
+              label={t("notifications.notNow")}
+              onPress={() => dismiss.mutate(undefined, { onError: toast.showError })}
+            />
+          </View>
+        }
       />
-      <Row>
-        <Button
-          variant="outline"
-          size="compact"
-          label={t("notifications.notNow")}
-          onPress={() => dismiss.mutate(undefined, { onError: toast.showError })}
-          style={styles.button}
-        />
-        <Button
-          variant="tonal"
-          size="compact"
-          label={t("notifications.turnOn")}
-          onPress={changePermission}
-          style={styles.button}
-        />
-      </Row>
     </Card>
   );
 };
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ row: { paddingRight: 0 }, actions: { flexDirection: "row" } });

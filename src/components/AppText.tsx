@@ -14,7 +14,8 @@ interface AppTextProps extends TextProps {
 }
 
 const SECONDARY_VARIANTS: TextVariant[] = ["secondary", "section", "caption"];
-const LARGE_VARIANTS: TextVariant[] = ["display", "title", "heading"];
+/** Large type scales less than body type, as the system's own titles do. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.4, title: 1.4, heading: 1.7 };
 const TABULAR_STYLE: TextStyle = { fontVariant: ["tabular-nums"] };
 
 export const AppText = ({
@@ -29,8 +30,7 @@ export const AppText = ({
   const defaultColor = SECONDARY_VARIANTS.includes(variant) ? "textSecondary" : "textPrimary";
   return (
     <Text
-      // Large type scales less than body type, as the system's own titles do.
-      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.4 : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       {...textProps}
       style={[
         typography[variant],

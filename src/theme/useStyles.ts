@@ -1,4 +1,4 @@
-import type { ImageStyle, TextStyle, ViewStyle } from "react-native";
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from "react-native";
 
 import { THEMES, type Theme } from "./theme";
 import { useTheme } from "./ThemeProvider";
@@ -11,7 +11,10 @@ export type StyleFactory<Styles> = (theme: Theme) => Styles;
 export const createStyleFactory = <Styles extends NamedStyles>(
   buildStyles: StyleFactory<Styles>,
 ): StyleFactory<Styles> => {
-  const stylesByScheme = { light: buildStyles(THEMES.light), dark: buildStyles(THEMES.dark) };
+  const stylesByScheme = {
+    light: StyleSheet.create(buildStyles(THEMES.light)),
+    dark: StyleSheet.create(buildStyles(THEMES.dark)),
+  };
   return (theme) => stylesByScheme[theme.scheme];
 };
 
