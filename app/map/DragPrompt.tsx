@@ -6,39 +6,57 @@ import { Button } from "@/src/components/Button";
 import { Card } from "@/src/components/Card";
 import { IconSquare } from "@/src/components/IconSquare";
 import { ListRow } from "@/src/components/ListRow";
+import { Notice } from "@/src/components/Notice";
 import { Row } from "@/src/components/Row";
+import type { Site } from "@/src/domain/company";
+import { isInsideBounds } from "@/src/domain/siteBounds";
+import { useFormatters } from "@/src/hooks/useFormatters";
+import type { MapPin } from "@/src/types/map";
+
+import type { PinDrag } from "./usePinDrag";
 
 interface DragPromptProps {
-  tagNumber: string;
+  site: Site;
+  pin: MapPin;
+  drag: PinDrag;
   onUseCrosshair: () => void;
-  onCancel: () => void;
 }
 
-export const DragPrompt = ({ tagNumber, onUseCrosshair, onCancel }: DragPromptProps): ReactElement => {
+/** Explains the drag, and then asks for confirmation while the dropped pin stays in view. */
+export const DragPrompt = ({ site, pin, drag, onUseCrosshair }: DragPromptProps): ReactElement => {
   const { t } = useTranslation(["map", "common"]);
+  const { formatNumber } = useFormatters();
+  const { number } = pin;
+  const distance = drag.distanceM === null ? null : formatNumber(Math.round(drag.distanceM));
+
   return (
     <Card>
       <ListRow
         isPadded={false}
         leading={<IconSquare icon="move" />}
-        title={t("move.title", { number: tagNumber })}
-        subtitle={t("move.dragHint")}
+        title={distance === null ? t("move.title", { number }) : t("move.confirmTitle", { number })}
+        subtitle={distance === null ? t("move.dragHint") : t("move.confirmMessage", { distance })}
       />
+      {!isInsideBounds(pin, site.bounds) && <Notice tone="warning" message={t("picker.outside")} />}
       <Row>
         <Button
           variant="outline"
           size="compact"
           label={t("common:actions.cancel")}
-          onPress={onCancel}
+          onPress={drag.cancelDrag}
           style={styles.button}
         />
-        <Button
-          variant="tonal"
-          size="compact"
-          label={t("move.useCrosshair")}
-          onPress={onUseCrosshair}
-          style={styles.button}
-        />
+        {distance === null ? (
+          <Button
+            variant="tonal"
+            size="compact"
+            label={t("move.useCrosshair")}
+            onPress={onUseCrosshair}
+            style={styles.button}
+          />
+        ) : (
+          <Button size="compact" label={t("move.confirm")} onPress={drag.confirmMove} style={styles.button} />
+        )}
       </Row>
     </Card>
   );

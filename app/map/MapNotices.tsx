@@ -5,8 +5,10 @@ import { StyleSheet } from "react-native";
 
 import { useIsConnected } from "@/app/tags/useIsConnected";
 import { useTagPins } from "@/app/tags/useTagQueries";
+import { Chip } from "@/src/components/Chip";
 import { Notice } from "@/src/components/Notice";
 import { Pill } from "@/src/components/Pill";
+import { Row } from "@/src/components/Row";
 import { MINUTE_MS } from "@/src/domain/dates";
 import { useSyncState } from "@/src/hooks/useAccount";
 import { useFormatters } from "@/src/hooks/useFormatters";
@@ -65,15 +67,16 @@ export const MapNotices = ({ siteId, pinsQuery, isSiteMapMissing }: MapNoticesPr
         />
       )}
       {isSiteMapMissing && (
-        <Notice
-          tone="info"
-          icon="map"
-          message={t("layers.notDownloaded")}
-          action={{ label: t("layers.getMap"), onPress: () => navigation.navigate("SiteMaps") }}
-        />
+        <Row style={styles.chipRow}>
+          <Chip
+            label={t("layers.getMap")}
+            trailingIcon="cloud-download-outline"
+            onPress={() => navigation.navigate("SiteMaps")}
+          />
+        </Row>
       )}
     </>
   );
 };
 
-const styles = StyleSheet.create({ pill: { pointerEvents: "none" } });
+const styles = StyleSheet.create({ pill: { pointerEvents: "none" }, chipRow: { pointerEvents: "box-none" } });

@@ -114,7 +114,7 @@ export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTa
       searchText={searchText}
       isListShown={isWideLayout || isMapCovered}
       isBannerShown={!isSheetOpen || isMapCovered}
-      listBottomInset={padding.bottom}
+      listBottomInset={isWideLayout ? tabBarInset : 0}
       buttons={!isWideLayout && !isMapCovered && mapButtons}
       onFilterChange={setFilter}
       onSearchChange={setSearchText}
@@ -137,14 +137,12 @@ export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTa
             bottomInset={isSheetOpen ? sheetHeight : tabBarInset + bottomControlsHeight}
           />
         </View>
-        {layers.viewProps.baseLayer === "satellite" && (
-          <View style={[styles.statusBarScrim, { height: insets.top }]} />
-        )}
+        <View style={[styles.statusBarScrim, { height: insets.top }]} />
         <View
           style={[
             StyleSheet.absoluteFill,
             isMapCovered ? styles.cover : touchStyles.passThrough,
-            { paddingTop: insets.top + spacing.xs },
+            { paddingTop: insets.top + spacing.xs, paddingBottom: padding.bottom },
           ]}
         >
           {isWideLayout ? <View style={styles.sideButtons}>{mapButtons}</View> : browser}
@@ -156,9 +154,10 @@ export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTa
         >
           {draggedPin ? (
             <DragPrompt
-              tagNumber={draggedPin.number}
+              site={site}
+              pin={draggedPin}
+              drag={drag}
               onUseCrosshair={() => switchToCrosshair(draggedPin)}
-              onCancel={drag.cancelDrag}
             />
           ) : (
             <>
@@ -206,7 +205,7 @@ const touchStyles = StyleSheet.create({ passThrough: { pointerEvents: "box-none"
 const getStyles = createStyleFactory(({ colors }) => ({
   screen: { flex: 1, flexDirection: "row", backgroundColor: colors.background },
   fill: { flex: 1 },
-  // Keeps the status bar's text readable over imagery.
+  // Keeps the status bar's text readable over the map.
   statusBarScrim: {
     position: "absolute",
     top: 0,

@@ -34,6 +34,8 @@ export interface TagPanelProps {
   /** Reports the height of the part above the history. */
   onSummaryLayout?: (event: LayoutChangeEvent) => void;
   onShowHistory?: () => void;
+  /** The space between the summary and the history. */
+  summaryGap?: number;
 }
 
 const TagSummarySection = ({
@@ -78,7 +80,7 @@ const TagSummarySection = ({
 
 /** The content of the tag sheet on a phone, and of the side panel on a tablet. */
 export const TagPanel = (props: TagPanelProps): ReactElement => {
-  const { tagId, site, source, onClose, onSummaryLayout } = props;
+  const { tagId, site, source, onClose, onSummaryLayout, summaryGap = spacing.md } = props;
   const { t } = useTranslation(["map", "common"]);
   const navigation = useNavigation();
   const query = useTagDetail(tagId);
@@ -87,7 +89,11 @@ export const TagPanel = (props: TagPanelProps): ReactElement => {
     navigation.navigate("InspectionDetail", { inspectionId });
 
   return (
-    <View role="dialog" aria-label={tag && t("tagTitle", { number: tag.number })} style={styles.panel}>
+    <View
+      role="dialog"
+      aria-label={tag && t("tagTitle", { number: tag.number })}
+      style={[styles.panel, { gap: summaryGap }]}
+    >
       <View style={styles.section} onLayout={(event) => !query.isPending && onSummaryLayout?.(event)}>
         <QueryBoundary query={query} skeletonRowCount={3}>
           {(detail) =>
@@ -131,7 +137,7 @@ export const TagPanel = (props: TagPanelProps): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  panel: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  panel: { paddingHorizontal: spacing.lg },
   section: { gap: spacing.md },
   heading: { flex: 1, justifyContent: "center", gap: 2 },
   titleRow: { alignItems: "center", rowGap: 2 },

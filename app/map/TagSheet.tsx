@@ -12,7 +12,7 @@ import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
 
 import { TagPanel, type TagPanelProps } from "./TagPanel";
 
-interface TagSheetProps extends Omit<TagPanelProps, "onSummaryLayout" | "onShowHistory"> {
+interface TagSheetProps extends Omit<TagPanelProps, "onSummaryLayout" | "onShowHistory" | "summaryGap"> {
   /** Reports the content height for `getSheetHeight`. */
   onHeightChange?: (height: number) => void;
 }
@@ -35,9 +35,11 @@ export const TagSheet = ({ onHeightChange, ...panelProps }: TagSheetProps): Reac
 
   const [contentHeight, setContentHeight] = useState<number>();
   const isOverMap = panelProps.source === "map";
+  // The collapsed sheet ends in this gap, so nothing sits under the home indicator.
+  const summaryGap = Math.max(insets.bottom, spacing.lg);
 
   const handleSummaryLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
-    const height = Math.round(HANDLE_HEIGHT + nativeEvent.layout.height + spacing.md + insets.bottom);
+    const height = Math.round(HANDLE_HEIGHT + nativeEvent.layout.height + summaryGap);
     setContentHeight(height);
     onHeightChange?.(height);
   };
@@ -76,6 +78,7 @@ export const TagSheet = ({ onHeightChange, ...panelProps }: TagSheetProps): Reac
       >
         <TagPanel
           {...panelProps}
+          summaryGap={summaryGap}
           onSummaryLayout={handleSummaryLayout}
           onShowHistory={isOverMap ? () => sheetRef.current?.expand() : undefined}
         />

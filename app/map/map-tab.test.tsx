@@ -17,6 +17,8 @@ import {
 import { APPROVER, FOREMAN, SUPERVISOR } from "@/tests/support/fixtures";
 import { renderApp } from "@/tests/support/renderApp";
 import { buildChecklistTemplate, buildTag, buildTagFailure, putTag } from "@/tests/support/scaffoldBuilders";
+import { listControlDefects } from "@/tests/support/screenAudit";
+import { buildLastTimesheet, openHoursGrid } from "@/tests/support/wizardFlows";
 import { chooseOption, enterText, openTab, pressButton } from "@/tests/support/screenActions";
 import { putSiteWithMap } from "@/tests/support/siteMapFixtures";
 import { createTestDevice } from "@/tests/support/testDevice";
@@ -145,7 +147,7 @@ describe("layers", () => {
     await pressButton("Back");
     await openTab("Map");
 
-    await pressButton("Get map");
+    await pressButton("Download the site map");
     await pressButton("Download: Bayside Refinery");
 
     expect(await screen.findByText("Ready offline · 2 MB")).toBeOnTheScreen();
@@ -323,6 +325,62 @@ describe("changing a tag", () => {
     await pressButton("Start inspection");
 
     expect(await screen.findByText(/no checklist/)).toBeOnTheScreen();
+  });
+});
+
+describe("layout and access", () => {
+  test("shows the list and the selected tag beside the map on a tablet", async () => {
+    await renderApp({ server: createServer(), isTablet: true });
+    await openTab("Map");
+
+    await pressButton(/^SC-0003, Failed/);
+
+    expect(await screen.findByText("Midrail missing")).toBeOnTheScreen();
+    expect(await findPin("SC-0042")).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["tag sheet", () => pressPin("SC-0042"), "SC-0042"],
+    ["tag form", () => pressButton("New tag"), "New tag"],
+  ])("gives every control of the %s a role, a label and a full-size target", async (_name, open, heading) => {
+    await openMap(SUPERVISOR);
+
+    await open();
+    await screen.findByRole("heading", { name: heading });
+
+    expect(listControlDefects()).toEqual([]);
+  });
+});
+
+describe("editing from a timesheet", () => {
+  const editSizeFromExtras = async () => {
+    const server = createServer();
+    server.putDocument("timesheets", buildLastTimesheet(1));
+    await renderApp({ server });
+    await pressButton("New");
+    await openHoursGrid();
+    await pressButton("Set everyone to 10 hours");
+    await pressButton("Next: Extras");
+    await pressButton("Edit a tag");
+    await pressButton(/^SC-0042,/);
+    await pressButton("Edit");
+    await enterText("Size", "14 x 7 x 20 ft");
+    await pressButton("Save");
+    await screen.findByText("To 14 x 7 x 20 ft");
+  };
+
+  test("records the source timesheet in the history", async () => {
+    await editSizeFromExtras();
+
+    expect(screen.getByText("Source: timesheet")).toBeOnTheScreen();
+  });
+
+  test("lists the edited tag on the sheet", async () => {
+    await editSizeFromExtras();
+
+    await pressButton("Close");
+
+    expect(await screen.findByRole("heading", { name: "Tags · 1" })).toBeOnTheScreen();
   });
 });
 

@@ -71,7 +71,7 @@ export const useMapController = ({
   const getReasonText = useReasonText();
   const choosePin = usePinChooser();
   const editor = useTagEditor("map");
-  const drag = usePinDrag(site, editor);
+
   const pinsQuery = useTagPins(site.id);
   const [openForm, setOpenForm] = useState<OpenForm>(null);
   const [cameraTarget, setCameraTarget] = useSiteCamera(site, padding);
@@ -101,6 +101,8 @@ export const useMapController = ({
     setTouchedPinId(pin.id);
     onSelect(pin.id);
   };
+
+  const drag = usePinDrag(editor, selectPin);
 
   const handlePress = async (_point: Coordinates, pinIds: string[]): Promise<void> => {
     Keyboard.dismiss();
@@ -132,11 +134,6 @@ export const useMapController = ({
     drag.startDrag(pin);
   };
 
-  const handleDragEnd = async (point: Coordinates): Promise<void> => {
-    const draggedPin = drag.pin;
-    if (draggedPin && (await drag.confirmDrop(point))) selectPin(draggedPin);
-  };
-
   return {
     pinsQuery,
     viewProps: {
@@ -147,7 +144,7 @@ export const useMapController = ({
       cameraTarget,
       onPress: handlePress,
       onLongPress: handleLongPress,
-      onPinDragEnd: handleDragEnd,
+      onPinDragEnd: drag.dropPin,
     },
     drag,
     editor,

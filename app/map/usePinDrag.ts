@@ -1,50 +1,42 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useConfirm } from "@/src/components/ConfirmProvider";
-import type { Site } from "@/src/domain/company";
 import { getDistanceM } from "@/src/domain/location";
-import { isInsideBounds } from "@/src/domain/siteBounds";
 import type { Coordinates } from "@/src/domain/tag";
-import { useFormatters } from "@/src/hooks/useFormatters";
 import type { MapPin } from "@/src/types/map";
 
 import type { TagEditor } from "./useTagEditor";
 
 export interface PinDrag {
-  /** The pin that is being moved, at its dropped position while the confirmation is open. */
+  /** The pin that is being moved, at the position where it was last dropped. */
   pin: MapPin | null;
+  /** The distance from the tag's saved position, or null before the first drop. */
+  distanceM: number | null;
   startDrag: (pin: MapPin) => void;
+  dropPin: (point: Coordinates) => void;
   cancelDrag: () => void;
-  /** Resolves to true if the user confirmed and the move was saved. */
-  confirmDrop: (location: Coordinates) => Promise<boolean>;
+  confirmMove: () => Promise<void>;
 }
 
-export const usePinDrag = (site: Site, editor: TagEditor): PinDrag => {
+/** A drop changes nothing until `confirmMove`, so the user can drag again or cancel. */
+export const usePinDrag = (editor: TagEditor, onMoved: (pin: MapPin) => void): PinDrag => {
   const { t } = useTranslation("map");
-  const { formatNumber } = useFormatters();
-  const confirm = useConfirm();
-  const [pin, setPin] = useState<MapPin | null>(null);
+  const [drag, setDrag] = useState<{ pin: MapPin; origin: Coordinates; isDropped: boolean } | null>(null);
 
-  const confirmDrop = async (location: Coordinates): Promise<boolean> => {
-    if (!pin) return false;
-    const { id, number } = pin;
-    setPin({ ...pin, ...location });
-    const distanceText = t("move.confirmMessage", {
-      distance: formatNumber(Math.round(getDistanceM(pin, location))),
-    });
-    const isConfirmed = await confirm({
-      icon: "move",
-      title: t("move.confirmTitle", { number }),
-      message: isInsideBounds(location, site.bounds)
-        ? distanceText
-        : `${distanceText} ${t("picker.outside")}`,
-      confirmLabel: t("move.confirm"),
-    });
-    const isMoved = isConfirmed && (await editor.saveEdit(id, { location }, t("move.done", { number })));
-    setPin(null);
-    return isMoved;
+  const confirmMove = async (): Promise<void> => {
+    if (!drag) return;
+    const { id, number, lat, lng } = drag.pin;
+    if (!(await editor.saveEdit(id, { location: { lat, lng } }, t("move.done", { number })))) return;
+    setDrag(null);
+    onMoved(drag.pin);
   };
 
-  return { pin, startDrag: setPin, cancelDrag: () => setPin(null), confirmDrop };
+  return {
+    pin: drag?.pin ?? null,
+    distanceM: drag?.isDropped ? getDistanceM(drag.origin, drag.pin) : null,
+    startDrag: (pin) => setDrag({ pin, origin: pin, isDropped: false }),
+    dropPin: (point) => setDrag(drag && { ...drag, pin: { ...drag.pin, ...point }, isDropped: true }),
+    cancelDrag: () => setDrag(null),
+    confirmMove,
+  };
 };

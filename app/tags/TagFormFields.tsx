@@ -51,15 +51,19 @@ const ScaffoldTypeField = ({ control }: Pick<TagFormFieldsProps, "control">): Re
   const { t } = useTranslation("map");
   const getTypeName = useScaffoldTypeName();
   const getReasonText = useReasonText();
-  const { data: templates = [] } = useLocalQuery(listChecklistTemplates);
+  const { data: templates } = useLocalQuery(listChecklistTemplates);
   const validate = (type: string): string | true => {
     const refusal = getScaffoldTypeRefusal(type);
     return refusal ? getReasonText(refusal) : true;
   };
   const { field, fieldState } = useController({ control, name: "scaffoldType", rules: { validate } });
-  const templateTypes = templates.filter(({ active }) => active).map(({ scaffoldType }) => scaffoldType);
-  const availableTypes = templateTypes.length > 0 ? templateTypes : DEFAULT_SCAFFOLD_TYPES;
-  const types = [...new Set([...availableTypes, field.value])].filter(Boolean);
+  const templateTypes =
+    templates?.filter(({ active }) => active).map(({ scaffoldType }) => scaffoldType) ?? [];
+  // The default types keep their order, so no chip moves under a finger when the templates load.
+  const defaultTypes = DEFAULT_SCAFFOLD_TYPES.filter(
+    (type) => templateTypes.length === 0 || templateTypes.includes(type),
+  );
+  const types = [...new Set([...defaultTypes, ...templateTypes, field.value])].filter(Boolean);
 
   return (
     <View style={styles.field}>

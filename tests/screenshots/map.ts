@@ -4,9 +4,7 @@ import { openTab, setAirplaneMode, setControls } from "@/tests/e2e/support/appDr
 import { capture, PHONE_VARIANTS, TABLET_VARIANTS } from "@/tests/e2e/support/capture";
 import { expect, test } from "@/tests/e2e/support/fixtures";
 import { dragPin, getIsSiteImageDrawn, longPressAt, pressPin, waitForPin } from "@/tests/e2e/support/map";
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true }).last().click();
+import { openHoursGrid, pressButton } from "@/tests/e2e/support/wizard";
 
 const openSiteMap = async (page: Page) => {
   await openTab(page, "Map");
@@ -44,6 +42,7 @@ test("captures the map, its list and the tag sheet", async ({ openApp }) => {
   await pressButton(page, "Close");
 
   await pressButton(page, "Show as a list");
+  await expect(page.getByRole("button", { name: /^SC-0101,/ })).toBeVisible();
   await capture(page, "list", PHONE_VARIANTS);
   await page.getByRole("searchbox", { name: "Find a tag" }).fill("SC-9");
   await expect(page.getByText("No tags match")).toBeVisible();
@@ -58,10 +57,10 @@ test("captures the tag forms", async ({ openApp }) => {
   await capture(page, "move-confirmation", ["phone"]);
   await pressButton(page, "Cancel");
 
-  await longPressAt(page, await waitForPin(page, "SC-0133"));
+  await longPressAt(page, await waitForPin(page, "SC-0150"));
   await capture(page, "drag", PHONE_VARIANTS);
   await pressButton(page, "Use crosshair");
-  await waitForPin(page, "SC-0133");
+  await waitForPin(page, "SC-0150");
   await capture(page, "crosshair");
   await pressButton(page, "Close");
 
@@ -116,6 +115,46 @@ test("captures a stale edit", async ({ openApp }) => {
 
   await expect(page.getByRole("button", { name: "Keep mine" })).toBeVisible();
   await capture(page, "conflict");
+});
+
+test("captures a duplicate number", async ({ openApp }) => {
+  const [page, otherPage] = [await openApp("foreman"), await openApp("secondForeman")];
+  await setAirplaneMode(page, true);
+  for (const devicePage of [page, otherPage]) {
+    await openTab(devicePage, "Map");
+    await pressButton(devicePage, "New tag");
+    await devicePage.getByLabel("Tag number").fill("SC-0300");
+    await pressButton(devicePage, "Frame");
+    await devicePage
+      .getByLabel("Description")
+      .fill(devicePage === page ? "Pump row" : "Pipe rack, north side");
+    await pressButton(devicePage, "Set on map");
+    await pressButton(devicePage, "Use this spot");
+    await pressButton(devicePage, "Create tag");
+    await expect(devicePage.getByText("Tag created")).toBeAttached();
+  }
+  await expect(otherPage.getByText("Not sent yet")).toBeHidden();
+  await setAirplaneMode(page, false);
+
+  await expect(page.getByRole("button", { name: "Renumber mine" })).toBeVisible();
+  await capture(page, "duplicate", PHONE_VARIANTS);
+});
+
+test("captures a tag edit from a timesheet", async ({ openApp }) => {
+  const page = await openApp("foreman");
+  await pressButton(page, "New");
+  await openHoursGrid(page);
+  await pressButton(page, "Set everyone to 8 hours");
+  await pressButton(page, "Next: Extras");
+  await pressButton(page, "Edit a tag");
+  await expect(page.getByRole("button", { name: /^SC-0101,/ })).toBeVisible();
+  await capture(page, "timesheet-search", PHONE_VARIANTS);
+  await pressButton(page, /^SC-0101,/);
+  await editSize(page, "10 × 7 × 33 ft");
+  await expect(page.getByText("Source: timesheet")).toBeAttached();
+  await capture(page, "timesheet-sheet", PHONE_VARIANTS);
+  await pressButton(page, "Close");
+  await capture(page, "timesheet-tags", PHONE_VARIANTS);
 });
 
 test("captures the side panel on a tablet", async ({ openApp }) => {

@@ -15,6 +15,7 @@ export const FakeMapView: MapViewComponent = (props) => {
         <Pressable
           key={id}
           accessibilityRole="button"
+          style={{ minWidth: 48, minHeight: 48 }}
           accessibilityLabel={`Pin ${number}, ${state}`}
           onPress={() => void onPress?.({ lat, lng }, getPinIdsAt({ lat, lng }))}
           onLongPress={() => void onLongPress?.({ lat, lng }, getPinIdsAt({ lat, lng }))}

@@ -28,8 +28,7 @@ export const map = {
     siteMap: "Site map",
     needsSignal: "Satellite needs signal. The site map works without it.",
     satelliteFailed: "Satellite didn't load, so this is the site map.",
-    notDownloaded: "This site's map isn't on this device.",
-    getMap: "Get map",
+    getMap: "Download the site map",
   },
   myLocation: {
     label: "My location",

@@ -31,8 +31,7 @@ export const map: Translation<typeof source> = {
     siteMap: "Plano de la obra",
     needsSignal: "El satélite necesita señal. El plano funciona sin ella.",
     satelliteFailed: "El satélite no cargó; se muestra el plano de la obra.",
-    notDownloaded: "El plano de esta obra no está en este dispositivo.",
-    getMap: "Obtener plano",
+    getMap: "Descargar el plano",
   },
   myLocation: {
     label: "Mi ubicación",
