@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { ChangesSection } from "@/app/timesheets/detail/ChangesSection";
 import { ContentSections } from "@/app/timesheets/detail/ContentSections";
@@ -25,6 +26,9 @@ interface ReviewProps extends DecisionProps {
   onBack?: () => void;
 }
 
+/** In a lower window, at the default text size, a pinned form would cover most of the sheet. */
+const MIN_PINNED_FORM_HEIGHT = 660;
+
 const Review = ({ timesheet, onBack, ...decisionProps }: ReviewProps): ReactElement => {
   const { t } = useTranslation("approvals");
   const getReasonText = useReasonText();
@@ -36,12 +40,15 @@ const Review = ({ timesheet, onBack, ...decisionProps }: ReviewProps): ReactElem
   const refusal = isPending ? getReviewRefusal(user, company, timesheet) : null;
   const canDecide = isPending && !refusal && !isUnsent && !decisionsQuery.isPending;
   const hasFlags = timesheet.flags.length > 0;
+  const { height, fontScale } = useWindowDimensions();
+  const isFormPinned = height / fontScale >= MIN_PINNED_FORM_HEIGHT;
+  const form = canDecide && <DecisionForm timesheet={timesheet} {...decisionProps} />;
 
   return (
     <Screen
       isEmbedded={!onBack}
       header={<TimesheetHeader timesheet={timesheet} onBack={onBack} />}
-      footer={canDecide && <DecisionForm timesheet={timesheet} {...decisionProps} />}
+      footer={isFormPinned && form}
     >
       {refusal && <Notice tone="info" message={getReasonText(refusal)} />}
       {decision?.refusal && <RefusedDecisionNotice decision={decision} />}
@@ -63,6 +70,7 @@ const Review = ({ timesheet, onBack, ...decisionProps }: ReviewProps): ReactElem
       )}
       <ContentSections content={timesheet} omitsProblems={hasFlags} />
       {isPending && <Timeline timesheet={timesheet} />}
+      {!isFormPinned && form}
     </Screen>
   );
 };

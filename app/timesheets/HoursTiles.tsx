@@ -9,13 +9,14 @@ import { useFormatters } from "@/src/hooks/useFormatters";
 
 import { PAY_TYPES } from "./detail/timesheetText";
 
-/** Above this text scale, a full label no longer fits a third of a phone's width. */
-const MAX_FULL_LABEL_SCALE = 1.2;
+/** Below this window width, at the default text size, a full label does not fit its tile. */
+const MIN_FULL_LABEL_WIDTH = 350;
 
 export const HoursTiles = ({ hours }: { hours: HoursSplit }): ReactElement => {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const labelGroup = useWindowDimensions().fontScale > MAX_FULL_LABEL_SCALE ? "hourTypesShort" : "hourTypes";
+  const { width, fontScale } = useWindowDimensions();
+  const labelGroup = width / fontScale < MIN_FULL_LABEL_WIDTH ? "hourTypesShort" : "hourTypes";
   return (
     <Row>
       {PAY_TYPES.map((payType) => (

@@ -13,6 +13,7 @@ import { getTotalHours } from "@/src/domain/hoursTotals";
 import type { Signer } from "@/src/domain/timesheetSigning";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import { spacing } from "@/src/theme/scales";
+import { useIsLargeText } from "@/src/theme/useIsLargeText";
 
 import { PROBLEM_APPEARANCES } from "./problemAppearances";
 
@@ -24,12 +25,13 @@ interface SignerRowProps {
 }
 
 /** On a narrower screen, the avatar gives its width to the name. */
-const MIN_AVATAR_FRAME_WIDTH = 350;
+const MIN_AVATAR_WINDOW_WIDTH = 350;
 
 export const SignerRow = ({ signer, subtitle, isExpanded, onPress }: SignerRowProps): ReactElement => {
   const { t } = useTranslation("signing");
   const { formatHours } = useFormatters();
-  const hasAvatar = useWindowDimensions().width >= MIN_AVATAR_FRAME_WIDTH;
+  const isLargeText = useIsLargeText();
+  const hasAvatar = useWindowDimensions().width >= MIN_AVATAR_WINDOW_WIDTH && !isLargeText;
   const { name, signature, problems } = signer;
   const hours = getTotalHours(signer.hours);
   const refusalLabel = signature?.refusalReason ? t(`refusal.states.${signature.refusalReason}`) : null;
@@ -41,7 +43,7 @@ export const SignerRow = ({ signer, subtitle, isExpanded, onPress }: SignerRowPr
       {hasAvatar && <Avatar name={name} />}
       <View style={styles.body}>
         <Row style={styles.summary}>
-          <View style={styles.text}>
+          <View style={isLargeText ? styles.fullWidthText : styles.text}>
             <AppText variant="rowTitle">{name}</AppText>
             <AppText variant="secondary">{subtitle}</AppText>
           </View>
@@ -84,4 +86,5 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: spacing.sm },
   summary: { alignItems: "center" },
   text: { flex: 1 },
+  fullWidthText: { width: "100%" },
 });

@@ -1,4 +1,4 @@
-import { type Column, count, type SQL, sql } from "drizzle-orm";
+import { type Column, count, eq, type SQL, sql } from "drizzle-orm";
 
 import type { Sql } from "./database";
 import { timesheets } from "./schema/timesheets";
@@ -43,7 +43,7 @@ export interface SummaryPage<Key> {
 export const withoutIndex = (column: Column): SQL => sql`+${column}`;
 
 export const hasJob = (jobId: string | null): SQL | undefined =>
-  jobId === null ? undefined : sql`${withoutIndex(timesheets.jobId)} = ${jobId}`;
+  jobId === null ? undefined : eq(timesheets.jobId, jobId);
 
 export const countSummaries = async (db: Sql, condition: SQL | undefined): Promise<number> => {
   const matches = db

@@ -77,12 +77,14 @@ const CostCodesSection = ({ content }: SectionProps): ReactElement => {
       <RowGroup>
         {content.columns.map((column) => {
           const hours = sumHours(content.laborLines.filter((line) => line.columnId === column.id));
-          const orders = joinParts([column.poNumber, column.workOrder, column.taskName]);
+          const orders = joinParts([column.poNumber, column.workOrder]);
           return (
             <ListRow
               key={column.id}
               title={`${column.costCode} ${column.costCodeName}`}
-              subtitle={[formatSplit(t, formatters, hours), orders].filter(Boolean).join("\n")}
+              subtitle={[formatSplit(t, formatters, hours), orders, column.taskName]
+                .filter(Boolean)
+                .join("\n")}
               trailing={<HoursFigure hours={getTotalHours(hours)} />}
             />
           );

@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
 
+import { ShareTimesheetButton } from "@/app/reports/ShareTimesheetButton";
 import { ScreenHeader } from "@/src/components/ScreenHeader";
 import type { Timesheet } from "@/src/domain/timesheet";
 import { useAccount } from "@/src/hooks/useAccount";
 import { useFormatters } from "@/src/hooks/useFormatters";
+import { capitalize } from "@/src/utils/formatters";
 
 interface TimesheetHeaderProps {
   timesheet: Timesheet;
@@ -13,12 +15,13 @@ interface TimesheetHeaderProps {
 export const TimesheetHeader = ({ timesheet, onBack }: TimesheetHeaderProps): ReactElement => {
   const { formatDate } = useFormatters();
   const isOwn = useAccount().userId === timesheet.foremanId;
-  const date = formatDate(timesheet.date);
+  const date = capitalize(formatDate(timesheet.date));
   return (
     <ScreenHeader
       title={isOwn ? date : timesheet.foremanName}
       subtitle={isOwn ? timesheet.jobName : `${date} · ${timesheet.jobName}`}
       onBack={onBack}
+      trailing={<ShareTimesheetButton timesheetId={timesheet.id} />}
     />
   );
 };

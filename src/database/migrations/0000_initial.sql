@@ -95,6 +95,11 @@ CREATE TABLE `outbox` (
 );
 
 CREATE INDEX `outbox_by_record` ON `outbox` (`entity`,`entity_id`);
+CREATE TABLE `exported_timesheets` (
+	`timesheet_id` text PRIMARY KEY NOT NULL,
+	`exported_at` integer NOT NULL
+);
+
 CREATE TABLE `checklist_templates` (
 	`id` text PRIMARY KEY NOT NULL,
 	`scaffold_type` text NOT NULL,
@@ -279,7 +284,9 @@ CREATE TABLE `timesheets` (
 );
 
 CREATE INDEX `timesheets_by_foreman` ON `timesheets` (`foreman_id`,`status`,`date`,`created_at`,`job_id`);
-CREATE INDEX `timesheets_by_status_date` ON `timesheets` (`status`,`date`,`created_at`,`job_id`);
+CREATE INDEX `timesheets_by_status_date` ON `timesheets` (`status`,`date`,`created_at`);
+CREATE INDEX `timesheets_by_job_status` ON `timesheets` (`job_id`,`status`,`date`,`created_at`);
+CREATE INDEX `timesheets_by_job_review_time` ON `timesheets` (`job_id`,`reviewed_at`);
 CREATE INDEX `timesheets_by_status` ON `timesheets` (`status`,`has_flags`,`date`,`created_at`);
 CREATE INDEX `timesheets_by_job` ON `timesheets` (`job_id`,`date`);
 CREATE INDEX `timesheets_by_date` ON `timesheets` (`date`);

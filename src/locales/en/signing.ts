@@ -28,6 +28,7 @@ export const signing = {
   },
   pad: {
     title: "Signatures",
+    position: "{{position}} of {{total}}",
     progress: "{{position}} of {{total}} · pass the phone",
     foremanProgress: "{{position}} of {{total}} · foreman",
     otherLanguage: "Español",

@@ -31,6 +31,7 @@ export const signing: Translation<typeof source> = {
   },
   pad: {
     title: "Firmas",
+    position: "{{position}} de {{total}}",
     progress: "{{position}} de {{total}} · pase el teléfono",
     foremanProgress: "{{position}} de {{total}} · capataz",
     otherLanguage: "English",

@@ -110,7 +110,7 @@ export const timesheets: Translation<typeof source> = {
   sections: {
     problems: "Problemas reportados",
     costCodes: "Horas por código de costo",
-    extras: "Extras",
+    extras: "Otros conceptos",
     tags: "Etiquetas de andamio",
     showTag: "Ver {{number}} en el mapa",
   },
@@ -121,7 +121,7 @@ export const timesheets: Translation<typeof source> = {
     absent: "No estaba en la hoja",
     removed: "Se quitó",
     spoken: "{{name}}: antes {{before}}, ahora {{after}}",
-    none: "No cambiaron horas, códigos de costo ni extras.",
+    none: "No cambiaron horas, códigos de costo ni otros conceptos.",
   },
   copy: {
     title: "Su copia",

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { I18nextProvider } from "react-i18next";
 
 import { useLocale } from "@/src/hooks/useLocale";
@@ -8,5 +8,8 @@ import { createI18n } from "@/src/locales/createI18n";
 export const SignerLanguageProvider = ({ children }: { children: ReactNode }): ReactElement => {
   const appLocale = useLocale();
   const [i18n] = useState(() => createI18n(appLocale));
+  useEffect(() => {
+    void i18n.changeLanguage(appLocale);
+  }, [i18n, appLocale]);
   return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
 };

@@ -34,9 +34,10 @@ interface SignerPadProps {
   onClose: () => void;
 }
 
-const REFUSAL_REASONS: RefusalReason[] = ["refused", "not_present"];
-/** In a lower frame, such as a phone on its side, the pad goes beside the statement. */
+/** In a lower window, such as a phone on its side, the pad goes beside the statement. */
 const MIN_STACKED_HEIGHT = 500;
+/** In a lower window, at the default text size, the full summary leaves too little height for the pad. */
+const MIN_FULL_SUMMARY_HEIGHT = 760;
 
 export const SignerPad = (props: SignerPadProps): ReactElement => {
   const { content, signer, signers, nextSigner, isSubmitting, onComplete, onProblemsChange, onClose } = props;
@@ -44,7 +45,9 @@ export const SignerPad = (props: SignerPadProps): ReactElement => {
   const locale = useLocale();
   const confirm = useConfirm();
   const pickOption = useOptionPicker();
-  const isSideBySide = useWindowDimensions().height < MIN_STACKED_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isSideBySide = height < MIN_STACKED_HEIGHT;
+  const isCompact = height / fontScale < MIN_FULL_SUMMARY_HEIGHT;
   const [path, setPath] = useState<string | null>(null);
   const [isReporting, setIsReporting] = useState(false);
 
@@ -52,7 +55,8 @@ export const SignerPad = (props: SignerPadProps): ReactElement => {
   const statement = getStatement(t, signer);
   const otherSigners = signers.filter((other) => other !== signer);
   const position = otherSigners.filter((other) => other.signature).length + 1;
-  const progress = t(isForeman ? "pad.foremanProgress" : "pad.progress", { position, total: signers.length });
+  const counts = { position, total: signers.length };
+  const progress = t(isForeman ? "pad.foremanProgress" : "pad.progress", counts);
   const refusedNames = otherSigners.filter((other) => other.signature?.refused).map((other) => other.name);
   const nextLabel =
     nextSigner.role === "foreman"
@@ -74,10 +78,13 @@ export const SignerPad = (props: SignerPadProps): ReactElement => {
   useHardwareBack(closePad);
 
   const recordRefusal = async (): Promise<void> => {
-    const refusalReason = await pickOption({
+    const refusalReason = await pickOption<RefusalReason>({
       title: t("refusal.title", { name: signer.name }),
       message: t("refusal.message"),
-      options: REFUSAL_REASONS.map((value) => ({ value, label: t(`refusal.options.${value}`) })),
+      options: [
+        { value: "refused", label: t("refusal.options.refused"), icon: "hand-left-outline" },
+        { value: "not_present", label: t("refusal.options.not_present"), icon: "walk-outline" },
+      ],
     });
     if (refusalReason) onComplete({ mark: { refusalReason }, statement, locale });
   };
@@ -86,7 +93,7 @@ export const SignerPad = (props: SignerPadProps): ReactElement => {
     <>
       <ScreenHeader
         title={t("pad.title")}
-        subtitle={progress}
+        subtitle={isCompact ? t("pad.position", counts) : progress}
         onClose={closePad}
         trailing={
           <Chip
@@ -114,7 +121,7 @@ export const SignerPad = (props: SignerPadProps): ReactElement => {
       <Button
         variant="outline"
         size="compact"
-        icon="flag-outline"
+        icon={isCompact ? undefined : "flag-outline"}
         label={t(signer.problems.length > 0 ? "problems.edit" : "problems.title")}
         onPress={() => setIsReporting(true)}
         style={styles.action}
@@ -150,7 +157,7 @@ export const SignerPad = (props: SignerPadProps): ReactElement => {
               message={t("refusal.summary", { names: refusedNames.join(", ") })}
             />
           )}
-          <SignerSummary content={content} signer={signer} />
+          <SignerSummary content={content} signer={signer} isCompact={isCompact} />
           {isSideBySide && crewActions}
         </ScrollView>
         <View style={[styles.signing, isSideBySide && styles.pane]}>
@@ -178,5 +185,5 @@ const styles = StyleSheet.create({
   statement: { paddingHorizontal: spacing.xs },
   field: { flexGrow: 1, minHeight: 120, maxHeight: 320 },
   actions: { flexDirection: "row", gap: spacing.sm },
-  action: { flexGrow: 1, flexShrink: 1 },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

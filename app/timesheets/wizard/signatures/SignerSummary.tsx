@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { formatSplit } from "@/app/timesheets/detail/timesheetText";
 import { HoursTiles } from "@/app/timesheets/HoursTiles";
 import { AppText } from "@/src/components/AppText";
 import { Avatar } from "@/src/components/Avatar";
@@ -15,24 +17,28 @@ import { spacing } from "@/src/theme/scales";
 interface SignerSummaryProps {
   content: TimesheetContent;
   signer: Signer;
+  /** Gives the split as one line, which leaves more height for the pad. */
+  isCompact: boolean;
 }
 
 /** Shows what a signature covers: the date, the job and the signer's totals. */
-export const SignerSummary = ({ content, signer }: SignerSummaryProps): ReactElement => {
-  const { formatDate } = useFormatters();
+export const SignerSummary = ({ content, signer, isCompact }: SignerSummaryProps): ReactElement => {
+  const { t } = useTranslation("timesheets");
+  const formatters = useFormatters();
   return (
-    <Card>
+    <Card style={isCompact && styles.compactCard}>
       <View style={styles.identity}>
-        <Avatar name={signer.name} />
+        {!isCompact && <Avatar name={signer.name} />}
         <View style={styles.text}>
           <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
             {signer.name}
           </AppText>
-          <AppText variant="secondary">{`${formatDate(content.date)} · ${content.jobName}`}</AppText>
+          {isCompact && <AppText variant="label">{formatSplit(t, formatters, signer.hours)}</AppText>}
         </View>
         <HoursFigure hours={getTotalHours(signer.hours)} variant="title" />
       </View>
-      <HoursTiles hours={signer.hours} />
+      {!isCompact && <HoursTiles hours={signer.hours} />}
+      <AppText variant="secondary">{`${formatters.formatDate(content.date)} · ${content.jobName}`}</AppText>
     </Card>
   );
 };
@@ -40,4 +46,5 @@ export const SignerSummary = ({ content, signer }: SignerSummaryProps): ReactEle
 const styles = StyleSheet.create({
   identity: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   text: { flex: 1 },
+  compactCard: { gap: 0, paddingVertical: spacing.sm },
 });

@@ -1,0 +1,118 @@
+import { drawSignature, restartApp, setAirplaneMode } from "@/tests/e2e/support/appDriver";
+import { capture, PHONE_VARIANTS, TABLET_VARIANTS } from "@/tests/e2e/support/capture";
+import { expect, test } from "@/tests/e2e/support/fixtures";
+import { getButton, pressButton } from "@/tests/e2e/support/wizard";
+
+test("captures the list and its filters", async ({ openApp }) => {
+  const page = await openApp("foreman");
+  await expect(getButton(page, /Sent back$/)).toBeVisible();
+  await pressButton(page, "Not now");
+  await capture(page, "list");
+
+  await pressButton(page, /^Delete the draft/);
+  await capture(page, "delete-draft", PHONE_VARIANTS);
+  await pressButton(page, "Cancel");
+
+  await pressButton(page, "Any date");
+  await pressButton(page, "Today");
+  await expect(page.getByText("No sheets match")).toBeVisible();
+  await capture(page, "no-match");
+});
+
+test("captures the empty list", async ({ openApp }) => {
+  const page = await openApp("newForeman");
+  await expect(page.getByText("No timesheets yet")).toBeVisible();
+  await capture(page, "empty");
+});
+
+test("captures every foreman's sheets", async ({ openApp }) => {
+  const page = await openApp("supervisor");
+  await pressButton(page, "Not now");
+  await pressButton(page, "My sheets");
+  await pressButton(page, "All foremen");
+  await expect(getButton(page, /^Sam Ortega.*Sent back$/)).toBeVisible();
+  await capture(page, "all-foremen", ["phone", "spanish", ...TABLET_VARIANTS]);
+});
+
+test("captures the detail", async ({ openApp }) => {
+  const page = await openApp("foreman");
+  await pressButton(page, /Sent back$/);
+  await expect(getButton(page, "Edit and resubmit")).toBeVisible();
+  await capture(page, "detail");
+
+  await pressButton(page, /^Luis Herrera/);
+  await getButton(page, /^Tom Nowak/).scrollIntoViewIfNeeded();
+  await capture(page, "detail-signer", PHONE_VARIANTS);
+
+  await page.mouse.move(190, 400);
+  await page.mouse.wheel(0, 3000);
+  await capture(page, "detail-end", PHONE_VARIANTS);
+});
+
+test("captures signing and the queued sheet", async ({ openApp }) => {
+  const page = await openApp("foreman");
+  await expect(getButton(page, /Sent back$/)).toBeVisible();
+  await setAirplaneMode(page, true);
+  await pressButton(page, /^Repeat last sheet(: Today)?$/);
+  await pressButton(page, "Next: Sign");
+  await drawSignature(page);
+  await capture(page, "pad");
+
+  await pressButton(page, "Report a problem");
+  await page.getByRole("checkbox", { name: "I was hurt" }).click();
+  await page.getByLabel("What happened? (optional)").fill("Pinched my left thumb in a coupler.");
+  await capture(page, "report-problem", PHONE_VARIANTS);
+  await pressButton(page, "Save report");
+  await pressButton(page, "Español");
+  await capture(page, "pad-signer-language", PHONE_VARIANTS);
+  await pressButton(page, /^Listo/);
+
+  await pressButton(page, "Refused to sign");
+  await capture(page, "refusal", ["phone"]);
+  await pressButton(page, "Not present");
+  await expect(page.getByText("3 of 11 · pass the phone")).toBeVisible();
+  await pressButton(page, "Close");
+  await capture(page, "signers");
+
+  await pressButton(page, /^Pass to/);
+  for (let position = 3; position <= 10; position += 1) {
+    await drawSignature(page);
+    await pressButton(page, /^Done · next is/);
+  }
+  await drawSignature(page);
+  await capture(page, "pad-foreman");
+
+  await pressButton(page, "Sign and submit");
+  await pressButton(page, /Queued$/);
+  await expect(page.getByText("It sends by itself when you have signal.")).toBeVisible();
+  await capture(page, "detail-queued", PHONE_VARIANTS);
+});
+
+test("captures the repeat card before noon", async ({ openApp }) => {
+  const page = await openApp("foreman");
+  await pressButton(page, "Not now");
+  await setAirplaneMode(page, true);
+  await page.clock.setFixedTime(await page.evaluate(() => new Date().setHours(6, 45)));
+  await restartApp(page);
+  await expect(getButton(page, "Repeat last sheet: Last night")).toBeVisible();
+  await capture(page, "list-morning", PHONE_VARIANTS);
+});
+
+test("captures a conflict copy", async ({ openApp }) => {
+  const page = await openApp("foreman");
+  const otherDevice = await openApp("foreman");
+  await setAirplaneMode(page, true);
+  await pressButton(page, /Draft$/);
+  await pressButton(page, "Set everyone to 12 hours");
+  await pressButton(page, "Close");
+  await pressButton(otherDevice, /^Delete the draft/);
+  await pressButton(otherDevice, "Delete");
+  await expect(otherDevice.getByText("Draft deleted")).toBeVisible();
+  await expect(getButton(otherDevice, /waiting to send/)).toBeHidden();
+
+  await setAirplaneMode(page, false);
+  await pressButton(page, /needs you/);
+  await pressButton(page, "Review my copy");
+  await expect(getButton(page, "Make a new draft")).toBeVisible();
+  await capture(page, "conflict-copy");
+});
