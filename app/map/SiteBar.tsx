@@ -51,7 +51,7 @@ export const SiteBar = ({ siteName, onPickSite, listToggle, onCreateTag }: SiteB
 };
 
 const styles = StyleSheet.create({
-  bar: { alignItems: "center", pointerEvents: "box-none" },
+  bar: { flexWrap: "nowrap", alignItems: "center", pointerEvents: "box-none" },
   site: { flexShrink: 1 },
   spacer: { flexGrow: 1, pointerEvents: "none" },
 });

@@ -184,6 +184,7 @@ export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTa
           onHeightChange={setSheetContentHeight}
         />
       )}
+      {controller.chooserSheet}
       {openForm?.kind === "create" && (
         <CreateTagForm
           site={site}

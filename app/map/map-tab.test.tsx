@@ -181,7 +181,7 @@ describe("finding a tag", () => {
     await openMap(FOREMAN, createServer([ACTIVE_TAG, { ...ACTIVE_TAG, id: "tag-2", number: "SC-0043" }]));
 
     await pressPin("SC-0042");
-    await chooseOption("SC-0043 · Active");
+    await pressButton("SC-0043, Active");
 
     expect(await screen.findByRole("heading", { name: "SC-0043" })).toBeOnTheScreen();
   });

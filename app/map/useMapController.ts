@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useMemo, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { createPointTarget, TAG_ZOOM } from "@/app/tags/cameraTargets";
@@ -37,6 +37,7 @@ export interface MapController {
     | "onLongPress"
     | "onPinDragEnd"
   >;
+  chooserSheet: ReactNode;
   drag: PinDrag;
   editor: TagEditor;
   openForm: OpenForm;
@@ -69,7 +70,7 @@ export const useMapController = ({
   const { user } = useProfile();
   const toast = useToast();
   const getReasonText = useReasonText();
-  const choosePin = usePinChooser();
+  const { choosePin, chooserSheet } = usePinChooser();
   const editor = useTagEditor("map");
 
   const pinsQuery = useTagPins(site.id);
@@ -146,6 +147,7 @@ export const useMapController = ({
       onLongPress: handleLongPress,
       onPinDragEnd: drag.dropPin,
     },
+    chooserSheet,
     drag,
     editor,
     openForm,

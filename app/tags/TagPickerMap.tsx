@@ -29,7 +29,7 @@ export const TagPickerMap = ({ site, tags, onPick }: TagPickerMapProps): ReactEl
   const { MapView } = useDependencies();
   const insets = useSafeAreaInsets();
   const layers = useSiteLayers(site);
-  const choosePin = usePinChooser();
+  const { choosePin, chooserSheet } = usePinChooser();
   const [cameraTarget, setCameraTarget] = useSiteCamera(site, SITE_PADDING);
   const { position, requestLocation } = useUserLocation(useIsFocused(), (point) =>
     setCameraTarget(createPointTarget(point, NO_PADDING, TAG_ZOOM)),
@@ -55,6 +55,7 @@ export const TagPickerMap = ({ site, tags, onPick }: TagPickerMapProps): ReactEl
       <View style={styles.buttons}>
         <MapButtons onPickLayer={layers.pickLayer} onLocate={requestLocation} />
       </View>
+      {chooserSheet}
     </View>
   );
 };

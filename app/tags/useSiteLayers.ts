@@ -31,7 +31,7 @@ const buildMapColors = ({ scheme, colors }: Theme): MapColors => ({
   background: colors.surfaceInset,
   siteFill: colors.surface,
   siteOutline: colors.controlBorder,
-  userLocation: colors.primary,
+  accent: colors.primary,
   pin: PIN_COLORS,
 });
 

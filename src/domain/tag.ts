@@ -14,6 +14,9 @@ export type TagStatus = (typeof TAG_STATUSES)[number];
 /** What a pin shows. A due tag has the status `active`, but is never shown as such. */
 export type TagState = TagStatus | "due";
 
+/** Where pins overlap, the state with the higher number is drawn on top and listed first. */
+export const TAG_STATE_PRIORITIES: Record<TagState, number> = { released: 0, active: 1, due: 2, failed: 3 };
+
 /** Only the company import uses `import`. The callable refuses it. */
 export const TAG_SOURCES = ["map", "timesheet", "inspection", "import"] as const;
 export type TagSource = (typeof TAG_SOURCES)[number];

@@ -30,7 +30,8 @@ export interface MapColors {
   background: string;
   siteFill: string;
   siteOutline: string;
-  userLocation: string;
+  /** Marks the user's location and the selected pin. */
+  accent: string;
   pin: Record<TagState, string>;
 }
 

@@ -138,6 +138,10 @@ test("captures a duplicate number", async ({ openApp }) => {
 
   await expect(page.getByRole("button", { name: "Renumber mine" })).toBeVisible();
   await capture(page, "duplicate", PHONE_VARIANTS);
+
+  await pressPin(page, "SC-0300");
+  await expect(page.getByText("2 tags here")).toBeVisible();
+  await capture(page, "overlapping-pins", PHONE_VARIANTS);
 });
 
 test("captures a tag edit from a timesheet", async ({ openApp }) => {

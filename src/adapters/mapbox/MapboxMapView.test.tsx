@@ -33,7 +33,7 @@ const DEFAULT_PROPS: MapViewProps = {
     background: "white",
     siteFill: "silver",
     siteOutline: "black",
-    userLocation: "blue",
+    accent: "blue",
     pin: { active: "green", due: "orange", failed: "red", released: "gray" },
   },
   baseLayer: "siteMap",

@@ -1,13 +1,10 @@
 import type { Feature, FeatureCollection, Point, Polygon } from "geojson";
 
 import type { Site } from "@/src/domain/company";
-import type { Coordinates, TagState } from "@/src/domain/tag";
+import { type Coordinates, TAG_STATE_PRIORITIES } from "@/src/domain/tag";
 import type { MapPin } from "@/src/types/map";
 
 type Position = [lng: number, lat: number];
-
-/** Where pins overlap, the one that matters most for safety is drawn on top. */
-const SORT_KEYS: Record<TagState, number> = { released: 0, active: 1, due: 2, failed: 3 };
 
 export const convertToPosition = ({ lat, lng }: Coordinates): Position => [lng, lat];
 
@@ -18,7 +15,7 @@ export const buildPinCollection = (pins: readonly MapPin[]): FeatureCollection<P
   features: pins.map((pin) => ({
     type: "Feature",
     geometry: { type: "Point", coordinates: convertToPosition(pin) },
-    properties: { id: pin.id, state: pin.state, sortKey: SORT_KEYS[pin.state] },
+    properties: { id: pin.id, state: pin.state, sortKey: TAG_STATE_PRIORITIES[pin.state] },
   })),
 });
 

@@ -86,8 +86,8 @@ export const buildLayerStyles = (colors: MapColors, isSatellite: boolean): Layer
   siteOutline: { lineColor: colors.siteOutline, lineWidth: 2, lineDasharray: [3, 2] },
   userLocation: {
     circleRadius: 8,
-    circleColor: colors.userLocation,
-    circleStrokeColor: colors.userLocation,
+    circleColor: colors.accent,
+    circleStrokeColor: colors.accent,
     circleStrokeWidth: 10,
     circleStrokeOpacity: 0.25,
   },
@@ -95,6 +95,8 @@ export const buildLayerStyles = (colors: MapColors, isSatellite: boolean): Layer
   selectionHalo: {
     circleRadius: 32,
     circleOpacity: 0.28,
+    circleStrokeWidth: 2,
+    circleStrokeColor: colors.accent,
     circleColor: [
       "match",
       ["get", "state"],

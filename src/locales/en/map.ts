@@ -21,7 +21,7 @@ export const map = {
   noMatch: { title: "No tags match", message: "Check the number, or look under another status." },
   overlap_one: "{{count}} tag here",
   overlap_other: "{{count}} tags here",
-  overlapMore: "Zoom in to reach the others.",
+  overlapMore: "Show more tags",
   layers: {
     title: "Map layer",
     satellite: "Satellite",

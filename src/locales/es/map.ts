@@ -24,7 +24,7 @@ export const map: Translation<typeof source> = {
   noMatch: { title: "Ninguna etiqueta coincide", message: "Revise el número o busque en otro estado." },
   overlap_one: "{{count}} etiqueta aquí",
   overlap_other: "{{count}} etiquetas aquí",
-  overlapMore: "Acerque el mapa para ver las demás.",
+  overlapMore: "Ver más etiquetas",
   layers: {
     title: "Capa del mapa",
     satellite: "Satélite",
