@@ -1,11 +1,11 @@
 import { eq } from "drizzle-orm";
 
-import { getTotalHours, sumHours } from "@/src/domain/hoursTotals";
+import { addHours, getTotalHours, sumHours } from "@/src/domain/hoursTotals";
 import type { LaborColumn, Timesheet } from "@/src/domain/timesheet";
 
 import { isIn, replaceRows } from "./bulk";
 import type { Sql } from "./database";
-import { extras, laborLines, timesheetDocuments, timesheets } from "./schema/timesheets";
+import { extras, laborLines, laborTotals, timesheetDocuments, timesheets } from "./schema/timesheets";
 
 export interface StoredTimesheet {
   timesheet: Timesheet;
@@ -54,6 +54,17 @@ const createLaborRows = ({ timesheet }: StoredTimesheet): (typeof laborLines.$in
   });
 };
 
+const sumLaborRows = (rows: (typeof laborLines.$inferSelect)[]): (typeof laborTotals.$inferSelect)[] => {
+  const totalsByKey = new Map<string, typeof laborTotals.$inferSelect>();
+  for (const row of rows) {
+    const key = JSON.stringify([row.timesheetId, row.costCodeId, row.poNumber, row.workOrder]);
+    const total = totalsByKey.get(key);
+    if (total) Object.assign(total, addHours(total, row));
+    else totalsByKey.set(key, { ...row });
+  }
+  return [...totalsByKey.values()];
+};
+
 const createExtraRows = ({ timesheet }: StoredTimesheet): (typeof extras.$inferSelect)[] => {
   const columnsById = indexColumns(timesheet);
   return timesheet.extras.map((extra) => ({
@@ -66,6 +77,7 @@ const createExtraRows = ({ timesheet }: StoredTimesheet): (typeof extras.$inferS
 
 const deleteLineRows = async (db: Sql, timesheetIds: string[]): Promise<void> => {
   await db.delete(laborLines).where(isIn(laborLines.timesheetId, timesheetIds));
+  await db.delete(laborTotals).where(isIn(laborTotals.timesheetId, timesheetIds));
   await db.delete(extras).where(isIn(extras.timesheetId, timesheetIds));
 };
 
@@ -83,7 +95,9 @@ export const writeTimesheets = async (db: Sql, records: StoredTimesheet[]): Prom
   );
   await replaceRows(db, timesheetDocuments, documentRows);
   await replaceRows(db, timesheets, records.map(createSummaryRow));
-  await replaceRows(db, laborLines, records.flatMap(createLaborRows));
+  const laborRows = records.flatMap(createLaborRows);
+  await replaceRows(db, laborLines, laborRows);
+  await replaceRows(db, laborTotals, sumLaborRows(laborRows));
   await replaceRows(db, extras, records.flatMap(createExtraRows));
 };
 

@@ -237,6 +237,19 @@ CREATE TABLE `labor_lines` (
 
 CREATE INDEX `labor_lines_by_timesheet` ON `labor_lines` (`timesheet_id`);
 CREATE INDEX `labor_lines_by_employee` ON `labor_lines` (`employee_id`,`date`);
+CREATE TABLE `labor_totals` (
+	`timesheet_id` text NOT NULL,
+	`cost_code_id` text NOT NULL,
+	`cost_code` text NOT NULL,
+	`cost_code_name` text NOT NULL,
+	`po_number` text,
+	`work_order` text,
+	`regular` real NOT NULL,
+	`overtime` real NOT NULL,
+	`double_time` real NOT NULL
+);
+
+CREATE INDEX `labor_totals_by_timesheet` ON `labor_totals` (`timesheet_id`);
 CREATE TABLE `timesheet_copies` (
 	`id` text PRIMARY KEY NOT NULL,
 	`timesheet_id` text NOT NULL,

@@ -8,7 +8,7 @@ import type {
   TimesheetStatus,
 } from "@/src/domain/timesheet";
 
-/** The whole record. `timesheets`, `labor_lines` and `extras` are derived from it for lists and reports. */
+/** The whole record. The next four tables are derived from it for lists and reports. */
 export const timesheetDocuments = sqliteTable("timesheet_documents", {
   id: text("id").primaryKey(),
   document: text("document", { mode: "json" }).$type<Timesheet>().notNull(),
@@ -79,6 +79,23 @@ export const laborLines = sqliteTable(
     index("labor_lines_by_timesheet").on(table.timesheetId),
     index("labor_lines_by_employee").on(table.employeeId, table.date),
   ],
+);
+
+/** A sheet's labor lines summed over its crew, so a report by day or cost code reads about a tenth of the rows. */
+export const laborTotals = sqliteTable(
+  "labor_totals",
+  {
+    timesheetId: text("timesheet_id").notNull(),
+    costCodeId: text("cost_code_id").notNull(),
+    costCode: text("cost_code").notNull(),
+    costCodeName: text("cost_code_name").notNull(),
+    poNumber: text("po_number"),
+    workOrder: text("work_order"),
+    regular: real("regular").notNull(),
+    overtime: real("overtime").notNull(),
+    doubleTime: real("double_time").notNull(),
+  },
+  (table) => [index("labor_totals_by_timesheet").on(table.timesheetId)],
 );
 
 export const extras = sqliteTable(
