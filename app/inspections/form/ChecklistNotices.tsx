@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Notice } from "@/src/components/Notice";
+import { MINUTE_MS } from "@/src/domain/dates";
+import type { InspectionDraft } from "@/src/domain/inspectionDraft";
+import { useFormatters } from "@/src/hooks/useFormatters";
+import { useNow } from "@/src/hooks/useNow";
+import { spacing } from "@/src/theme/scales";
+
+import { FailureNotice } from "../FailureNotice";
+
+/** About one shift. */
+const OLD_DRAFT_AGE_MS = 8 * 60 * MINUTE_MS;
+
+export const ChecklistNotices = ({ draft }: { draft: InspectionDraft }): ReactElement => {
+  const { t } = useTranslation("inspections");
+  const { formatRecentTime } = useFormatters();
+  const now = useNow(MINUTE_MS);
+  return (
+    <View style={styles.notices}>
+      {now - draft.startedAt > OLD_DRAFT_AGE_MS && (
+        <Notice
+          tone="warning"
+          icon="time"
+          title={t("form.oldDraft.title", { time: formatRecentTime(draft.startedAt, now) })}
+          message={t("form.oldDraft.message")}
+        />
+      )}
+      {draft.previousFailures.map((failure) => (
+        <FailureNotice key={failure.id} failure={failure} now={now} />
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ notices: { gap: spacing.sm } });

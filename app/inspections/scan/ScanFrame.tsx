@@ -1,0 +1,70 @@
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { AppText } from "@/src/components/AppText";
+import { Notice } from "@/src/components/Notice";
+import { MEDIA_COLORS } from "@/src/theme/palette";
+import { radius, spacing } from "@/src/theme/scales";
+
+interface ScanFrameProps {
+  hint: string;
+  /** Replaces the hint. */
+  warning: { title: string; message: string } | null;
+}
+
+const MAX_FRAME_SIZE = 300;
+const CORNER_WIDTH = 5;
+const CORNER_ROTATIONS = ["0deg", "90deg", "180deg", "270deg"];
+
+/** Covers the camera preview. */
+export const ScanFrame = ({ hint, warning }: ScanFrameProps): ReactElement => {
+  const { width, height } = useWindowDimensions();
+  const size = Math.min(MAX_FRAME_SIZE, width * 0.66, height * 0.34);
+  return (
+    <View style={styles.overlay}>
+      <View style={{ width: size, height: size }}>
+        {CORNER_ROTATIONS.map((rotate) => (
+          <View key={rotate} style={[StyleSheet.absoluteFill, { transform: [{ rotate }] }]}>
+            <View style={styles.corner} />
+          </View>
+        ))}
+      </View>
+      <View style={styles.caption}>
+        {warning ? (
+          <Notice tone="warning" {...warning} />
+        ) : (
+          <AppText variant="action" align="center" style={styles.hint}>
+            {hint}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: "absolute",
+    inset: 0,
+    alignItems: "center",
+    justifyContent: "center",
+    pointerEvents: "none",
+  },
+  corner: {
+    width: "22%",
+    height: "22%",
+    borderTopWidth: CORNER_WIDTH,
+    borderLeftWidth: CORNER_WIDTH,
+    borderTopLeftRadius: radius.sheet,
+    borderColor: MEDIA_COLORS.foreground,
+  },
+  caption: { position: "absolute", bottom: spacing.lg, maxWidth: 420, marginHorizontal: spacing.lg },
+  hint: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.control,
+    color: MEDIA_COLORS.foreground,
+    backgroundColor: MEDIA_COLORS.scrim,
+    overflow: "hidden",
+  },
+});

@@ -1,0 +1,60 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/src/components/Button";
+import { Sheet } from "@/src/components/Sheet";
+import { TextField } from "@/src/components/TextField";
+import type { Reason } from "@/src/domain/reason";
+import { normalizeTagNumber } from "@/src/domain/tagNumber";
+import { getTagNumberRefusal } from "@/src/domain/tagValidation";
+import { useReasonText } from "@/src/hooks/useReasonText";
+
+interface TypeNumberSheetProps {
+  onSubmit: (number: string) => void;
+  onClose: () => void;
+}
+
+const NumberForm = ({ onSubmit }: Pick<TypeNumberSheetProps, "onSubmit">): ReactElement => {
+  const { t } = useTranslation(["inspections", "map"]);
+  const getReasonText = useReasonText();
+  const [text, setText] = useState("");
+  const [refusal, setRefusal] = useState<Reason | null>(null);
+
+  const handleChange = (newText: string): void => {
+    setText(newText);
+    setRefusal(null);
+  };
+
+  const handleSubmit = (): void => {
+    const numberRefusal = getTagNumberRefusal(text);
+    setRefusal(numberRefusal);
+    if (!numberRefusal) onSubmit(normalizeTagNumber(text));
+  };
+
+  return (
+    <>
+      <TextField
+        label={t("map:fields.number")}
+        placeholder={t("map:form.numberPlaceholder")}
+        autoFocus
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="go"
+        value={text}
+        error={refusal && getReasonText(refusal)}
+        onChangeText={handleChange}
+        onSubmitEditing={handleSubmit}
+      />
+      <Button label={t("map:startInspection")} onPress={handleSubmit} />
+    </>
+  );
+};
+
+export const TypeNumberSheet = ({ onSubmit, onClose }: TypeNumberSheetProps): ReactElement => {
+  const { t } = useTranslation("inspections");
+  return (
+    <Sheet title={t("scan.typeNumber")} onClose={onClose}>
+      <NumberForm onSubmit={onSubmit} />
+    </Sheet>
+  );
+};
