@@ -7,6 +7,7 @@ import { IconButton } from "@/src/components/IconButton";
 import { spacing } from "@/src/theme/scales";
 import { useIsWideLayout } from "@/src/theme/useIsWideLayout";
 
+import { useIsNarrowLayout } from "./useIsNarrowLayout";
 import { useStepNavigation } from "./useStepNavigation";
 
 interface StepFooterProps {
@@ -21,6 +22,7 @@ export const StepFooter = ({ next, summary, actions }: StepFooterProps): ReactEl
   const { t } = useTranslation();
   const { openPreviousStep } = useStepNavigation();
   const isWide = useIsWideLayout();
+  const isNarrow = useIsNarrowLayout();
   return (
     <View style={styles.footer}>
       {isWide ? (
@@ -38,8 +40,8 @@ export const StepFooter = ({ next, summary, actions }: StepFooterProps): ReactEl
       {(summary || isWide) && <View style={[styles.summary, isWide && styles.wideSummary]}>{summary}</View>}
       <Button
         {...next}
-        trailingIcon="arrow-forward"
-        style={summary || isWide ? styles.next : styles.fullNext}
+        trailingIcon={isNarrow && summary ? undefined : "arrow-forward"}
+        style={styles.next}
       />
     </View>
   );
@@ -47,8 +49,8 @@ export const StepFooter = ({ next, summary, actions }: StepFooterProps): ReactEl
 
 const styles = StyleSheet.create({
   footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 10 },
-  summary: { flexGrow: 1, flexBasis: 56 },
+  // The summary takes the spare width. The button grows only when it is alone or wraps onto its own line.
+  summary: { flexGrow: 1000, flexBasis: 56 },
   wideSummary: { alignItems: "flex-end", paddingRight: spacing.sm },
-  next: { maxWidth: "100%" },
-  fullNext: { flex: 1 },
+  next: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -6,8 +6,10 @@ import { SavedIndicator } from "@/src/components/SavedIndicator";
 import { ScreenHeader } from "@/src/components/ScreenHeader";
 import { WIZARD_STEPS } from "@/src/domain/wizardState";
 import { useFormatters } from "@/src/hooks/useFormatters";
+import { capitalize } from "@/src/utils/formatters";
 
 import { StepIndicator } from "./StepIndicator";
+import { useIsNarrowLayout } from "./useIsNarrowLayout";
 import { useWizard } from "./wizardContext";
 
 export const WizardSaveIndicator = (): ReactElement | null => {
@@ -23,14 +25,17 @@ export const WizardHeader = (): ReactElement => {
   const jobName = useWizard((wizard) => wizard.content.jobName);
   const date = useWizard((wizard) => wizard.content.date);
   const isSentBack = useWizard((wizard) => wizard.sentBackEvent !== null);
-  const progress = t("progress", { number: WIZARD_STEPS.indexOf(step) + 1, total: WIZARD_STEPS.length });
+  const isNarrow = useIsNarrowLayout();
+  const position = { number: WIZARD_STEPS.indexOf(step) + 1, total: WIZARD_STEPS.length };
+  const dateText = capitalize(formatDate(date));
+  const subtitle = isNarrow ? dateText : t("datedProgress", { date: dateText, ...position });
   const firstStepTitle = isSentBack ? t("editTitle") : t("newTitle");
 
   return (
     <>
       <ScreenHeader
         title={step === "job" ? firstStepTitle : jobName}
-        subtitle={step === "job" ? progress : `${formatDate(date)} · ${progress}`}
+        subtitle={step === "job" ? t("progress", position) : subtitle}
         onClose={navigation.goBack}
         trailing={<WizardSaveIndicator />}
       />

@@ -6,3 +6,9 @@ export const getColumnOrderLabel = (column: LaborColumn): string | null => colum
 /** "Erect · PO-4471" */
 export const getColumnLabel = (column: LaborColumn): string =>
   [column.costCodeName, getColumnOrderLabel(column)].filter(Boolean).join(" · ");
+
+/** Names the order only if another of `columns` has the same cost code. */
+export const getShortColumnLabel = (column: LaborColumn, columns: LaborColumn[]): string =>
+  columns.some((other) => other.costCodeId === column.costCodeId && other.id !== column.id)
+    ? getColumnLabel(column)
+    : column.costCodeName;

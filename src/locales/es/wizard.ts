@@ -3,9 +3,10 @@ import type { Translation } from "../translation";
 
 export const wizard: Translation<typeof source> = {
   title: "Hoja de horas",
-  newTitle: "Nueva hoja de horas",
-  editTitle: "Editar hoja de horas",
+  newTitle: "Nueva hoja",
+  editTitle: "Editar hoja",
   progress: "Paso {{number}} de {{total}}",
+  datedProgress: "{{date}} · {{number}} de {{total}}",
   stepLabel: "Paso {{number}}: {{name}}",
   steps: { job: "Trabajo", crew: "Cuadrilla", hours: "Horas", extras: "Otros", signatures: "Firmas" },
   next: {
@@ -122,7 +123,7 @@ export const wizard: Translation<typeof source> = {
     everyoneLabel: "Poner {{hours}} horas a todos",
     setEveryone: "Poner a todos",
     day: "Día",
-    totals: "Día {{day}} · Sem. {{week}}",
+    totals: "Día\u00a0{{day}} · Sem.\u00a0{{week}}",
     totalLabel: "{{name}}, {{totals}}, escribir un total",
     cellLabel: "{{name}}, {{column}}, {{field}}: {{value}}",
     longDay: "Más de {{limit}} horas este día",

@@ -1,18 +1,21 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Chip } from "@/src/components/Chip";
+import { IconButton } from "@/src/components/IconButton";
 import { Row } from "@/src/components/Row";
 import { getTotalHours, sumHours } from "@/src/domain/hoursTotals";
 import type { LaborColumn } from "@/src/domain/timesheet";
 import { useFormatters } from "@/src/hooks/useFormatters";
+import { radius } from "@/src/theme/scales";
 
-import { getColumnLabel } from "../columnLabels";
+import { getColumnLabel, getShortColumnLabel } from "../columnLabels";
 import { useWizard, useWizardSession } from "../wizardContext";
 import { getSelectedColumn } from "../wizardStore";
 import { useColumnEditing } from "./useColumnEditing";
 
-const ColumnChip = ({ column }: { column: LaborColumn }): ReactElement => {
+const ColumnChip = ({ column, columns }: { column: LaborColumn; columns: LaborColumn[] }): ReactElement => {
   const { t } = useTranslation("wizard");
   const { formatHours } = useFormatters();
   const { store } = useWizardSession();
@@ -36,7 +39,7 @@ const ColumnChip = ({ column }: { column: LaborColumn }): ReactElement => {
     />
   ) : (
     <Chip
-      label={`${name} · ${formatHours(hours)}`}
+      label={`${getShortColumnLabel(column, columns)} · ${formatHours(hours)}`}
       trailingIcon={hasError ? "alert-circle" : undefined}
       onPress={() => store.setState({ selectedColumnId: column.id, keypadTarget: null })}
     />
@@ -51,14 +54,25 @@ export const ColumnChips = (): ReactElement => {
   return (
     <Row isWrapping>
       {columns.map((column) => (
-        <ColumnChip key={column.id} column={column} />
+        <ColumnChip key={column.id} column={column} columns={columns} />
       ))}
-      <Chip
-        label={t("columns.addShort")}
-        trailingIcon="add"
-        accessibilityLabel={t("columns.add")}
-        onPress={() => openColumnSheet(null)}
-      />
+      {columns.length === 1 ? (
+        <Chip
+          label={t("columns.addShort")}
+          trailingIcon="add"
+          accessibilityLabel={t("columns.add")}
+          onPress={() => openColumnSheet(null)}
+        />
+      ) : (
+        <IconButton
+          icon="add"
+          label={t("columns.add")}
+          onPress={() => openColumnSheet(null)}
+          style={styles.addButton}
+        />
+      )}
     </Row>
   );
 };
+
+const styles = StyleSheet.create({ addButton: { borderRadius: radius.round } });

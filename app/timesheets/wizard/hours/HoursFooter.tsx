@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { useWindowDimensions } from "react-native";
 
 import { AppText } from "@/src/components/AppText";
 import { Button } from "@/src/components/Button";
@@ -17,7 +17,7 @@ import { StepFooter } from "../StepFooter";
 import { useStepNavigation } from "../useStepNavigation";
 import { useWizard, useWizardSession } from "../wizardContext";
 import { openKeypad } from "../wizardStore";
-import { MIN_FRAME_HEIGHT_WITH_FOOTER } from "./gridMetrics";
+import { MIN_WINDOW_HEIGHT_WITH_FOOTER } from "./gridMetrics";
 import { useColumnEditing } from "./useColumnEditing";
 
 const TabletActions = (): ReactElement => {
@@ -45,7 +45,7 @@ const TabletActions = (): ReactElement => {
 export const HoursFooter = ({ splitContext }: { splitContext: SplitContext }): ReactElement | null => {
   const { t } = useTranslation("wizard");
   const isWide = useIsWideLayout();
-  const frame = useSafeAreaFrame();
+  const { height } = useWindowDimensions();
   const { openStep, startSigning } = useStepNavigation();
   const isKeypadOpen = useWizard((wizard) => wizard.keypadTarget !== null);
   const isRepeat = useWizard((wizard) => wizard.state.repeat !== null);
@@ -54,7 +54,7 @@ export const HoursFooter = ({ splitContext }: { splitContext: SplitContext }): R
     ({ content, state }) =>
       state.invalidEntries.length + listDayTotalRefusals(content, getSameDayHours(splitContext)).length,
   );
-  if (isKeypadOpen && frame.height < MIN_FRAME_HEIGHT_WITH_FOOTER) return null;
+  if (isKeypadOpen && height < MIN_WINDOW_HEIGHT_WITH_FOOTER) return null;
 
   const isDisabled = errorCount > 0 || totalHours === 0;
   const summary = (

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "@/src/components/Notice";
 import { hasSameDayHours, type SplitContext } from "@/src/domain/timesheetHours";
 import { useFormatters } from "@/src/hooks/useFormatters";
+import { capitalize } from "@/src/utils/formatters";
 
 import { SentBackNotice } from "../SentBackNotice";
 import { useStepNavigation } from "../useStepNavigation";
@@ -23,7 +24,7 @@ export const HoursNotices = ({ splitContext }: { splitContext: SplitContext }): 
         <Notice
           tone="info"
           icon="repeat"
-          title={formatDate(date, "long")}
+          title={capitalize(formatDate(date, "long"))}
           message={t("repeat.source", { date: formatDate(repeat.sourceDate) })}
           action={{ label: t("repeat.changeDate"), onPress: () => openStep("job") }}
         />

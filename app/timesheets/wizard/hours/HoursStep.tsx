@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
 import { AppText } from "@/src/components/AppText";
@@ -20,6 +19,7 @@ import { useWizard } from "../wizardContext";
 import { WizardHeader } from "../WizardHeader";
 import { ColumnChooser } from "./ColumnChooser";
 import { ColumnSheet } from "./ColumnSheet";
+import { MIN_WINDOW_HEIGHT_WITH_HEADER } from "./gridMetrics";
 import { HoursFooter } from "./HoursFooter";
 import { KeypadPanel } from "./KeypadPanel";
 import { PhoneGrid } from "./PhoneGrid";
@@ -66,8 +66,8 @@ const FirstColumnScreen = (): ReactElement => {
 
 const GridScreen = (): ReactElement => {
   const isWide = useIsWideLayout();
-  const frame = useSafeAreaFrame();
-  const isLandscape = frame.width > frame.height;
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const timesheetId = useWizard((wizard) => wizard.timesheetId);
   const jobId = useWizard((wizard) => wizard.content.jobId);
   const date = useWizard((wizard) => wizard.content.date);
@@ -75,10 +75,13 @@ const GridScreen = (): ReactElement => {
     useShallow((wizard) => wizard.content.crew.map((member) => member.employeeId)),
   );
   const splitQuery = useLocalQuery(getSplitContext, { timesheetId, jobId, date, employeeIds });
+  const isHeaderHidden = useWizard(
+    (wizard) => wizard.keypadTarget !== null && height < MIN_WINDOW_HEIGHT_WITH_HEADER,
+  );
   const Grid = isWide ? TabletGrid : PhoneGrid;
 
   return (
-    <Screen isScrollable={false} isFullWidth header={<WizardHeader />}>
+    <Screen isScrollable={false} isFullWidth header={!isHeaderHidden && <WizardHeader />}>
       <QueryBoundary query={splitQuery} skeletonStyle={styles.skeleton}>
         {(splitContext) => (
           <>

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/src/components/AppText";
 import { IconButton } from "@/src/components/IconButton";
@@ -10,10 +10,10 @@ import type { SplitContext } from "@/src/domain/timesheetHours";
 import { useReasonText } from "@/src/hooks/useReasonText";
 import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
 
-import { getColumnLabel } from "../columnLabels";
+import { getShortColumnLabel } from "../columnLabels";
 import { useWizard, useWizardSession } from "../wizardContext";
 import { getSelectedColumn, type KeypadTarget, openKeypad } from "../wizardStore";
-import { CELL_GAP, MIN_FRAME_HEIGHT_WITH_FOOTER } from "./gridMetrics";
+import { CELL_GAP, MIN_WINDOW_HEIGHT_WITH_FOOTER } from "./gridMetrics";
 import { Keypad, type KeypadAction } from "./Keypad";
 import { MAX_KEYPAD_TEXT_LENGTH } from "./keypadText";
 import { useKeypadForm } from "./useKeypadForm";
@@ -30,6 +30,7 @@ const KeypadEntry = ({ target, splitContext }: KeypadEntryProps): ReactElement =
   const { store } = useWizardSession();
   const form = useKeypadForm(target, splitContext);
   const crew = useWizard((wizard) => wizard.content.crew);
+  const columns = useWizard((wizard) => wizard.content.columns);
   const column = useWizard(getSelectedColumn);
   const rowIndex = crew.findIndex((member) => member.employeeId === target.employeeId);
   const nextMember = crew[rowIndex + 1];
@@ -70,7 +71,7 @@ const KeypadEntry = ({ target, splitContext }: KeypadEntryProps): ReactElement =
             {crew[rowIndex]?.name ?? t("hours.everyone")}
           </AppText>
           <AppText variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {[fieldName, column && getColumnLabel(column)].filter(Boolean).join(" · ")}
+            {[fieldName, column && getShortColumnLabel(column, columns)].filter(Boolean).join(" · ")}
           </AppText>
         </View>
         {/* The field takes a hardware keyboard and pasted text. The keys below replace the soft keyboard. */}
@@ -118,7 +119,7 @@ interface KeypadPanelProps {
 export const KeypadPanel = ({ splitContext, isAtSide }: KeypadPanelProps): ReactElement | null => {
   const styles = useStyles(getStyles);
   const insets = useSafeAreaInsets();
-  const isAtBottomEdge = useSafeAreaFrame().height < MIN_FRAME_HEIGHT_WITH_FOOTER;
+  const isAtBottomEdge = useWindowDimensions().height < MIN_WINDOW_HEIGHT_WITH_FOOTER;
   const target = useWizard((wizard) => wizard.keypadTarget);
   if (!target) return null;
 

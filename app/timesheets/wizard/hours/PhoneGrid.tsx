@@ -1,8 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { View } from "react-native";
 
 import { AppText } from "@/src/components/AppText";
 import { GroupedRow } from "@/src/components/GroupedRow";
@@ -10,22 +9,21 @@ import { getTotalHours, sumHours } from "@/src/domain/hoursTotals";
 import type { KnownHours } from "@/src/domain/overtime";
 import type { CrewMember, LaborColumn } from "@/src/domain/timesheet";
 import { getColumnHours, getKnownHours, type SplitContext } from "@/src/domain/timesheetHours";
+import { useIsLargeText } from "@/src/theme/useIsLargeText";
 import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
 
+import { useIsNarrowLayout } from "../useIsNarrowLayout";
 import { useWizard } from "../wizardContext";
 import { getSelectedColumn } from "../wizardStore";
 import { ColumnChips } from "./ColumnChips";
 import { EveryoneCard } from "./EveryoneCard";
-import { CELL_WIDTH, NARROW_CELL_WIDTH, NARROW_FRAME_WIDTH } from "./gridMetrics";
+import { CELL_WIDTH, NARROW_CELL_WIDTH } from "./gridMetrics";
 import { HoursCells, PayTypeLabels } from "./HoursCells";
 import { HoursNotices } from "./HoursNotices";
 import { RowName } from "./RowName";
 import { RowProblems } from "./RowProblems";
 import { useActiveRowScroll } from "./useActiveRowScroll";
 import { useEmployeeHours } from "./useEmployeeHours";
-
-/** From this text size on, a name gets a line of its own above its cells. */
-const STACKED_FONT_SCALE = 1.3;
 
 interface PhoneRowProps {
   member: CrewMember;
@@ -37,7 +35,7 @@ interface PhoneRowProps {
 
 const PhoneRow = ({ member, column, known, cellWidth, isLast }: PhoneRowProps): ReactElement => {
   const styles = useStyles(getStyles);
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const { lines, invalidEntries, activeCell } = useEmployeeHours(member.employeeId);
   const sheetHours = getTotalHours(sumHours(lines));
   return (
@@ -64,8 +62,8 @@ const PhoneRow = ({ member, column, known, cellWidth, isLast }: PhoneRowProps): 
 export const PhoneGrid = ({ splitContext }: { splitContext: SplitContext }): ReactElement | null => {
   const styles = useStyles(getStyles);
   const { t } = useTranslation("wizard");
-  const cellWidth = useSafeAreaFrame().width < NARROW_FRAME_WIDTH ? NARROW_CELL_WIDTH : CELL_WIDTH;
-  const { listRef, scrollToActiveRow } = useActiveRowScroll();
+  const cellWidth = useIsNarrowLayout() ? NARROW_CELL_WIDTH : CELL_WIDTH;
+  const { listRef, handleListLayout } = useActiveRowScroll();
   const crew = useWizard((wizard) => wizard.content.crew);
   const column = useWizard(getSelectedColumn);
   if (!column) return null;
@@ -85,7 +83,7 @@ export const PhoneGrid = ({ splitContext }: { splitContext: SplitContext }): Rea
   );
 
   return (
-    <View onLayout={scrollToActiveRow} style={styles.fill}>
+    <View onLayout={handleListLayout} style={styles.fill}>
       <FlashList
         ref={listRef}
         data={crew}

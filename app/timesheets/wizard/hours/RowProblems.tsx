@@ -9,6 +9,7 @@ import { useFormatters } from "@/src/hooks/useFormatters";
 import { useReasonText } from "@/src/hooks/useReasonText";
 import { spacing } from "@/src/theme/scales";
 
+import { getShortColumnLabel } from "../columnLabels";
 import { useWizard } from "../wizardContext";
 
 interface RowProblemsProps {
@@ -34,7 +35,7 @@ export const RowProblems = ({
     const result = parseHours(entry.text);
     const message = result.success ? "" : getReasonText(result.reason);
     const column = columns.find(({ id }) => id === entry.columnId);
-    return column && columns.length > 1 ? `${column.costCodeName}: ${message}` : message;
+    return column && columns.length > 1 ? `${getShortColumnLabel(column, columns)}: ${message}` : message;
   };
   const errors = new Set(invalidEntries.map(getEntryMessage));
   if (dayHours > MAX_DAY_HOURS) errors.add(t("hours.aboveDayLimit", { limit: MAX_DAY_HOURS }));

@@ -31,6 +31,9 @@ import { useActiveRowScroll } from "./useActiveRowScroll";
 import { useColumnEditing } from "./useColumnEditing";
 import { useEmployeeHours } from "./useEmployeeHours";
 
+/** A row can hold 30 cells or more, so only about two are rendered beyond the viewport. */
+const DRAW_DISTANCE = 70;
+
 interface PinnedProps {
   scrollX: SharedValue<number>;
   style: StyleProp<ViewStyle>;
@@ -122,7 +125,7 @@ const ColumnHeadings = ({ columns, scrollX }: Pick<TabletRowProps, "columns" | "
 /** Shows all columns, and scrolls sideways when they do not fit. */
 export const TabletGrid = ({ splitContext }: { splitContext: SplitContext }): ReactElement => {
   const styles = useStyles(getStyles);
-  const { listRef, scrollToActiveRow } = useActiveRowScroll();
+  const { listRef, handleListLayout } = useActiveRowScroll();
   const scrollRef = useRef<Animated.ScrollView>(null);
   const scrollX = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
@@ -145,23 +148,26 @@ export const TabletGrid = ({ splitContext }: { splitContext: SplitContext }): Re
         style={styles.card}
         contentContainerStyle={styles.scrollContent}
       >
-        <View onLayout={scrollToActiveRow} style={[styles.table, { width: minWidth }]}>
+        <View style={[styles.table, { width: minWidth }]}>
           <ColumnHeadings columns={columns} scrollX={scrollX} />
-          <FlashList
-            ref={listRef}
-            data={crew}
-            keyExtractor={(member) => member.employeeId}
-            renderItem={({ item }) => (
-              <TabletRow
-                member={item}
-                columns={columns}
-                known={getKnownHours(splitContext, item.employeeId)}
-                scrollX={scrollX}
-              />
-            )}
-            keyboardShouldPersistTaps="always"
-            maintainVisibleContentPosition={{ disabled: true }}
-          />
+          <View onLayout={handleListLayout} style={styles.list}>
+            <FlashList
+              ref={listRef}
+              data={crew}
+              keyExtractor={(member) => member.employeeId}
+              drawDistance={DRAW_DISTANCE}
+              renderItem={({ item }) => (
+                <TabletRow
+                  member={item}
+                  columns={columns}
+                  known={getKnownHours(splitContext, item.employeeId)}
+                  scrollX={scrollX}
+                />
+              )}
+              keyboardShouldPersistTaps="always"
+              maintainVisibleContentPosition={{ disabled: true }}
+            />
+          </View>
         </View>
       </Animated.ScrollView>
     </View>
@@ -179,6 +185,7 @@ const getStyles = createStyleFactory(({ colors, spacing, radius }) => ({
   },
   scrollContent: { flexGrow: 1 },
   table: { flexGrow: 1 },
+  list: { flex: 1 },
   row: { paddingVertical: spacing.sm, borderBottomWidth: 1, borderBottomColor: colors.divider },
   rowContent: { flexDirection: "row", alignItems: "center" },
   name: {

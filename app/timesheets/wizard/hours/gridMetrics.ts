@@ -2,12 +2,13 @@ import { spacing } from "@/src/theme/scales";
 
 export const CELL_GAP = 6;
 export const CELL_WIDTH = 56;
-/** For a phone narrower than `NARROW_FRAME_WIDTH`, which needs the room for names. */
+/** For a small phone, which needs the room for names. */
 export const NARROW_CELL_WIDTH = 48;
-export const NARROW_FRAME_WIDTH = 380;
 
 /** Below this height the open keypad takes the place of the footer. */
-export const MIN_FRAME_HEIGHT_WITH_FOOTER = 740;
+export const MIN_WINDOW_HEIGHT_WITH_FOOTER = 740;
+/** Below this height, as on a phone in landscape, it also takes the place of the header. */
+export const MIN_WINDOW_HEIGHT_WITH_HEADER = 480;
 
 // The tablet's grid.
 export const NAME_MIN_WIDTH = 250;

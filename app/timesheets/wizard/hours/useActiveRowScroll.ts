@@ -1,23 +1,25 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { type RefObject, useEffect, useEffectEvent, useRef } from "react";
+import type { LayoutChangeEvent } from "react-native";
 
 import type { CrewMember } from "@/src/domain/timesheet";
 
 import { useWizardSession } from "../wizardContext";
 
-/** The row goes near the top, which leaves room for its messages above the keypad. */
-const ROW_TOP_MARGIN = 40;
+/** Kept in view below the row, for a message that its next input may add. */
+const MESSAGE_HEIGHT = 36;
 
 interface ActiveRowScroll {
   listRef: RefObject<FlashListRef<CrewMember> | null>;
-  /** Call when the list's height changes, as it does when the keypad opens. */
-  scrollToActiveRow: () => void;
+  /** For the view that the list fills. Its height changes when the keypad opens. */
+  handleListLayout: (event: LayoutChangeEvent) => void;
 }
 
 /** Keeps the keypad's row in view. It subscribes outside rendering, so moving to a cell does not render the list. */
 export const useActiveRowScroll = (): ActiveRowScroll => {
   const { store } = useWizardSession();
   const listRef = useRef<FlashListRef<CrewMember>>(null);
+  const heightRef = useRef(0);
 
   const scrollToActiveRow = (): void => {
     const { content, keypadTarget } = store.getState();
@@ -26,17 +28,25 @@ export const useActiveRowScroll = (): ActiveRowScroll => {
     const rowLayout = index >= 0 && list?.getLayout(index);
     if (!list || !rowLayout) return;
     const rowTop = list.getFirstItemOffset() + rowLayout.y;
-    list.scrollToOffset({ offset: Math.max(rowTop - ROW_TOP_MARGIN, 0), animated: true });
+    const minOffset = rowTop + rowLayout.height + MESSAGE_HEIGHT - heightRef.current;
+    const currentOffset = list.getAbsoluteLastScrollOffset();
+    const offset = Math.min(Math.max(currentOffset, minOffset), rowTop);
+    if (offset !== currentOffset) list.scrollToOffset({ offset, animated: true });
   };
 
   const handleTargetChange = useEffectEvent(scrollToActiveRow);
   useEffect(
     () =>
       store.subscribe((current, previous) => {
-        if (current.keypadTarget?.employeeId !== previous.keypadTarget?.employeeId) handleTargetChange();
+        if (current.keypadTarget !== previous.keypadTarget) handleTargetChange();
       }),
     [store],
   );
 
-  return { listRef, scrollToActiveRow };
+  const handleListLayout = (event: LayoutChangeEvent): void => {
+    heightRef.current = event.nativeEvent.layout.height;
+    scrollToActiveRow();
+  };
+
+  return { listRef, handleListLayout };
 };
