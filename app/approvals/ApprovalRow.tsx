@@ -96,7 +96,7 @@ export const ApprovalRow = (props: ApprovalRowProps): ReactElement => {
 
 const getStyles = createStyleFactory(({ colors, spacing }) => ({
   cardGap: { marginBottom: spacing.md },
-  selectedCard: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  selectedCard: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   checkableRow: { flexDirection: "row", alignItems: "center" },
   selectedRow: { backgroundColor: colors.primaryTint },
   checkbox: { paddingLeft: spacing.xs },

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type StyleProp, View, type ViewStyle } from "react-native";
+import { type LayoutRectangle, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { AppText } from "@/src/components/AppText";
 import { Button } from "@/src/components/Button";
@@ -19,6 +19,18 @@ interface SignatureFieldProps {
   style?: StyleProp<ViewStyle>;
 }
 
+type Size = Pick<LayoutRectangle, "width" | "height">;
+
+/** A signed pad keeps its size and is scaled into the frame, so a rotation neither clears nor crops the ink. */
+const getSignedPadStyle = (pad: Size, frame: Size): ViewStyle => ({
+  position: "absolute",
+  left: (frame.width - pad.width) / 2,
+  top: (frame.height - pad.height) / 2,
+  width: pad.width,
+  height: pad.height,
+  transform: [{ scale: Math.min(frame.width / pad.width, frame.height / pad.height) }],
+});
+
 export const SignatureField = ({
   signerName,
   onChange,
@@ -32,8 +44,12 @@ export const SignatureField = ({
   const [padKey, setPadKey] = useState(0);
   const [refusal, setRefusal] = useState<SignatureRefusal | null>("empty");
 
+  const [frameSize, setFrameSize] = useState<Size | null>(null);
+  const [signedSize, setSignedSize] = useState<Size | null>(null);
+
   const handleStrokesChange = (strokes: SignatureStroke[]): void => {
     const encoding = encodeSignature(strokes);
+    setSignedSize(strokes.length === 0 ? null : (signedSize ?? frameSize));
     setRefusal(encoding.success ? null : encoding.reason);
     onChange(encoding.success ? encoding.path : null);
   };
@@ -58,13 +74,17 @@ export const SignatureField = ({
           {t(`field.hints.${refusal ?? "empty"}`)}
         </AppText>
       </View>
-      <SignaturePad
-        key={padKey}
-        inkColor={colors.textPrimary}
-        accessibilityLabel={t("field.pad", { name: signerName })}
-        onStrokesChange={handleStrokesChange}
-        onDrawingChange={onDrawingChange}
-      />
+      <View style={StyleSheet.absoluteFill} onLayout={({ nativeEvent }) => setFrameSize(nativeEvent.layout)}>
+        <View style={signedSize && frameSize ? getSignedPadStyle(signedSize, frameSize) : styles.emptyPad}>
+          <SignaturePad
+            key={padKey}
+            inkColor={colors.textPrimary}
+            accessibilityLabel={t("field.pad", { name: signerName })}
+            onStrokesChange={handleStrokesChange}
+            onDrawingChange={onDrawingChange}
+          />
+        </View>
+      </View>
       {refusal !== "empty" && (
         <Button variant="text" label={t("common:actions.clear")} onPress={clearPad} style={styles.clear} />
       )}
@@ -91,5 +111,6 @@ const getStyles = createStyleFactory(({ colors, spacing, radius }) => ({
   // iOS draws a dashed border only when all four sides have one, so the other three are clipped.
   lineClip: { height: 1, overflow: "hidden" },
   line: { height: 4, borderWidth: 1, borderStyle: "dashed", borderColor: colors.controlBorder },
+  emptyPad: { flex: 1 },
   clear: { position: "absolute", top: 0, right: spacing.sm },
 }));

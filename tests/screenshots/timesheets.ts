@@ -64,7 +64,7 @@ test("captures signing and the queued sheet", async ({ openApp }) => {
   await capture(page, "report-problem", PHONE_VARIANTS);
   await pressButton(page, "Save report");
   await pressButton(page, "Español");
-  await capture(page, "pad-signer-language", PHONE_VARIANTS);
+  await capture(page, "pad-signer-language", ["phone", "narrow"]);
   await pressButton(page, /^Listo/);
 
   await pressButton(page, "Refused to sign");

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { AppText } from "@/src/components/AppText";
 import { Button } from "@/src/components/Button";
 import { Card } from "@/src/components/Card";
 import { IconSquare } from "@/src/components/IconSquare";
@@ -59,6 +60,11 @@ export const RepeatCard = ({ suggestion, today }: RepeatCardProps): ReactElement
           hasSheetForCrew && (
             <Pill key={kind} icon="information-circle" tone="neutral" label={t(`repeat.hasSheet.${kind}`)} />
           ),
+      )}
+      {hasChoice && (
+        <AppText variant="label" color="textSecondary">
+          {t("repeat.prompt")}
+        </AppText>
       )}
       <Row isWrapping>
         {options.map(({ kind, date }) => (

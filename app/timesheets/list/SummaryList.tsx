@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
-import { RefreshControl, ScrollView, StyleSheet } from "react-native";
+import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 
 import { useTabBarInset } from "@/app/navigation/useTabBarInset";
 import { FLOATING_BUTTON_CLEARANCE } from "@/src/components/FloatingActionButton";
@@ -58,9 +58,10 @@ export const SummaryList = <Key extends string>(props: SummaryListProps<Key>): R
   const { page, header, emptyState, getSectionTitle, getSectionAction, renderRow, onLoadMore } = props;
   const { sync } = useAccount();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const contentStyle = {
     paddingHorizontal: spacing.lg,
-    paddingBottom: useTabBarInset() + FLOATING_BUTTON_CLEARANCE,
+    paddingBottom: useTabBarInset() + FLOATING_BUTTON_CLEARANCE * Math.max(1, fontScale),
   };
   const [isRefreshing, setIsRefreshing] = useState(false);
   const items = flattenSections(page);

@@ -5,8 +5,9 @@ import type { SignaturePadProps, SignatureStroke } from "@/src/types/views";
 type PadEvent = PointerEvent<SVGSVGElement>;
 
 const getPoint = ({ currentTarget, clientX, clientY }: PadEvent): SignatureStroke[number] => {
-  const { left, top } = currentTarget.getBoundingClientRect();
-  return { x: clientX - left, y: clientY - top };
+  const { left, top, width } = currentTarget.getBoundingClientRect();
+  const scale = width / currentTarget.clientWidth;
+  return { x: (clientX - left) / scale, y: (clientY - top) / scale };
 };
 
 /** The final zero-length segment makes a single point show as a dot. */

@@ -37,6 +37,7 @@ export const timesheets = {
     titleYesterday: "Same crew as yesterday?",
     titleAgain: "Same crew again?",
     action: "Repeat last sheet",
+    prompt: "Repeat last sheet for",
     options: { today: "Today", lastNight: "Last night" },
     hasSheet: { today: "This crew has a sheet for today", lastNight: "This crew has a sheet for yesterday" },
   },

@@ -32,7 +32,7 @@ export const signing: Translation<typeof source> = {
   pad: {
     title: "Firmas",
     position: "{{position}} de {{total}}",
-    progress: "{{position}} de {{total}} · pase el teléfono",
+    progress: "{{position}} de {{total}} · su turno",
     foremanProgress: "{{position}} de {{total}} · capataz",
     otherLanguage: "English",
     doneNext: "Listo · sigue {{name}}",

@@ -40,6 +40,7 @@ export const timesheets: Translation<typeof source> = {
     titleYesterday: "¿La cuadrilla de ayer?",
     titleAgain: "¿La misma cuadrilla?",
     action: "Repetir la última hoja",
+    prompt: "Repetir la última hoja para",
     options: { today: "Hoy", lastNight: "Anoche" },
     hasSheet: {
       today: "Esta cuadrilla ya tiene hoja de hoy",
