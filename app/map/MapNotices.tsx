@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 
 import { useIsConnected } from "@/app/tags/useIsConnected";
 import { useTagPins } from "@/app/tags/useTagQueries";
-import { Chip } from "@/src/components/Chip";
+import { Button } from "@/src/components/Button";
 import { Notice } from "@/src/components/Notice";
 import { Pill } from "@/src/components/Pill";
 import { Row } from "@/src/components/Row";
@@ -67,10 +67,12 @@ export const MapNotices = ({ siteId, pinsQuery, isSiteMapMissing }: MapNoticesPr
         />
       )}
       {isSiteMapMissing && (
-        <Row style={styles.chipRow}>
-          <Chip
+        <Row style={styles.buttonRow}>
+          <Button
+            variant="tonal"
+            size="compact"
+            icon="cloud-download-outline"
             label={t("layers.getMap")}
-            trailingIcon="cloud-download-outline"
             onPress={() => navigation.navigate("SiteMaps")}
           />
         </Row>
@@ -79,4 +81,7 @@ export const MapNotices = ({ siteId, pinsQuery, isSiteMapMissing }: MapNoticesPr
   );
 };
 
-const styles = StyleSheet.create({ pill: { pointerEvents: "none" }, chipRow: { pointerEvents: "box-none" } });
+const styles = StyleSheet.create({
+  pill: { pointerEvents: "none" },
+  buttonRow: { pointerEvents: "box-none" },
+});

@@ -7,6 +7,7 @@ import type { TabScreenProps } from "@/app/navigation/routes";
 import { useTabBarInset } from "@/app/navigation/useTabBarInset";
 import { CreateTagForm } from "@/app/tags/CreateTagForm";
 import { MapButtons } from "@/app/tags/MapButtons";
+import { useIsConnected } from "@/app/tags/useIsConnected";
 import { useSiteLayers } from "@/app/tags/useSiteLayers";
 import type { Site } from "@/src/domain/company";
 import { useProfile } from "@/src/hooks/useProfile";
@@ -38,6 +39,8 @@ interface SiteTagMapProps {
 
 /** The search field and the filter chips, with their gaps. */
 const TOP_CONTROLS_HEIGHT = 2 * sizes.target + 2 * spacing.md;
+/** The sync banner and the age of the last sync, with their gaps. */
+const OFFLINE_NOTICES_HEIGHT = 84;
 const SITE_BAR_HEIGHT = sizes.target + spacing.sm;
 
 export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTagMapProps): ReactElement => {
@@ -47,6 +50,7 @@ export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTa
   const insets = useSafeAreaInsets();
   const tabBarInset = useTabBarInset();
   const isWideLayout = useIsWideLayout();
+  const isConnected = useIsConnected();
   const isFocused = useIsFocused();
   const navigation = useNavigation<TabScreenProps<"Map">["navigation"]>();
   const layers = useSiteLayers(site);
@@ -57,13 +61,14 @@ export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTa
   const sheetHeight = getSheetHeight(useWindowDimensions().height, sheetContentHeight);
   const [bottomControlsHeight, setBottomControlsHeight] = useState(0);
 
+  const controlsBottom = insets.top + (isWideLayout ? spacing.lg : TOP_CONTROLS_HEIGHT);
   const padding = {
-    top: insets.top + (isWideLayout ? spacing.lg : TOP_CONTROLS_HEIGHT),
+    top: controlsBottom + (isWideLayout || isConnected ? 0 : OFFLINE_NOTICES_HEIGHT),
     bottom: tabBarInset + (isWideLayout ? 0 : SITE_BAR_HEIGHT),
     left: spacing.md,
     right: spacing.md,
   };
-  const selectionPadding = isWideLayout ? padding : { ...padding, bottom: sheetHeight };
+  const selectionPadding = isWideLayout ? padding : { ...padding, top: controlsBottom, bottom: sheetHeight };
   const controller = useMapController({ site, filter, selectedTagId, onSelect, padding, selectionPadding });
   const { drag, openForm, setOpenForm, pinsQuery } = controller;
 

@@ -260,6 +260,15 @@ describe("changing a tag", () => {
     expect(await screen.findByRole("alert", { name: message })).toBeOnTheScreen();
   });
 
+  test("fills in a new tag's location from a GPS fix on the site", async () => {
+    const { device } = await openMap(FOREMAN);
+    device.locationService.setFix({ ...NEW_POINT, accuracyM: 8 });
+
+    await pressButton("New tag");
+
+    expect(await screen.findByLabelText("Location: 29.706000, -95.004000")).toBeOnTheScreen();
+  });
+
   test("asks before it discards typed text", async () => {
     await openMap(FOREMAN);
     await longPressMap(NEW_POINT);
@@ -434,6 +443,23 @@ describe("conflicts", () => {
     await pressButton("Keep Priya's");
 
     expect(await screen.findByLabelText("Size: 14 x 7 x 26 ft")).toBeOnTheScreen();
+  });
+
+  test("lets the user discard a move that the server refused", async () => {
+    const { server, setIsOnline } = await openMap(SUPERVISOR, createServer([ACTIVE_TAG]));
+    await setIsOnline(false);
+    await longPressPin("SC-0042");
+    await dragPin(NEW_POINT);
+    await pressButton("Move tag");
+    await screen.findByText("SC-0042 moved");
+    const demotedUser = { ...SUPERVISOR, roles: ["foreman"] };
+    server.putDocument("users", demotedUser);
+    await setIsOnline(true);
+
+    await pressButton("Discard my change");
+    await pressButton("Discard");
+
+    await waitFor(() => expect(getMapProps().pins).toMatchObject([{ lat: 29.705, lng: -95.005 }]));
   });
 
   test("renumbers a duplicate tag", async () => {
