@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type LayoutRectangle, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
@@ -31,6 +32,15 @@ const getSignedPadStyle = (pad: Size, frame: Size): ViewStyle => ({
   transform: [{ scale: Math.min(frame.width / pad.width, frame.height / pad.height) }],
 });
 
+/** From iOS 26 the back swipe starts anywhere on the screen, so it would take every left-to-right stroke. */
+const useDisabledBackSwipe = (): void => {
+  const navigation = useNavigation();
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: undefined });
+  }, [navigation]);
+};
+
 export const SignatureField = ({
   signerName,
   onChange,
@@ -41,6 +51,7 @@ export const SignatureField = ({
   const styles = useStyles(getStyles);
   const { colors } = useTheme();
   const { SignaturePad } = useDependencies();
+  useDisabledBackSwipe();
   const [padKey, setPadKey] = useState(0);
   const [refusal, setRefusal] = useState<SignatureRefusal | null>("empty");
 

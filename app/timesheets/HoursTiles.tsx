@@ -5,9 +5,8 @@ import { useWindowDimensions } from "react-native";
 import { Row } from "@/src/components/Row";
 import { ValueTile } from "@/src/components/ValueTile";
 import type { HoursSplit } from "@/src/domain/timesheet";
+import { PAY_TYPES } from "@/src/domain/timesheetHours";
 import { useFormatters } from "@/src/hooks/useFormatters";
-
-import { PAY_TYPES } from "./detail/timesheetText";
 
 /** Below this window width, at the default text size, a full label does not fit its tile. */
 const MIN_FULL_LABEL_WIDTH = 350;

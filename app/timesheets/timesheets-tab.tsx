@@ -8,7 +8,7 @@ import { useTabBarInset } from "@/app/navigation/useTabBarInset";
 import { EmptyState } from "@/src/components/EmptyState";
 import { FloatingActionButton } from "@/src/components/FloatingActionButton";
 import { QueryBoundary } from "@/src/components/QueryBoundary";
-import type { TimesheetSummary } from "@/src/database/timesheetSummaries";
+import type { SummaryRow } from "@/src/database/timesheetSummaries";
 import { getLocalDate, MINUTE_MS } from "@/src/domain/dates";
 import { canReadOthersTimesheets, isFieldUser } from "@/src/domain/permissions";
 import { useSyncState } from "@/src/hooks/useAccount";
@@ -71,7 +71,7 @@ export const TimesheetsTab = ({ navigation }: TabScreenProps<"Timesheets">): Rea
     setRowLimit(PAGE_SIZE);
   };
 
-  const openSheet = ({ id, status }: TimesheetSummary): void => {
+  const openSheet = ({ id, status }: SummaryRow): void => {
     if (isWideLayout) setSelectedId(id);
     else navigation.navigate(status === "draft" ? "TimesheetWizard" : "TimesheetDetail", { timesheetId: id });
   };

@@ -17,7 +17,7 @@ const summaryColumns = {
   lastEvent: timesheets.lastEvent,
 };
 
-export type TimesheetSummary = Pick<typeof timesheets.$inferSelect, keyof typeof summaryColumns>;
+export type SummaryRow = Pick<typeof timesheets.$inferSelect, keyof typeof summaryColumns>;
 
 export interface SectionQuery<Key> {
   key: Key;
@@ -30,7 +30,7 @@ export interface SummarySection<Key> {
   key: Key;
   /** The section's size, including rows beyond the page, up to `MAX_SECTION_COUNT`. */
   count: number;
-  rows: TimesheetSummary[];
+  rows: SummaryRow[];
 }
 
 export interface SummaryPage<Key> {

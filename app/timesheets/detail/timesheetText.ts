@@ -1,9 +1,8 @@
 import type { TFunction } from "i18next";
 
-import type { HoursSplit, PayType } from "@/src/domain/timesheet";
+import type { HoursSplit } from "@/src/domain/timesheet";
+import { PAY_TYPES } from "@/src/domain/timesheetHours";
 import type { Formatters } from "@/src/utils/formatters";
-
-export const PAY_TYPES: PayType[] = ["regular", "overtime", "doubleTime"];
 
 export const joinParts = (parts: (string | null | undefined)[]): string => parts.filter(Boolean).join(" · ");
 

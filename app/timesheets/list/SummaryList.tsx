@@ -5,11 +5,7 @@ import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions } from "rea
 import { useTabBarInset } from "@/app/navigation/useTabBarInset";
 import { FLOATING_BUTTON_CLEARANCE } from "@/src/components/FloatingActionButton";
 import { SectionHeader } from "@/src/components/SectionHeader";
-import {
-  MAX_SECTION_COUNT,
-  type SummaryPage,
-  type TimesheetSummary,
-} from "@/src/database/timesheetSummaries";
+import { MAX_SECTION_COUNT, type SummaryPage, type SummaryRow } from "@/src/database/timesheetSummaries";
 import { useAccount } from "@/src/hooks/useAccount";
 import { spacing } from "@/src/theme/scales";
 import { useTheme } from "@/src/theme/ThemeProvider";
@@ -19,7 +15,7 @@ export const PAGE_SIZE = 40;
 export interface SummaryRowItem<Key> {
   type: "row";
   sectionKey: Key;
-  sheet: TimesheetSummary;
+  sheet: SummaryRow;
   isFirst: boolean;
   isLast: boolean;
 }

@@ -7,7 +7,7 @@ import { HoursFigure } from "@/src/components/HoursFigure";
 import { IconButton } from "@/src/components/IconButton";
 import { ListRow } from "@/src/components/ListRow";
 import { StatusPill } from "@/src/components/StatusPill";
-import type { TimesheetSummary } from "@/src/database/timesheetSummaries";
+import type { SummaryRow } from "@/src/database/timesheetSummaries";
 import type { Reason } from "@/src/domain/reason";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import { useReasonText } from "@/src/hooks/useReasonText";
@@ -17,7 +17,7 @@ import { capitalize } from "@/src/utils/formatters";
 import { RowNote } from "./RowNote";
 
 interface TimesheetRowProps {
-  sheet: TimesheetSummary;
+  sheet: SummaryRow;
   isFirst: boolean;
   isLast: boolean;
   isSelected: boolean;
