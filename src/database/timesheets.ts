@@ -75,35 +75,32 @@ const createExtraRows = ({ timesheet }: StoredTimesheet): (typeof extras.$inferS
   }));
 };
 
-const deleteLineRows = async (db: Sql, timesheetIds: string[]): Promise<void> => {
-  await db.delete(laborLines).where(isIn(laborLines.timesheetId, timesheetIds));
-  await db.delete(laborTotals).where(isIn(laborTotals.timesheetId, timesheetIds));
-  await db.delete(extras).where(isIn(extras.timesheetId, timesheetIds));
-};
-
 export const readTimesheet = async (db: Sql, id: string): Promise<Timesheet | null> => {
   const row = await db.select().from(timesheetDocuments).where(eq(timesheetDocuments.id, id)).get();
   return row?.document ?? null;
 };
 
+export const deleteTimesheets = async (db: Sql, ids: string[]): Promise<void> => {
+  if (ids.length === 0) return;
+  await db.delete(laborLines).where(isIn(laborLines.timesheetId, ids));
+  await db.delete(laborTotals).where(isIn(laborTotals.timesheetId, ids));
+  await db.delete(extras).where(isIn(extras.timesheetId, ids));
+  await db.delete(timesheetDocuments).where(isIn(timesheetDocuments.id, ids));
+  await db.delete(timesheets).where(isIn(timesheets.id, ids));
+};
+
 export const writeTimesheets = async (db: Sql, records: StoredTimesheet[]): Promise<void> => {
   if (records.length === 0) return;
   const documentRows = records.map(({ timesheet }) => ({ id: timesheet.id, document: timesheet }));
-  await deleteLineRows(
+  await deleteTimesheets(
     db,
     documentRows.map((row) => row.id),
   );
-  await replaceRows(db, timesheetDocuments, documentRows);
+  // A document is about 25 KB of JSON, which `replaceRows` would escape and SQLite would parse again.
+  await db.insert(timesheetDocuments).values(documentRows);
   await replaceRows(db, timesheets, records.map(createSummaryRow));
   const laborRows = records.flatMap(createLaborRows);
   await replaceRows(db, laborLines, laborRows);
   await replaceRows(db, laborTotals, sumLaborRows(laborRows));
   await replaceRows(db, extras, records.flatMap(createExtraRows));
-};
-
-export const deleteTimesheets = async (db: Sql, ids: string[]): Promise<void> => {
-  if (ids.length === 0) return;
-  await deleteLineRows(db, ids);
-  await db.delete(timesheetDocuments).where(isIn(timesheetDocuments.id, ids));
-  await db.delete(timesheets).where(isIn(timesheets.id, ids));
 };

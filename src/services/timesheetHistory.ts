@@ -1,6 +1,6 @@
 import { and, between, eq } from "drizzle-orm";
 
-import { replaceRows } from "@/src/database/bulk";
+import { isIn, replaceRows } from "@/src/database/bulk";
 import type { Sql } from "@/src/database/database";
 import { readProfile } from "@/src/database/profile";
 import { downloadedDates, pullCursors } from "@/src/database/schema/account";
@@ -36,25 +36,36 @@ interface ScopeGap {
   dates: string[];
 }
 
-const findScopeGap = async (
+const findScopeGaps = async (
   db: Sql,
-  scope: PullScope,
+  scopes: PullScope[],
   { fromDate, toDate }: SheetRange,
-): Promise<ScopeGap> => {
-  const cursor = await db.select().from(pullCursors).where(eq(pullCursors.scopeKey, scope.key)).get();
+): Promise<ScopeGap[]> => {
+  const scopeKeys = scopes.map((scope) => scope.key);
   const prunedBeforeDate = await readPrunedBeforeDate(db);
-  const firstPulledDate = cursor?.isFirstPullComplete
-    ? addCalendarDays(getUtcDate(cursor.originMicros / 1000), DATE_LEAD_DAY_COUNT + 1)
-    : null;
+  const cursors = await db
+    .select({ scopeKey: pullCursors.scopeKey, originMicros: pullCursors.originMicros })
+    .from(pullCursors)
+    .where(and(isIn(pullCursors.scopeKey, scopeKeys), eq(pullCursors.isFirstPullComplete, true)));
   const downloadedRows = await db
-    .select({ date: downloadedDates.date })
+    .select()
     .from(downloadedDates)
-    .where(and(eq(downloadedDates.scopeKey, scope.key), between(downloadedDates.date, fromDate, toDate)));
-  const downloaded = new Set(downloadedRows.map((row) => row.date));
+    .where(and(isIn(downloadedDates.scopeKey, scopeKeys), between(downloadedDates.date, fromDate, toDate)));
 
-  const isHeld = (date: string): boolean =>
-    downloaded.has(date) || (firstPulledDate !== null && date >= firstPulledDate && date >= prunedBeforeDate);
-  return { scope, dates: listCalendarDates(fromDate, toDate).filter((date) => !isHeld(date)) };
+  const firstPulledDatesByScopeKey = new Map(
+    cursors.map(({ scopeKey, originMicros }) => [
+      scopeKey,
+      addCalendarDays(getUtcDate(originMicros / 1000), DATE_LEAD_DAY_COUNT + 1),
+    ]),
+  );
+  const downloadedKeys = new Set(downloadedRows.map(({ scopeKey, date }) => `${scopeKey}/${date}`));
+  const isHeld = (scopeKey: string, date: string): boolean => {
+    const firstPulledDate = firstPulledDatesByScopeKey.get(scopeKey);
+    const isPulled = firstPulledDate !== undefined && date >= firstPulledDate && date >= prunedBeforeDate;
+    return isPulled || downloadedKeys.has(`${scopeKey}/${date}`);
+  };
+  const dates = listCalendarDates(fromDate, toDate);
+  return scopes.map((scope) => ({ scope, dates: dates.filter((date) => !isHeld(scope.key, date)) }));
 };
 
 const listScopeGaps = ({ database }: Account, range: SheetRange): Promise<ScopeGap[]> =>
@@ -64,7 +75,7 @@ const listScopeGaps = ({ database }: Account, range: SheetRange): Promise<ScopeG
       (jobId) => range.jobId === null || jobId === range.jobId,
     );
     const scopes = jobIds.length > 0 ? jobIds.map(getJobScope) : [getOwnScope(user)];
-    return Promise.all(scopes.map((scope) => findScopeGap(db, scope, range)));
+    return findScopeGaps(db, scopes, range);
   });
 
 /** The dates for which the device may lack sheets that the user can read, in order. */
