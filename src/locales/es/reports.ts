@@ -34,7 +34,6 @@ export const reports: Translation<typeof source> = {
     premium: "Extra y dobles",
     people: "Personas",
     personDays: "Jornadas",
-    sheets: "Hojas",
     dayChart: "Gráfica de horas por día. La tabla tiene las mismas cifras.",
     mostHours: "Con más horas",
   },
@@ -59,7 +58,9 @@ export const reports: Translation<typeof source> = {
     sharedHours:
       "Si un código de costo tiene varias unidades, cada rendimiento usa todas las horas del código.",
   },
-  sheetList: { showMore: "Ver {{count}} más" },
+  sheetCount_one: "{{count}} hoja",
+  sheetCount_other: "{{count}} hojas",
+  sheetList: { title: "Hojas de horas", showMore: "Ver {{count}} más" },
   empty: {
     title: "No hay hojas en estas fechas",
     message:
@@ -79,13 +80,10 @@ export const reports: Translation<typeof source> = {
   export: { title: "Exportar", reportCsv: "Este informe en CSV", payrollCsv: "CSV de nómina" },
   payroll: {
     title: "Exportar nómina",
-    offline: "{{asOf}}. No incluye las hojas aprobadas después.",
+    stale: "No incluye las hojas aprobadas después.",
     approvedHours: "Horas aprobadas por exportar",
-    sheetCount_one: "{{count}} hoja",
-    sheetCount_other: "{{count}} hojas",
     filter: {
       title: "Aprobadas desde",
-      label: "Aprobadas desde: {{value}}",
       all: "Cualquier fecha",
       sinceLastExport: "Última exportación, {{time}}",
       sinceDate: "Elegir una fecha",
@@ -100,7 +98,6 @@ export const reports: Translation<typeof source> = {
     unapproved: "Sin aprobar, no se incluyen",
     gaps: "Días sin hoja",
     export: "Exportar {{sheets}} · {{hours}}",
-    exportNothing: "Exportar",
     nothingApproved: "No hay hojas aprobadas en estas fechas.",
     nothingNew: "No se ha aprobado ninguna hoja desde entonces.",
     confirm: {
@@ -121,7 +118,7 @@ export const reports: Translation<typeof source> = {
     share_one: "Compartir {{count}} etiqueta",
     share_other: "Compartir {{count}} etiquetas",
     shareNothing: "Compartir etiquetas",
-    limited: "Se imprimen hasta {{count}} etiquetas a la vez. Busque para acortar la lista.",
+    selectFirst: "Elegir las primeras {{count}}",
     emptyTitle: "No hay etiquetas en esta obra",
     emptyMessage: "Cree una etiqueta en el mapa y luego imprímala aquí.",
     noMatchTitle: "Ninguna etiqueta coincide",

@@ -92,3 +92,6 @@ export const filterApprovedSheets = (sheets: PayrollSheet[], filter: ApprovalFil
   if (filter.kind === "sinceLastExport") return sheets.filter((sheet) => sheet.exportedAt === null);
   return sheets.filter((sheet) => getLocalDate(sheet.reviewedAt ?? 0) >= filter.date);
 };
+
+export const sumSheetHours = (sheets: SheetSummary[]): number =>
+  sheets.reduce((sum, sheet) => sum + sheet.totalHours, 0);

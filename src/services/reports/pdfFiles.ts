@@ -9,7 +9,7 @@ import { tags } from "@/src/database/schema/tags";
 import { readTimesheet } from "@/src/database/timesheets";
 import type { Locale } from "@/src/domain/company";
 import { getLocalDate } from "@/src/domain/dates";
-import { ReasonError } from "@/src/domain/reason";
+import { type Reason, ReasonError } from "@/src/domain/reason";
 import { renderInspectionPdf } from "@/src/exports/inspectionPdf";
 import type { PrintContext } from "@/src/exports/printLayout";
 import { renderTagLabelsPdf } from "@/src/exports/tagLabelsPdf";
@@ -85,14 +85,16 @@ export const createInspectionPdf = async (
   };
 };
 
+export const getLabelCountRefusal = (labelCount: number): Reason | null =>
+  labelCount > TAG_LABEL_MAX_COUNT ? { code: "tooManyLabels", params: { limit: TAG_LABEL_MAX_COUNT } } : null;
+
 export const createTagLabelsPdf = async (
   account: Account,
   language: PrintLanguage,
   { siteId, tagIds }: { siteId: string; tagIds: string[] },
 ): Promise<ExportFile> => {
-  if (tagIds.length > TAG_LABEL_MAX_COUNT) {
-    throw new ReasonError({ code: "tooManyLabels", params: { limit: TAG_LABEL_MAX_COUNT } });
-  }
+  const refusal = getLabelCountRefusal(tagIds.length);
+  if (refusal) throw new ReasonError(refusal);
   const { context, labeledTags } = await account.database.read(async (db) => ({
     context: await readPrintContext(account, db, language, siteId),
     labeledTags: await db

@@ -93,7 +93,7 @@ export const getReport = (account: Account, query: ReportQuery): Promise<RangeRe
   });
 
 /** Last week, while it has sheets and this week has none yet. */
-export const getInitialPreset = ({ database }: Account, today: string): Promise<RangePreset> =>
+export const getDefaultPreset = ({ database }: Account, today: string): Promise<RangePreset> =>
   database.read(async (db) => {
     const { company } = await readProfile(db);
     const hasSheets = async (preset: RangePreset): Promise<boolean> => {

@@ -1,0 +1,126 @@
+import type { TFunction } from "i18next";
+
+import { getTotalHours, sumHours } from "@/src/domain/hoursTotals";
+import type { HoursSplit } from "@/src/domain/timesheet";
+import type {
+  CrewAssignment,
+  DayHours,
+  EmployeeDayHours,
+  EmployeeHours,
+} from "@/src/services/reports/hoursQueries";
+import { capitalize, type Formatters } from "@/src/utils/formatters";
+
+import type { TableModel, TableRow } from "./tableModel";
+
+export interface TableText extends Formatters {
+  t: TFunction<["reports", "common"]>;
+}
+
+/** The expanded rows' ids, and the child rows that have loaded for them. */
+interface Expansion<Child> {
+  expandedIds: string[];
+  children: Child[];
+}
+
+const formatCells = ({ formatNumber }: TableText, hours: HoursSplit): string[] =>
+  [hours.regular, hours.overtime, hours.doubleTime, getTotalHours(hours)].map(formatNumber);
+
+const createHoursTable = (
+  text: TableText,
+  titleHeader: string,
+  rows: TableRow[],
+  total: HoursSplit,
+): TableModel => {
+  const { t } = text;
+  return {
+    titleHeader,
+    headers: [
+      t("common:hourTypesShort.regular"),
+      t("common:hourTypesShort.overtime"),
+      t("common:hourTypesShort.doubleTime"),
+      t("table.total"),
+    ],
+    emphasizedColumnIndex: 3,
+    minTitleWidth: 120,
+    rows: [
+      ...rows,
+      { id: "total", variant: "total", title: t("table.total"), cells: formatCells(text, total) },
+    ],
+  };
+};
+
+export const createDailyTable = (
+  text: TableText,
+  days: DayHours[],
+  { expandedIds, children }: Expansion<EmployeeDayHours>,
+): TableModel => {
+  const isOneMonth = days[0]?.date.slice(0, 7) === days.at(-1)?.date.slice(0, 7);
+  const rows = days.flatMap(({ date, ...hours }): TableRow[] => {
+    const isExpanded = expandedIds.includes(date);
+    const dayRow: TableRow = {
+      id: date,
+      variant: "item",
+      title: capitalize(
+        isOneMonth
+          ? `${text.formatDate(date, "weekdayShort")} ${Number(date.slice(8))}`
+          : text.formatDate(date),
+      ),
+      cells: formatCells(text, hours),
+      action: { kind: "toggle", isExpanded },
+    };
+    if (!isExpanded) return [dayRow];
+    const linkRow: TableRow = {
+      id: `${date}/sheets`,
+      variant: "link",
+      title: text.t("table.openDaySheets"),
+      cells: [],
+      action: { kind: "listSheets", source: { date } },
+    };
+    const personRows = children
+      .filter((person) => person.date === date)
+      .map((person): TableRow => ({
+        id: `${date}/${person.employeeId}`,
+        variant: "child",
+        title: person.employeeName,
+        cells: formatCells(text, person),
+        action: { kind: "listSheets", source: { date, employeeId: person.employeeId } },
+      }));
+    return [dayRow, linkRow, ...personRows];
+  });
+  return createHoursTable(text, text.t("table.date"), rows, sumHours(days));
+};
+
+export const createCrewTable = (
+  text: TableText,
+  employees: EmployeeHours[],
+  { expandedIds, children }: Expansion<CrewAssignment>,
+): TableModel => {
+  const rows = employees.flatMap((employee): TableRow[] => {
+    const { employeeId } = employee;
+    const isExpanded = expandedIds.includes(employeeId);
+    const employeeRow: TableRow = {
+      id: employeeId,
+      variant: "item",
+      title: employee.employeeName,
+      subtitle: `${employee.employeeNumber} · ${text.t("table.days", { count: employee.dayCount })}`,
+      cells: formatCells(text, employee),
+      action: { kind: "toggle", isExpanded },
+    };
+    if (!isExpanded) return [employeeRow];
+    const sheetRows = children
+      .filter((assignment) => assignment.employeeId === employeeId)
+      .map((assignment): TableRow => ({
+        id: `${employeeId}/${assignment.timesheetId}`,
+        variant: "child",
+        title: capitalize(text.formatDate(assignment.date)),
+        subtitle: `${assignment.jobCode} · ${assignment.foremanName}`,
+        cells: formatCells(text, assignment),
+        action: { kind: "openSheet", timesheetId: assignment.timesheetId },
+      }));
+    return [employeeRow, ...sheetRows];
+  });
+  return {
+    ...createHoursTable(text, text.t("table.employee"), rows, sumHours(employees)),
+    minTitleWidth: 140,
+  };
+};
