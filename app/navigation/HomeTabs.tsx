@@ -28,17 +28,15 @@ export const HomeTabs = (): ReactElement => {
 
   return (
     <Tab.Navigator
-      initialRouteName={
-        isApprover(user) && !isFieldUser(user) && approvalRoutes.tab ? "Approvals" : undefined
-      }
+      initialRouteName={isApprover(user) && !isFieldUser(user) ? "Approvals" : "Timesheets"}
       screenOptions={{ headerShown: false, tabBarPosition: isWideLayout ? "left" : "bottom" }}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <Tab.Screen name="Timesheets" component={timesheetRoutes.tab!} />
-      {inspectionRoutes.tab && <Tab.Screen name="Inspections" component={inspectionRoutes.tab} />}
-      {mapRoutes.tab && <Tab.Screen name="Map" component={mapRoutes.tab} />}
-      {reportRoutes.tab && <Tab.Screen name="Reports" component={reportRoutes.tab} />}
-      {approvalRoutes.tab && isApprover(user) && (
+      <Tab.Screen name="Timesheets" component={timesheetRoutes.tab} />
+      <Tab.Screen name="Inspections" component={inspectionRoutes.tab} />
+      <Tab.Screen name="Map" component={mapRoutes.tab} />
+      <Tab.Screen name="Reports" component={reportRoutes.tab} />
+      {isApprover(user) && (
         <Tab.Screen name="Approvals" component={approvalRoutes.tab} options={{ tabBarBadge: pendingCount }} />
       )}
     </Tab.Navigator>

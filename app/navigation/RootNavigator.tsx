@@ -9,6 +9,7 @@ import { useState, type ComponentType, type ReactElement } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { approvalRoutes } from "@/app/approvals/routes";
+import { PhotoRecoveryHandler } from "@/app/inspections/photos/PhotoRecoveryHandler";
 import { inspectionRoutes } from "@/app/inspections/routes";
 import { mapRoutes } from "@/app/map/routes";
 import { NotificationHandler } from "@/app/notifications/NotificationHandler";
@@ -22,11 +23,11 @@ import type { Theme } from "@/src/theme/theme";
 import { useTheme } from "@/src/theme/ThemeProvider";
 
 import { HomeTabs } from "./HomeTabs";
-import type { FeatureRoutes, RootStackParamList } from "./routes";
+import type { RootStackParamList, StackScreens } from "./routes";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-const SCREENS: FeatureRoutes["screens"] = {
+const SCREENS: StackScreens = {
   Home: { component: HomeTabs },
   Settings: { component: SettingsScreen },
   UnsentItems: { component: UnsentItemsScreen },
@@ -59,7 +60,7 @@ export const RootNavigator = (): ReactElement => {
       <SheetProvider>
         <Stack.Navigator initialRouteName="Home" screenOptions={{ headerShown: false }}>
           {Object.entries(SCREENS).map(([name, { component, options }]) => (
-            // Object.entries loses the pairing of a name and its props, which FeatureRoutes has already checked.
+            // Object.entries loses the pairing of a name and its props, which StackScreens has already checked.
             <Stack.Screen
               key={name}
               name={name as keyof RootStackParamList}
@@ -70,6 +71,7 @@ export const RootNavigator = (): ReactElement => {
         </Stack.Navigator>
       </SheetProvider>
       {isReady && <NotificationHandler />}
+      {isReady && <PhotoRecoveryHandler />}
     </NavigationContainer>
   );
 };

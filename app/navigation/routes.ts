@@ -46,11 +46,12 @@ interface ScreenDefinition<Name extends keyof RootStackParamList> {
   options?: Omit<NativeStackNavigationOptions, "presentation">;
 }
 
-/** What one feature adds to the navigators. */
-export interface FeatureRoutes<TabName extends keyof HomeTabParamList = never> {
-  tab?: ComponentType<TabScreenProps<TabName>>;
-  screens: { [Name in keyof RootStackParamList]?: ScreenDefinition<Name> };
-}
+export type StackScreens = { [Name in keyof RootStackParamList]?: ScreenDefinition<Name> };
+
+/** What one feature adds to the navigators. `tab` is required if, and only if, `TabName` is given. */
+export type FeatureRoutes<TabName extends keyof HomeTabParamList | null = null> = {
+  screens: StackScreens;
+} & (TabName extends keyof HomeTabParamList ? { tab: ComponentType<TabScreenProps<TabName>> } : unknown);
 
 declare global {
   namespace ReactNavigation {

@@ -3,7 +3,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
-import { useLayoutEffect, type ReactElement, type ReactNode } from "react";
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -45,11 +45,18 @@ export const Sheet = ({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheet>(null);
   useHardwareBack(onClose);
   // A keyboard that the screen opened would cover the sheet.
   useLayoutEffect(() => {
     Keyboard.dismiss();
   }, []);
+
+  // If the parent keeps the sheet mounted after a swipe, it reopens: closed, it would still block the screen.
+  const handleSwipeClose = (): void => {
+    onClose();
+    sheetRef.current?.snapToIndex(0);
+  };
 
   const renderBackdrop = (props: BottomSheetBackdropProps): ReactElement => (
     <BottomSheetBackdrop
@@ -66,6 +73,7 @@ export const Sheet = ({
   return (
     <SheetPortal>
       <BottomSheet
+        ref={sheetRef}
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
@@ -78,7 +86,7 @@ export const Sheet = ({
         backgroundStyle={styles.background}
         handleIndicatorStyle={styles.handle}
         style={{ marginHorizontal: Math.max(0, (width - sizes.readableWidth) / 2) }}
-        onClose={onClose}
+        onClose={handleSwipeClose}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View

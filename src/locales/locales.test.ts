@@ -1,6 +1,7 @@
 import { createI18n } from "./createI18n";
 import { en } from "./en/namespaces";
 import { inspectionReasons } from "./en/reasons/inspections";
+import { reportReasons } from "./en/reasons/reports";
 import { reviewReasons } from "./en/reasons/reviews";
 import { syncReasons } from "./en/reasons/sync";
 import { tagReasons } from "./en/reasons/tags";
@@ -48,9 +49,14 @@ describe("locales", () => {
   });
 
   it("defines each reason code in one file only", () => {
-    const codes = [inspectionReasons, reviewReasons, syncReasons, tagReasons, timesheetReasons].flatMap(
-      Object.keys,
-    );
+    const codes = [
+      inspectionReasons,
+      reportReasons,
+      reviewReasons,
+      syncReasons,
+      tagReasons,
+      timesheetReasons,
+    ].flatMap(Object.keys);
 
     expect(codes.filter((code, index) => codes.indexOf(code) !== index)).toEqual([]);
   });

@@ -7,6 +7,7 @@ test("captures sign-in and the first Home screen", async ({ company, openDevice 
   await expect(page.getByRole("button", { name: "Sign in" })).toBeVisible();
   await capture(page, "sign-in");
 
-  await signIn(page, company.logins.foreman);
+  await signIn(page, company.logins.allRoles);
+  await expect(page.getByRole("tab", { name: /^Approvals, \d+ waiting/ })).toBeVisible();
   await capture(page, "home");
 });

@@ -12,6 +12,7 @@ import { sync } from "./sync";
 import { timesheets } from "./timesheets";
 import { wizard } from "./wizard";
 import { inspectionReasons } from "./reasons/inspections";
+import { reportReasons } from "./reasons/reports";
 import { reviewReasons } from "./reasons/reviews";
 import { syncReasons } from "./reasons/sync";
 import { tagReasons } from "./reasons/tags";
@@ -31,5 +32,12 @@ export const es = {
   sync,
   timesheets,
   wizard,
-  reasons: { ...inspectionReasons, ...reviewReasons, ...syncReasons, ...tagReasons, ...timesheetReasons },
+  reasons: {
+    ...inspectionReasons,
+    ...reportReasons,
+    ...reviewReasons,
+    ...syncReasons,
+    ...tagReasons,
+    ...timesheetReasons,
+  },
 };
