@@ -15,13 +15,15 @@ const AnswerRow = ({ item }: { item: InspectionItem }): ReactElement => {
   const { t } = useTranslation("inspections");
   return (
     <View style={styles.row}>
-      <View accessible style={styles.titleRow}>
-        <View style={styles.text}>
-          <AppText variant="bodyStrong">{item.text}</AppText>
-          {item.hint !== "" && <AppText variant="secondary">{item.hint}</AppText>}
-          {item.isBulkPass && <AppText variant="caption">{t("detail.bulkPass")}</AppText>}
+      <View accessible>
+        <View style={styles.titleRow}>
+          <AppText variant="bodyStrong" style={styles.text}>
+            {item.text}
+          </AppText>
+          <StatusPill status={item.answer} label={t(`answers.${item.answer}`)} />
         </View>
-        <StatusPill status={item.answer} label={t(`answers.${item.answer}`)} />
+        {item.hint !== "" && <AppText variant="secondary">{item.hint}</AppText>}
+        {item.isBulkPass && <AppText variant="caption">{t("detail.bulkPass")}</AppText>}
       </View>
       {item.note !== "" && <AppText selectable>{item.note}</AppText>}
       {item.photoIds.length > 0 && <PhotoStrip itemText={item.text} photoIds={item.photoIds} />}

@@ -20,6 +20,7 @@ import { useLocalQuery } from "@/src/hooks/useLocalQuery";
 import { useProfile } from "@/src/hooks/useProfile";
 import { fetchInspection, getInspection } from "@/src/services/inspections";
 
+import { INSPECTION_DOWNLOAD_KEY } from "../photos/usePhotoImage";
 import { UnsentNotice } from "../UnsentNotice";
 import { InspectionRecord } from "./InspectionRecord";
 
@@ -41,7 +42,7 @@ export const InspectionDetail = ({ inspectionId, onBack }: InspectionDetailProps
   const inspection = query.data?.inspection;
   // It runs again after each pull, which brings the links of photos that were still uploading.
   const download = useQuery({
-    queryKey: ["inspectionDownload", inspectionId, lastPullAt],
+    queryKey: [INSPECTION_DOWNLOAD_KEY, inspectionId, lastPullAt],
     queryFn: () => fetchInspection(account, inspectionId).then(() => getInspection(account, inspectionId)),
     select: (record) => record !== null,
     enabled: isConnected,

@@ -49,6 +49,7 @@ export const InspectionRecord = ({ inspection }: { inspection: Inspection }): Re
         </Row>
       </ResultSummary>
       <AnswerSections items={failedItems} />
+      {actionFields.length > 0 && <SectionHeader title={t("followUp")} />}
       {actionFields.length > 0 && (
         <Card>
           {actionFields.map((field) => (

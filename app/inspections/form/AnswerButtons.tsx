@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/src/components/AppText";
 import { Icon } from "@/src/components/Icon";
@@ -17,11 +17,19 @@ interface AnswerButtonsProps {
 }
 
 const ICONS: Partial<Record<Answer, IconName>> = { pass: "checkmark", fail: "close" };
+/** On a phone, a longer label does not fit beside its icon. */
+const MAX_INLINE_LABEL_LENGTH = 5;
+const MAX_PHONE_WIDTH = 480;
 
 export const AnswerButtons = ({ itemText, value, onChange }: AnswerButtonsProps): ReactElement => {
   const { t } = useTranslation("inspections");
   const styles = useStyles(getStyles);
   const isStacked = useIsLargeText();
+  const { width } = useWindowDimensions();
+  const isIconAbove =
+    !isStacked &&
+    width <= MAX_PHONE_WIDTH &&
+    ANSWERS.some((answer) => t(`answers.${answer}`).length > MAX_INLINE_LABEL_LENGTH);
   return (
     <View role="radiogroup" style={[styles.group, !isStacked && styles.row]}>
       {ANSWERS.map((answer) => {
@@ -35,10 +43,15 @@ export const AnswerButtons = ({ itemText, value, onChange }: AnswerButtonsProps)
             aria-label={`${t(`answers.${answer}`)}: ${itemText}`}
             aria-checked={isChecked}
             onPress={() => onChange(answer)}
-            style={[styles.button, !isStacked && styles.equalWidth, isChecked && styles[answer]]}
+            style={[
+              styles.button,
+              !isStacked && styles.equalWidth,
+              isIconAbove && styles.iconAbove,
+              isChecked && styles[answer],
+            ]}
           >
             {icon && <Icon name={icon} size={20} color={color} />}
-            <AppText variant="bodyStrong" color={color} align="center">
+            <AppText variant={isIconAbove ? "label" : "bodyStrong"} color={color} align="center">
               {t(`answers.${answer}`)}
             </AppText>
           </Touchable>
@@ -54,15 +67,14 @@ const getStyles = createStyleFactory(({ colors, spacing, radius, sizes }) => ({
   button: {
     minHeight: sizes.mainAction,
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
-    alignContent: "center",
     justifyContent: "center",
     columnGap: spacing.xs,
     borderWidth: 1,
     borderColor: colors.controlBorder,
     borderRadius: radius.control,
   },
+  iconAbove: { flexDirection: "column" },
   equalWidth: { flex: 1 },
   pass: { backgroundColor: colors.success, borderColor: colors.success },
   fail: { backgroundColor: colors.danger, borderColor: colors.danger },

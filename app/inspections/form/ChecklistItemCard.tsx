@@ -48,7 +48,7 @@ export const ChecklistItemCard = ({
   if (!item) return null;
 
   const text = getLocalizedText(item.text, locale);
-  const hint = [getLocalizedText(item.hint, locale), item.reference].filter(Boolean).join(" · ");
+  const hint = getLocalizedText(item.hint, locale);
   const isFailed = item.answer === "fail";
   const isNoteShown = isFailed || item.isNoteOpen;
   const arePhotosShown = isFailed || item.photoIds.length > 0 || busyItemId === item.id;
@@ -72,6 +72,11 @@ export const ChecklistItemCard = ({
         <View style={styles.text}>
           <AppText variant="rowTitle">{text}</AppText>
           {hint !== "" && <AppText variant="secondary">{hint}</AppText>}
+          {item.reference !== "" && (
+            <AppText variant="secondary" style={styles.reference}>
+              {item.reference}
+            </AppText>
+          )}
         </View>
         <View style={styles.tools}>
           {!isNoteShown && (
@@ -130,11 +135,12 @@ export const ChecklistItemCard = ({
   );
 };
 
-const getStyles = createStyleFactory(({ colors, spacing }) => ({
+const getStyles = createStyleFactory(({ colors, spacing, typography }) => ({
   card: { marginBottom: spacing.md },
   failed: { borderColor: colors.danger },
   highlighted: { borderColor: colors.warning, boxShadow: `0 0 0 2px ${colors.warning}` },
   header: { flexDirection: "row", alignItems: "flex-start" },
   text: { flex: 1 },
+  reference: { fontSize: typography.caption.fontSize },
   tools: { flexDirection: "row", marginRight: -spacing.md, marginVertical: -spacing.xs },
 }));

@@ -1,8 +1,10 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
+import { HardwareBackHandler } from "@/app/map/HardwareBackHandler";
 import { AppText } from "@/src/components/AppText";
 import { Button } from "@/src/components/Button";
 import { Screen } from "@/src/components/Screen";
@@ -10,7 +12,6 @@ import { SectionHeader } from "@/src/components/SectionHeader";
 import { useToast } from "@/src/components/useToast";
 import { getInspectionResult } from "@/src/domain/inspection";
 import { useAccount } from "@/src/hooks/useAccount";
-import { useHardwareBack } from "@/src/hooks/useHardwareBack";
 import { useLocale } from "@/src/hooks/useLocale";
 import { saveDraftDetails, submitInspection } from "@/src/services/inspectionDrafts";
 
@@ -53,7 +54,7 @@ export const SignStep = ({ store, tracker, onBack, onSubmitted }: SignStepProps)
   // A second tap can arrive before the render that disables the button.
   const isSubmittingRef = useRef(false);
   const isFailed = getInspectionResult(items) === "fail";
-  useHardwareBack(onBack);
+  const isFocused = useIsFocused();
 
   const submission = useMutation({
     mutationFn: async () => {
@@ -102,11 +103,17 @@ export const SignStep = ({ store, tracker, onBack, onSubmitted }: SignStepProps)
         </>
       }
     >
+      {isFocused && <HardwareBackHandler onBack={onBack} />}
       <ResultSummary title={t(isFailed ? "sign.willFail" : "sign.willPass")} items={items} />
       <SectionHeader title={t("location.title")} />
       <LocationCard store={store} choice={choice} onRetry={tracker.retry} />
-      {isFailed && <ActionField store={store} field="actionTaken" />}
-      {isFailed && <ActionField store={store} field="furtherAction" />}
+      {isFailed && (
+        <>
+          <SectionHeader title={t("followUp")} />
+          <ActionField store={store} field="actionTaken" />
+          <ActionField store={store} field="furtherAction" />
+        </>
+      )}
       <SignersSection store={store} onDrawingChange={setIsDrawing} />
     </Screen>
   );

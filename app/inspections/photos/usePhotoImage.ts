@@ -1,4 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
+import { useIsFetching, useQuery } from "@tanstack/react-query";
 import type { ImageSource } from "expo-image";
 import { useState } from "react";
 
@@ -23,6 +23,9 @@ export type PhotoImage =
   | { status: "ready"; source: ImageSource; isUnsent: boolean; onError: () => void }
   | { status: PlaceholderStatus; retry: () => void };
 
+/** The first part of the query key of an inspection's download, which includes its photo links. */
+export const INSPECTION_DOWNLOAD_KEY = "inspectionDownload";
+
 /** Shorter than the lifetime of a signed URL. */
 const URL_STALE_TIME_MS = 3 * MINUTE_MS;
 
@@ -38,6 +41,7 @@ export const usePhotoImage = (photoId: string): PhotoImage => {
     enabled: remoteRef !== "" && isConnected,
     staleTime: URL_STALE_TIME_MS,
   });
+  const isDownloadingLinks = useIsFetching({ queryKey: [INSPECTION_DOWNLOAD_KEY] }) > 0;
   const [failedUri, setFailedUri] = useState<string | null>(null);
 
   const retry = (): void => {
@@ -46,7 +50,12 @@ export const usePhotoImage = (photoId: string): PhotoImage => {
   };
 
   if (!view) return { status: viewQuery.isError ? "failed" : "loading", retry };
-  if (view.status === "uploading" || view.status === "missing") return { status: view.status, retry };
+  if (view.status === "missing") return { status: "missing", retry };
+  if (view.status === "uploading") {
+    // Only the server can tell that a photo without a local link has not been uploaded.
+    if (!isConnected) return { status: "offline", retry };
+    return { status: isDownloadingLinks ? "loading" : "uploading", retry };
+  }
 
   const uri = view.status === "local" ? view.uri : urlQuery.data;
   if (uri !== undefined && uri !== failedUri) {

@@ -22,7 +22,7 @@ export const ScanFrame = ({ hint, warning }: ScanFrameProps): ReactElement => {
   const size = Math.min(MAX_FRAME_SIZE, width * 0.66, height * 0.34);
   return (
     <View style={styles.overlay}>
-      <View style={{ width: size, height: size }}>
+      <View style={[styles.window, { width: size, height: size }]}>
         {CORNER_ROTATIONS.map((rotate) => (
           <View key={rotate} style={[StyleSheet.absoluteFill, { transform: [{ rotate }] }]}>
             <View style={styles.corner} />
@@ -49,7 +49,10 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     pointerEvents: "none",
+    overflow: "hidden",
   },
+  // The shadow dims the preview around the frame.
+  window: { borderRadius: radius.sheet, boxShadow: `0 0 0 1200px ${MEDIA_COLORS.scrim}` },
   corner: {
     width: "22%",
     height: "22%",

@@ -4,6 +4,7 @@ export const inspections = {
   scanTag: "Scan tag",
   pickTag: "Pick tag",
   inspectAgain: "Inspect again",
+  followUp: "Follow-up",
   actionTaken: "Action taken",
   furtherAction: "Further action",
   notSent: "Not sent yet",
@@ -143,7 +144,7 @@ export const inspections = {
       missing: "Photo missing",
     },
     explanation: {
-      uploading: "It shows here once the inspector's device has sent it and you have signal.",
+      uploading: "It shows here once the inspector's device has sent it.",
       offline: "This photo isn't on this device. It loads when you have signal.",
       failed: "Check your signal and try again.",
       missing: "Its file was removed from this device before it could be sent.",

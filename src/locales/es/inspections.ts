@@ -5,8 +5,9 @@ export const inspections: Translation<typeof source> = {
   inspection: "Inspección",
   inspectionOf: "Inspección de {{number}}",
   scanTag: "Escanear",
-  pickTag: "Elegir etiqueta",
+  pickTag: "Elegir",
   inspectAgain: "Inspeccionar de nuevo",
+  followUp: "Seguimiento",
   actionTaken: "Medida tomada",
   furtherAction: "Medida pendiente",
   notSent: "Sin enviar",
@@ -20,7 +21,7 @@ export const inspections: Translation<typeof source> = {
   notApplicableCount: "{{count}} N/A",
   failure: { title: "No cumple · {{time}} · {{name}}", more: "• y {{count}} más" },
   tab: {
-    states: { due: "Pendientes", failed: "No cumplen", active: "Cumplen" },
+    states: { due: "Por revisar", failed: "No cumplen", active: "Cumplen" },
     emptyStates: {
       due: "No hay inspecciones pendientes en esta obra.",
       failed: "No hay etiquetas rojas en esta obra.",
@@ -150,7 +151,7 @@ export const inspections: Translation<typeof source> = {
       missing: "Falta la foto",
     },
     explanation: {
-      uploading: "Aparecerá cuando el dispositivo del inspector la envíe y usted tenga señal.",
+      uploading: "Aparecerá cuando el dispositivo del inspector la envíe.",
       offline: "Esta foto no está en este dispositivo. Se carga cuando haya señal.",
       failed: "Revise su señal e intente de nuevo.",
       missing: "El archivo se borró de este dispositivo antes de poder enviarlo.",

@@ -43,8 +43,10 @@ const getSelectedVariantNames = () => {
 };
 
 const applyVariant = async (page: Page, { size, colorScheme, languageTag }: Variant) => {
-  await page.setViewportSize(size);
   await page.emulateMedia({ colorScheme });
+  // Chromium drops the scheme's change event if a render reads the media query before the next frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await page.setViewportSize(size);
   const currentTags = await page.evaluate(() => window.simulatedDevice.controlsStore.getState().languageTags);
   // A change of language also starts a sync, so an unchanged language is not set again.
   if ((currentTags?.[0] ?? "en-US") !== languageTag) await setControls(page, { languageTags: [languageTag] });
