@@ -34,33 +34,31 @@ export const RangeSheet = ({ initialRange, onApply, onClose }: RangeSheetProps):
   };
 
   return (
-    <>
-      <Sheet
-        title={t("range.custom")}
-        subtitle={t("range.limit", { count: REPORT_MAX_DAY_COUNT })}
-        onClose={onClose}
-      >
-        <RowGroup>
-          {RANGE_FIELDS.map((field) => (
-            <ListRow
-              key={field}
-              title={t(`range.${field}`)}
-              subtitle={formatDate(range[field], "withYear")}
-              leading={<IconSquare icon="calendar-outline" />}
-              chevron="down"
-              onPress={() => setPickedField(field)}
-            />
-          ))}
-        </RowGroup>
-        {refusal && (
-          <Notice
-            tone="danger"
-            message={getReasonText(refusal)}
-            action={refusal.code === "rangeReversed" ? swapAction : undefined}
+    <Sheet
+      title={t("range.custom")}
+      subtitle={t("range.limit", { count: REPORT_MAX_DAY_COUNT })}
+      onClose={onClose}
+    >
+      <RowGroup>
+        {RANGE_FIELDS.map((field) => (
+          <ListRow
+            key={field}
+            title={t(`range.${field}`)}
+            subtitle={formatDate(range[field], "withYear")}
+            leading={<IconSquare icon="calendar-outline" />}
+            chevron="down"
+            onPress={() => setPickedField(field)}
           />
-        )}
-        <Button label={t("range.apply")} isDisabled={refusal !== null} onPress={() => onApply(range)} />
-      </Sheet>
+        ))}
+      </RowGroup>
+      {refusal && (
+        <Notice
+          tone="danger"
+          message={getReasonText(refusal)}
+          action={refusal.code === "rangeReversed" ? swapAction : undefined}
+        />
+      )}
+      <Button label={t("range.apply")} isDisabled={refusal !== null} onPress={() => onApply(range)} />
       {pickedField && (
         <DatePicker
           title={t(`range.${pickedField}`)}
@@ -72,6 +70,6 @@ export const RangeSheet = ({ initialRange, onApply, onClose }: RangeSheetProps):
           onCancel={() => setPickedField(null)}
         />
       )}
-    </>
+    </Sheet>
   );
 };

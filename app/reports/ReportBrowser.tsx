@@ -33,7 +33,7 @@ export const ReportBrowser = ({
   today: string;
 }): ReactElement => {
   const { t } = useTranslation(["reports", "common"]);
-  const { formatDateRange } = useFormatters();
+  const { formatDate, formatDateRange } = useFormatters();
   const pickOption = useOptionPicker();
   const isWide = useIsWideLayout();
   const jobs = useLocalQuery(listJobs).data ?? [];
@@ -47,6 +47,11 @@ export const ReportBrowser = ({
   const query: ReportQuery = { ...choices, ...range, jobId: job?.id ?? null };
   const jobName = job?.name ?? t("common:allJobs");
   const rangeText = formatDateRange(range.fromDate, range.toDate);
+  // A range across New Year would name both years, which do not fit the chip.
+  const shortRangeText =
+    range.fromDate.slice(0, 4) === range.toDate.slice(0, 4)
+      ? rangeText
+      : `${formatDate(range.fromDate, "monthDay")} – ${formatDate(range.toDate, "monthDay")}`;
 
   const pickJob = async (): Promise<void> => {
     const jobId = await pickOption<string | null>({
@@ -85,7 +90,7 @@ export const ReportBrowser = ({
           <View style={styles.rangeChip}>
             <Chip
               isDropdown
-              label={rangeText}
+              label={shortRangeText}
               accessibilityLabel={t("range.label", { range: rangeText })}
               onPress={pickRange}
             />

@@ -1,6 +1,8 @@
 import type { TFunction } from "i18next";
 
+import { listCalendarDates } from "@/src/domain/dates";
 import { getTotalHours, sumHours } from "@/src/domain/hoursTotals";
+import type { DateRange } from "@/src/domain/reportRange";
 import type { HoursSplit } from "@/src/domain/timesheet";
 import type {
   CrewAssignment,
@@ -21,6 +23,8 @@ interface Expansion<Child> {
   expandedIds: string[];
   children: Child[];
 }
+
+const WEEK_DAY_COUNT = 7;
 
 const formatCells = ({ formatNumber }: TableText, hours: HoursSplit): string[] =>
   [hours.regular, hours.overtime, hours.doubleTime, getTotalHours(hours)].map(formatNumber);
@@ -52,19 +56,19 @@ const createHoursTable = (
 export const createDailyTable = (
   text: TableText,
   days: DayHours[],
+  range: DateRange,
   { expandedIds, children }: Expansion<EmployeeDayHours>,
 ): TableModel => {
-  const isOneMonth = days[0]?.date.slice(0, 7) === days.at(-1)?.date.slice(0, 7);
+  const needsMonth = listCalendarDates(range.fromDate, range.toDate).length > WEEK_DAY_COUNT;
   const rows = days.flatMap(({ date, ...hours }): TableRow[] => {
     const isExpanded = expandedIds.includes(date);
     const dayRow: TableRow = {
       id: date,
       variant: "item",
-      title: capitalize(
-        isOneMonth
-          ? `${text.formatDate(date, "weekdayShort")} ${Number(date.slice(8))}`
-          : text.formatDate(date),
-      ),
+      title: needsMonth
+        ? text.formatDate(date, "monthDay")
+        : `${capitalize(text.formatDate(date, "weekdayShort"))} ${Number(date.slice(8))}`,
+      subtitle: needsMonth ? capitalize(text.formatDate(date, "weekday")) : undefined,
       cells: formatCells(text, hours),
       action: { kind: "toggle", isExpanded },
     };

@@ -31,7 +31,7 @@ export const useReportTable = (report: Report, filter: ReportFilter): ReportTabl
   const createTable = (): TableModel => {
     switch (report.kind) {
       case "dailyHours":
-        return createDailyTable(text, report.days, { expandedIds, children: peopleQuery.data ?? [] });
+        return createDailyTable(text, report.days, filter, { expandedIds, children: peopleQuery.data ?? [] });
       case "crews":
         return createCrewTable(text, report.employees, {
           expandedIds,

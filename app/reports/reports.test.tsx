@@ -1,0 +1,142 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { buildTimesheet } from "@/tests/support/builders";
+import { pickDate } from "@/tests/support/fakeViews";
+import { SUPERVISOR } from "@/tests/support/fixtures";
+import { renderApp } from "@/tests/support/renderApp";
+import { APPROVAL, createReportServer, listCsvLines, REPORT_SHEETS } from "@/tests/support/reportFixture";
+import { chooseOption, openTab, pressButton } from "@/tests/support/screenActions";
+import { listControlDefects } from "@/tests/support/screenAudit";
+
+const TOTAL_ROW = "Total, Reg 32, OT 7.5, DT 1, Total 40.5";
+
+const openReports = async (server = createReportServer()) => {
+  const app = await renderApp({ server, user: SUPERVISOR });
+  await openTab("Reports");
+  await screen.findByLabelText(TOTAL_ROW);
+  return app;
+};
+
+const pickFromDate = async (date: string) => {
+  await pressButton(/^Dates: /);
+  await chooseOption("Choose dates");
+  await pressButton(/^From, /);
+  await screen.findByTestId("date-picker");
+  await pickDate(date);
+};
+
+const openPayroll = async () => {
+  const app = await openReports();
+  await pressButton("Export");
+  await chooseOption("Payroll CSV");
+  await screen.findByText("Approved hours to export");
+  return app;
+};
+
+test("expands a date to its people and opens a person's sheet", async () => {
+  await openReports();
+
+  await pressButton(/^Tue 5, /);
+  await pressButton("Tom Nowak, Reg 8, OT 1.5, DT 0, Total 9.5");
+
+  expect(await screen.findByRole("button", { name: "Share as PDF" })).toBeOnTheScreen();
+});
+
+test("recomputes the totals for approved sheets only", async () => {
+  await openReports();
+
+  fireEvent.press(screen.getByRole("switch", { name: "Approved only" }));
+
+  expect(await screen.findByLabelText("Total, Reg 24, OT 3.5, DT 0, Total 27.5")).toBeOnTheScreen();
+});
+
+test("shows a production total for each unit", async () => {
+  await openReports();
+
+  await pressButton("Production");
+
+  expect(
+    await screen.findByLabelText(/^Total, Quantity 1,400 cu ft \+ 4 ea, Hours 40.5$/i),
+  ).toBeOnTheScreen();
+});
+
+test("shows the empty state for a range with no sheets", async () => {
+  await openReports();
+
+  await pressButton(/^Dates: /);
+  await chooseOption("Today");
+
+  expect(await screen.findByText("No timesheets for these dates")).toBeOnTheScreen();
+});
+
+test("blocks a reversed range and names the cause", async () => {
+  await openReports();
+
+  await pickFromDate("2027-01-11");
+
+  expect(await screen.findByText("The end date is before the start date.")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Show report" })).toBeDisabled();
+});
+
+test("names missing dates offline and downloads them after reconnecting", async () => {
+  const server = createReportServer();
+  const oldSheet = buildTimesheet({ ...APPROVAL, id: "old", date: "2026-12-21" });
+  server.putDocument("timesheets", oldSheet, Date.parse("2026-12-22T00:00:00Z"));
+  const app = await openReports(server);
+  await app.setIsOnline(false);
+
+  await pickFromDate("2026-12-20");
+  await pressButton("Show report");
+
+  expect(await screen.findByText(/^Missing: Dec 20 – 27\./)).toBeOnTheScreen();
+  expect(screen.getByText(/^As of last sync, /)).toBeOnTheScreen();
+  expect(screen.queryByText("Total hours")).toBeNull();
+
+  await app.setIsOnline(true);
+
+  expect(await screen.findByLabelText("Total, Reg 64, OT 7.5, DT 1, Total 72.5")).toBeOnTheScreen();
+});
+
+test("shares the shown report as CSV while offline", async () => {
+  const app = await openReports();
+  await app.setIsOnline(false);
+
+  await pressButton("Export");
+  await chooseOption("This report as CSV");
+
+  await waitFor(() => expect(app.device.documentExporter.documents).toHaveLength(1));
+  expect(listCsvLines(app.device.documentExporter.documents[0]!.content)).toEqual([
+    "date,regular_hours,overtime_hours,double_time_hours,total_hours",
+    "2027-01-04,16,2,0,18",
+    "2027-01-05,16,5.5,1,22.5",
+  ]);
+});
+
+test("offers only a late approval after a confirmed payroll export", async () => {
+  const app = await openPayroll();
+  await pressButton("Export 2 sheets · 27.5 h");
+  await pressButton("Yes, mark as exported");
+  await screen.findByText("No sheet has been approved since then.");
+
+  app.server.putDocument("timesheets", { ...REPORT_SHEETS[1]!, ...APPROVAL, version: 2 });
+  await app.synchronize();
+
+  expect(await screen.findByRole("button", { name: "Export 1 sheet · 13 h" })).toBeEnabled();
+});
+
+test("offers the same sheets after a payroll file was not sent", async () => {
+  await openPayroll();
+
+  await pressButton("Export 2 sheets · 27.5 h");
+  await pressButton("Not yet");
+
+  expect(
+    await screen.findByRole("button", { name: "Export 2 sheets · 27.5 h", disabled: false }),
+  ).toBeOnTheScreen();
+});
+
+test("gives each payroll control a role, a label and a full target", async () => {
+  await openPayroll();
+
+  expect(listControlDefects()).toEqual([]);
+});
