@@ -1,6 +1,6 @@
 import { drawSignature, setAirplaneMode } from "./support/appDriver";
 import { expect, test } from "./support/fixtures";
-import { getButton, linkTask, openHoursGrid, pressButton, pressKeys } from "./support/wizard";
+import { getButton, linkTask, openHoursGrid, openNewSheet, pressButton, pressKeys } from "./support/wizard";
 
 const RECONNECT_TIMEOUT_MS = 60_000;
 
@@ -8,6 +8,7 @@ test("acceptance 1: a sheet submitted offline is queued, and pending approval af
   openApp,
 }) => {
   const page = await openApp("newForeman");
+  await expect(page.getByText("No timesheets yet")).toBeVisible();
   await setAirplaneMode(page, true);
   await pressButton(page, "New");
   await pressButton(page, "Next: Crew");
@@ -34,7 +35,7 @@ test("acceptance 1: a sheet submitted offline is queued, and pending approval af
 
 test("acceptance 2: 25 regular hours show an error and keep Next disabled", async ({ openApp }) => {
   const page = await openApp("foreman");
-  await pressButton(page, "New");
+  await openNewSheet(page);
   await openHoursGrid(page);
   await pressButton(page, "Set everyone to 8 hours");
 
@@ -47,7 +48,7 @@ test("acceptance 2: 25 regular hours show an error and keep Next disabled", asyn
 
 test("acceptance 3: a linked task's PO shows on step 1 and is carried by its labor", async ({ openApp }) => {
   const page = await openApp("foreman");
-  await pressButton(page, "New");
+  await openNewSheet(page);
 
   await linkTask(page, /PO-4471/);
   await expect(page.getByLabel("Purchase order: PO-4471")).toBeVisible();
@@ -59,7 +60,7 @@ test("acceptance 3: a linked task's PO shows on step 1 and is carried by its lab
 
 test("keeps the active cell in view while the keypad moves down the crew", async ({ openApp }) => {
   const page = await openApp("foreman", { screen: "smallPhone" });
-  await pressButton(page, "New");
+  await openNewSheet(page);
   await openHoursGrid(page);
   await pressButton(page, /^Luis Herrera, Erect, Regular/);
 

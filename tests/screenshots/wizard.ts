@@ -1,10 +1,17 @@
 import { capture, PHONE_VARIANTS, TABLET_VARIANTS } from "@/tests/e2e/support/capture";
 import { expect, test } from "@/tests/e2e/support/fixtures";
-import { getButton, linkTask, openHoursGrid, pressButton, pressKeys } from "@/tests/e2e/support/wizard";
+import {
+  getButton,
+  linkTask,
+  openHoursGrid,
+  openNewSheet,
+  pressButton,
+  pressKeys,
+} from "@/tests/e2e/support/wizard";
 
 test("captures the job and crew steps", async ({ openApp }) => {
   const page = await openApp("foreman");
-  await pressButton(page, "New");
+  await openNewSheet(page);
   await expect(getButton(page, "Link a task")).toBeVisible();
   await capture(page, "job", PHONE_VARIANTS);
   await linkTask(page, /PO-4471/);
@@ -27,7 +34,7 @@ test("captures the job and crew steps", async ({ openApp }) => {
 
 test("captures the hours step", async ({ openApp }) => {
   const page = await openApp("foreman");
-  await pressButton(page, "New");
+  await openNewSheet(page);
   await linkTask(page, /PO-4471/);
   await openHoursGrid(page);
   await pressButton(page, "Set everyone to 10 hours");
@@ -50,7 +57,7 @@ test("captures the hours step", async ({ openApp }) => {
 
 test("captures a grid wider than a tablet", async ({ openApp }) => {
   const page = await openApp("foreman", { screen: "portraitTablet" });
-  await pressButton(page, "New");
+  await openNewSheet(page);
   await openHoursGrid(page);
   for (const name of [/^Modify, /, /^Dismantle, /, /^Material handling, /]) {
     await pressButton(page, "Add code");
@@ -64,7 +71,7 @@ test("captures a grid wider than a tablet", async ({ openApp }) => {
 
 test("captures the extras step", async ({ openApp }) => {
   const page = await openApp("foreman");
-  await pressButton(page, "New");
+  await openNewSheet(page);
   await openHoursGrid(page);
   await pressButton(page, "Set everyone to 8 hours");
   await pressButton(page, "Next: Extras");
@@ -86,6 +93,7 @@ test("captures the extras step", async ({ openApp }) => {
 
 test("captures a repeated sheet", async ({ openApp }) => {
   const page = await openApp("foreman");
+  await expect(getButton(page, /Pending approval/).first()).toBeVisible();
   await pressButton(page, /^Repeat last sheet(: Today)?$/);
   await expect(getButton(page, "Next: Sign")).toBeVisible();
   await capture(page, "repeat");
@@ -100,5 +108,5 @@ test("captures a sent-back sheet", async ({ openApp }) => {
   await pressButton(page, /^Luis Herrera, .*enter a total/);
   await pressKeys(page, "5");
   await expect(page.getByText("This change clears signatures")).toBeVisible();
-  await capture(page, "clear-signatures", PHONE_VARIANTS);
+  await capture(page, "clear-signatures", ["phone", "phone-dark", "narrow"]);
 });

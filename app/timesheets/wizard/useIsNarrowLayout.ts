@@ -2,5 +2,8 @@ import { useWindowDimensions } from "react-native";
 
 const REGULAR_PHONE_WIDTH = 380;
 
-/** True on a small phone, where the wizard shortens its header and footer to leave room for the grid. */
-export const useIsNarrowLayout = (): boolean => useWindowDimensions().width < REGULAR_PHONE_WIDTH;
+/** True on a small phone or with large text. The wizard then shortens its header and footer. */
+export const useIsNarrowLayout = (): boolean => {
+  const { width, fontScale } = useWindowDimensions();
+  return width / Math.max(fontScale, 1) < REGULAR_PHONE_WIDTH;
+};

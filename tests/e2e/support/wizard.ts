@@ -9,6 +9,14 @@ export const pressKeys = async (page: Page, ...keys: string[]) => {
   for (const key of keys) await pressButton(page, key);
 };
 
+/** Waits for the first pull to bring the last sheet, which supplies the job and the crew. */
+export const openNewSheet = async (page: Page) => {
+  await getButton(page, /^Repeat last sheet/)
+    .first()
+    .waitFor();
+  await pressButton(page, "New");
+};
+
 export const linkTask = async (page: Page, name: RegExp) => {
   await pressButton(page, "Link a task");
   await pressButton(page, name);

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 
 import { AppText } from "@/src/components/AppText";
 import { Button } from "@/src/components/Button";
@@ -17,8 +16,8 @@ import { StepFooter } from "../StepFooter";
 import { useStepNavigation } from "../useStepNavigation";
 import { useWizard, useWizardSession } from "../wizardContext";
 import { openKeypad } from "../wizardStore";
-import { MIN_WINDOW_HEIGHT_WITH_FOOTER } from "./gridMetrics";
 import { useColumnEditing } from "./useColumnEditing";
+import { useKeypadLayout } from "./useKeypadLayout";
 
 const TabletActions = (): ReactElement => {
   const { t } = useTranslation("wizard");
@@ -45,7 +44,7 @@ const TabletActions = (): ReactElement => {
 export const HoursFooter = ({ splitContext }: { splitContext: SplitContext }): ReactElement | null => {
   const { t } = useTranslation("wizard");
   const isWide = useIsWideLayout();
-  const { height } = useWindowDimensions();
+  const { replacesFooter } = useKeypadLayout();
   const { openStep, startSigning } = useStepNavigation();
   const isKeypadOpen = useWizard((wizard) => wizard.keypadTarget !== null);
   const isRepeat = useWizard((wizard) => wizard.state.repeat !== null);
@@ -54,7 +53,7 @@ export const HoursFooter = ({ splitContext }: { splitContext: SplitContext }): R
     ({ content, state }) =>
       state.invalidEntries.length + listDayTotalRefusals(content, getSameDayHours(splitContext)).length,
   );
-  if (isKeypadOpen && height < MIN_WINDOW_HEIGHT_WITH_FOOTER) return null;
+  if (isKeypadOpen && replacesFooter) return null;
 
   const isDisabled = errorCount > 0 || totalHours === 0;
   const summary = (

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
 import { AppText } from "@/src/components/AppText";
@@ -19,12 +19,12 @@ import { useWizard } from "../wizardContext";
 import { WizardHeader } from "../WizardHeader";
 import { ColumnChooser } from "./ColumnChooser";
 import { ColumnSheet } from "./ColumnSheet";
-import { MIN_WINDOW_HEIGHT_WITH_HEADER } from "./gridMetrics";
 import { HoursFooter } from "./HoursFooter";
 import { KeypadPanel } from "./KeypadPanel";
 import { PhoneGrid } from "./PhoneGrid";
 import { TabletGrid } from "./TabletGrid";
 import { useColumnEditing } from "./useColumnEditing";
+import { useKeypadLayout } from "./useKeypadLayout";
 
 const NoCrewScreen = (): ReactElement => {
   const { t } = useTranslation("wizard");
@@ -66,8 +66,7 @@ const FirstColumnScreen = (): ReactElement => {
 
 const GridScreen = (): ReactElement => {
   const isWide = useIsWideLayout();
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const { isAtSide, replacesHeader } = useKeypadLayout();
   const timesheetId = useWizard((wizard) => wizard.timesheetId);
   const jobId = useWizard((wizard) => wizard.content.jobId);
   const date = useWizard((wizard) => wizard.content.date);
@@ -75,9 +74,7 @@ const GridScreen = (): ReactElement => {
     useShallow((wizard) => wizard.content.crew.map((member) => member.employeeId)),
   );
   const splitQuery = useLocalQuery(getSplitContext, { timesheetId, jobId, date, employeeIds });
-  const isHeaderHidden = useWizard(
-    (wizard) => wizard.keypadTarget !== null && height < MIN_WINDOW_HEIGHT_WITH_HEADER,
-  );
+  const isHeaderHidden = useWizard((wizard) => wizard.keypadTarget !== null && replacesHeader);
   const Grid = isWide ? TabletGrid : PhoneGrid;
 
   return (
@@ -85,11 +82,11 @@ const GridScreen = (): ReactElement => {
       <QueryBoundary query={splitQuery} skeletonStyle={styles.skeleton}>
         {(splitContext) => (
           <>
-            <View style={[styles.fill, isLandscape && styles.sideBySide]}>
+            <View style={[styles.fill, isAtSide && styles.sideBySide]}>
               <View style={styles.fill}>
                 <Grid splitContext={splitContext} />
               </View>
-              <KeypadPanel splitContext={splitContext} isAtSide={isLandscape} />
+              <KeypadPanel splitContext={splitContext} />
             </View>
             <HoursFooter splitContext={splitContext} />
           </>

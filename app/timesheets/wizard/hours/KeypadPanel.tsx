@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/src/components/AppText";
@@ -13,10 +13,11 @@ import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
 import { getShortColumnLabel } from "../columnLabels";
 import { useWizard, useWizardSession } from "../wizardContext";
 import { getSelectedColumn, type KeypadTarget, openKeypad } from "../wizardStore";
-import { CELL_GAP, MIN_WINDOW_HEIGHT_WITH_FOOTER } from "./gridMetrics";
+import { CELL_GAP } from "./gridMetrics";
 import { Keypad, type KeypadAction } from "./Keypad";
 import { MAX_KEYPAD_TEXT_LENGTH } from "./keypadText";
 import { useKeypadForm } from "./useKeypadForm";
+import { useKeypadLayout } from "./useKeypadLayout";
 
 interface KeypadEntryProps {
   target: KeypadTarget;
@@ -110,16 +111,11 @@ const KeypadEntry = ({ target, splitContext }: KeypadEntryProps): ReactElement =
   );
 };
 
-interface KeypadPanelProps {
-  splitContext: SplitContext;
-  isAtSide: boolean;
-}
-
 /** Takes its room from the grid instead of covering it. */
-export const KeypadPanel = ({ splitContext, isAtSide }: KeypadPanelProps): ReactElement | null => {
+export const KeypadPanel = ({ splitContext }: { splitContext: SplitContext }): ReactElement | null => {
   const styles = useStyles(getStyles);
   const insets = useSafeAreaInsets();
-  const isAtBottomEdge = useWindowDimensions().height < MIN_WINDOW_HEIGHT_WITH_FOOTER;
+  const { isAtSide, replacesFooter } = useKeypadLayout();
   const target = useWizard((wizard) => wizard.keypadTarget);
   if (!target) return null;
 
@@ -127,7 +123,7 @@ export const KeypadPanel = ({ splitContext, isAtSide }: KeypadPanelProps): React
     <View
       style={[
         isAtSide ? styles.sidePanel : styles.bottomPanel,
-        isAtBottomEdge && { paddingBottom: insets.bottom },
+        replacesFooter && { paddingBottom: insets.bottom },
       ]}
     >
       <ScrollView bounces={false} keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>

@@ -125,6 +125,7 @@ const ColumnHeadings = ({ columns, scrollX }: Pick<TabletRowProps, "columns" | "
 /** Shows all columns, and scrolls sideways when they do not fit. */
 export const TabletGrid = ({ splitContext }: { splitContext: SplitContext }): ReactElement => {
   const styles = useStyles(getStyles);
+  const { t } = useTranslation("wizard");
   const { listRef, handleListLayout } = useActiveRowScroll();
   const scrollRef = useRef<Animated.ScrollView>(null);
   const scrollX = useSharedValue(0);
@@ -156,6 +157,11 @@ export const TabletGrid = ({ splitContext }: { splitContext: SplitContext }): Re
               data={crew}
               keyExtractor={(member) => member.employeeId}
               drawDistance={DRAW_DISTANCE}
+              ListFooterComponent={
+                <Pinned scrollX={scrollX} style={styles.hint}>
+                  <AppText variant="secondary">{t(`hours.splitHint.${splitContext.rule}`)}</AppText>
+                </Pinned>
+              }
               renderItem={({ item }) => (
                 <TabletRow
                   member={item}
@@ -207,5 +213,6 @@ const getStyles = createStyleFactory(({ colors, spacing, radius }) => ({
     paddingHorizontal: spacing.sm,
   },
   dayTotal: { width: DAY_TOTAL_WIDTH },
+  hint: { maxWidth: 480, padding: spacing.lg },
   problems: { paddingHorizontal: spacing.lg },
 }));

@@ -5,11 +5,6 @@ export const CELL_WIDTH = 56;
 /** For a small phone, which needs the room for names. */
 export const NARROW_CELL_WIDTH = 48;
 
-/** Below this height the open keypad takes the place of the footer. */
-export const MIN_WINDOW_HEIGHT_WITH_FOOTER = 740;
-/** Below this height, as on a phone in landscape, it also takes the place of the header. */
-export const MIN_WINDOW_HEIGHT_WITH_HEADER = 480;
-
 // The tablet's grid.
 export const NAME_MIN_WIDTH = 250;
 export const COLUMN_WIDTH = 3 * CELL_WIDTH + 2 * CELL_GAP + 2 * spacing.md;
