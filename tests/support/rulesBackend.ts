@@ -23,12 +23,17 @@ import { createFakeMediaStore } from "./fakeMediaStore";
 import { REFERENCE_DOCUMENTS, TEST_USERS } from "./fixtures";
 import { createServerHandlers } from "./serverHandlers";
 
-const createUserGateway = (projectId: string, userId: string): ServerGateway => {
+/** The real gateway with an unsigned token, which only the emulator accepts. */
+export const createUserGateway = (
+  projectId: string,
+  userId: string,
+  companyId = COMPANY_ID,
+): ServerGateway => {
   const app = initializeApp({ projectId }, randomUUID());
   const firestore = getFirestore(app);
   const [host = "", port] = (process.env.FIRESTORE_EMULATOR_HOST ?? "").split(":");
   connectFirestoreEmulator(firestore, host, Number(port), {
-    mockUserToken: { sub: userId, companyId: COMPANY_ID },
+    mockUserToken: { sub: userId, companyId },
   });
   return createServerGateway(firestore, getFunctions(app));
 };

@@ -15,7 +15,7 @@ import type { PullSource } from "../types";
 import { pullProfile, revokeProfile } from "./pullProfile";
 import { pullScope } from "./pullScope";
 
-const SCOPE_CONCURRENCY = 6;
+export const SCOPE_CONCURRENCY = 6;
 const HAS_REFERENCE_DATA_KEY = "hasReferenceData";
 const LAST_PULL_AT_KEY = "lastPullAt";
 
