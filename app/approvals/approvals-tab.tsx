@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -31,7 +32,14 @@ export const ApprovalsTab = ({ navigation }: TabScreenProps<"Approvals">): React
   // The pane never moves to another sheet by itself, so a second tap on Approve cannot land on an unread one.
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [commentsById, setCommentsById] = useState<Record<string, string>>({});
-  const pageQuery = useLocalQueryWith({ keepPreviousData: true }, listApprovals, filter, rowLimit);
+  // A covered list is not read again after each of the wizard's saves.
+  const isFocused = useIsFocused();
+  const pageQuery = useLocalQueryWith(
+    { keepPreviousData: true, enabled: isFocused },
+    listApprovals,
+    filter,
+    rowLimit,
+  );
   const { data: decisions = [] } = useLocalQuery(listUnsentDecisions, null);
   const bulkApproval = useBulkApproval(filter.jobId);
 

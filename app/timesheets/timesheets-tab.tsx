@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -50,7 +51,14 @@ export const TimesheetsTab = ({ navigation }: TabScreenProps<"Timesheets">): Rea
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const filter = chosenFilter ?? defaultFilter;
-  const pageQuery = useLocalQueryWith({ keepPreviousData: true }, listTimesheets, filter, rowLimit);
+  // A covered list is not read again after each of the wizard's saves.
+  const isFocused = useIsFocused();
+  const pageQuery = useLocalQueryWith(
+    { keepPreviousData: true, enabled: isFocused },
+    listTimesheets,
+    filter,
+    rowLimit,
+  );
   const hasPulled = useSyncState((state) => state.lastPullAt !== null);
   const suggestion = useRepeatSuggestion(now);
   const { data: unsentItems = [] } = useLocalQuery(listUnsentItems);
