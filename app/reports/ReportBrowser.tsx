@@ -82,7 +82,7 @@ export const ReportBrowser = ({
           <View style={styles.jobChip}>
             <Chip
               isDropdown
-              label={jobName}
+              label={job?.name ?? t("job.all")}
               accessibilityLabel={t("job.label", { name: jobName })}
               onPress={pickJob}
             />

@@ -3,9 +3,10 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { useTabBarInset } from "@/app/navigation/useTabBarInset";
-import { Chip, ChipRow } from "@/src/components/Chip";
+import { Chip } from "@/src/components/Chip";
 import { EmptyState } from "@/src/components/EmptyState";
 import { ErrorState } from "@/src/components/ErrorState";
+import { Row } from "@/src/components/Row";
 import { SkeletonRows } from "@/src/components/SkeletonRows";
 import { useLocalQueryWith } from "@/src/hooks/useLocalQuery";
 import { getReport, type ReportQuery, SUMMARY_GROUPINGS } from "@/src/services/reports/reports";
@@ -67,7 +68,7 @@ export const ReportResult = ({ query, onChange, onPickRange }: ReportResultProps
         onApprovedOnlyChange={(isApprovedOnly) => onChange({ isApprovedOnly })}
       />
       {report.kind === "summary" && (
-        <ChipRow>
+        <Row isWrapping>
           {SUMMARY_GROUPINGS.map((grouping) => (
             <Chip
               key={grouping}
@@ -76,7 +77,7 @@ export const ReportResult = ({ query, onChange, onPickRange }: ReportResultProps
               onPress={() => onChange({ grouping })}
             />
           ))}
-        </ChipRow>
+        </Row>
       )}
     </>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 
 import { useTabBarInset } from "@/app/navigation/useTabBarInset";
@@ -17,6 +17,7 @@ import { listRowSheets, type SheetSummary } from "@/src/services/reports/drillDo
 import type { Report } from "@/src/services/reports/reports";
 import type { ReportFilter } from "@/src/services/reports/scope";
 import { spacing } from "@/src/theme/scales";
+import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
 
 import { RowSheetList } from "./RowSheetList";
 import { TableHeader } from "./table/TableHeader";
@@ -27,16 +28,20 @@ import { useReportTable } from "./table/useReportTable";
 interface ReportViewProps {
   report: Report;
   filter: ReportFilter;
-  /** Scrolls with the table, above it. */
+  /** Above the table, or beside it on a wide screen. */
   headline: ReactNode;
 }
 
 /** The page gutters and the card's borders. */
 const TABLE_INSET = 2 * spacing.lg + 2;
+const SIDE_PANE_WIDTH = 380;
+const SIDE_PANE_MIN_VIEW_WIDTH = 960;
 const MAX_FONT_SCALE = 2;
+const HEADER_ITEM = { id: "header", variant: "header" } as const;
 
 export const ReportView = ({ report, filter, headline }: ReportViewProps): ReactElement => {
   const { t } = useTranslation(["reports", "common"]);
+  const styles = useStyles(getStyles);
   const navigation = useNavigation();
   const toast = useToast();
   const getReasonText = useReasonText();
@@ -44,11 +49,13 @@ export const ReportView = ({ report, filter, headline }: ReportViewProps): React
   const bottomInset = useTabBarInset();
   const pullCommand = useCommand(({ sync }) => sync.pull());
   const dimensions = useWindowDimensions();
-  const [listWidth, setListWidth] = useState(dimensions.width);
+  const [viewWidth, setViewWidth] = useState(dimensions.width);
   const [sheetList, setSheetList] = useState<{ title: string; sheets: SheetSummary[] } | null>(null);
   const offset = useSharedValue(0);
   const sheetsCommand = useCommand(listRowSheets);
   const { table, toggleRow, failedQuery } = useReportTable(report, filter);
+  const hasSidePane = viewWidth >= SIDE_PANE_MIN_VIEW_WIDTH;
+  const listWidth = hasSidePane ? viewWidth - SIDE_PANE_WIDTH : viewWidth;
   const layout = getTableLayout(
     table,
     listWidth - TABLE_INSET,
@@ -75,20 +82,41 @@ export const ReportView = ({ report, filter, headline }: ReportViewProps): React
   };
 
   return (
-    <View style={styles.fill} onLayout={(event) => setListWidth(event.nativeEvent.layout.width)}>
+    <View style={styles.panes} onLayout={(event) => setViewWidth(event.nativeEvent.layout.width)}>
+      {hasSidePane && (
+        <ScrollView
+          style={styles.sidePane}
+          contentContainerStyle={[styles.sideContent, { paddingBottom: bottomInset }]}
+        >
+          {headline}
+        </ScrollView>
+      )}
       <FlashList
         refreshing={pullCommand.isPending}
         onRefresh={() => pullCommand.mutate()}
-        data={table.rows}
-        keyExtractor={(row) => row.id}
-        getItemType={(row) => row.variant}
+        data={[HEADER_ITEM, ...table.rows]}
+        stickyHeaderIndices={[0]}
+        keyExtractor={(item) => item.id}
+        getItemType={(item) => item.variant}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
-          <TableRowView table={table} row={item} layout={layout} offset={offset} onPress={handleRowPress} />
+          <View style={styles.item}>
+            {item.variant === "header" ? (
+              <TableHeader table={table} layout={layout} offset={offset} />
+            ) : (
+              <TableRowView
+                table={table}
+                row={item}
+                layout={layout}
+                offset={offset}
+                onPress={handleRowPress}
+              />
+            )}
+          </View>
         )}
         ListHeaderComponent={
-          <View style={styles.header}>
-            {headline}
+          <View style={(!hasSidePane || failedQuery) && styles.header}>
+            {!hasSidePane && headline}
             {failedQuery && (
               <Notice
                 tone="danger"
@@ -96,7 +124,6 @@ export const ReportView = ({ report, filter, headline }: ReportViewProps): React
                 action={{ label: t("common:actions.retry"), onPress: () => failedQuery.refetch() }}
               />
             )}
-            <TableHeader table={table} layout={layout} offset={offset} />
           </View>
         }
         ListFooterComponent={
@@ -105,15 +132,19 @@ export const ReportView = ({ report, filter, headline }: ReportViewProps): React
             {!canReadOthersTimesheets(user) && <AppText variant="secondary">{t("ownSheetsOnly")}</AppText>}
           </View>
         }
-        contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottomInset }}
+        contentContainerStyle={{ paddingBottom: bottomInset }}
       />
       {sheetList && <RowSheetList {...sheetList} onSelect={openSheet} onClose={() => setSheetList(null)} />}
     </View>
   );
 };
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  header: { gap: spacing.md },
-  footer: { gap: spacing.xs, padding: spacing.md },
-});
+const getStyles = createStyleFactory(({ colors }) => ({
+  panes: { flex: 1, flexDirection: "row" },
+  sidePane: { flexGrow: 0, flexShrink: 0, width: SIDE_PANE_WIDTH },
+  sideContent: { gap: spacing.md, paddingLeft: spacing.lg },
+  // The gutter is on each item, because the sticky header ignores the list's padding.
+  item: { paddingHorizontal: spacing.lg, backgroundColor: colors.background },
+  header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  footer: { gap: spacing.xs, paddingHorizontal: spacing.xxl, paddingVertical: spacing.md },
+}));

@@ -25,8 +25,8 @@ const pickFromDate = async (date: string) => {
   await pickDate(date);
 };
 
-const openPayroll = async () => {
-  const app = await openReports();
+const openPayroll = async (server = createReportServer()) => {
+  const app = await openReports(server);
   await pressButton("Export");
   await chooseOption("Payroll CSV");
   await screen.findByText("Approved hours to export");
@@ -133,6 +133,24 @@ test("offers the same sheets after a payroll file was not sent", async () => {
   expect(
     await screen.findByRole("button", { name: "Export 2 sheets · 27.5 h", disabled: false }),
   ).toBeOnTheScreen();
+});
+
+test("lists an approved sheet's overtime mismatch before the other payroll checks", async () => {
+  const server = createReportServer();
+  const actual = { regular: 8, overtime: 2, doubleTime: 0 };
+  const subjects = [
+    { id: "employee-1", name: "Luis Herrera", actual, expected: { ...actual, regular: 0, overtime: 10 } },
+  ];
+  server.putDocument("timesheets", { ...REPORT_SHEETS[0]!, flags: [{ kind: "overtimeMismatch", subjects }] });
+
+  await openPayroll(server);
+
+  expect(
+    await screen.findByText("Luis Herrera: entered 8 Reg + 2 OT, the rule gives 10 OT"),
+  ).toBeOnTheScreen();
+  expect(screen.getAllByText(/^(Overtime to check|Not approved, left out)/)[0]).toHaveTextContent(
+    /^Overtime/,
+  );
 });
 
 test("gives each payroll control a role, a label and a full target", async () => {

@@ -96,7 +96,10 @@ const renderChecklist = (
           ${item.isBulkPass && "*"}
         </td>
       </tr>`;
-  const columns = [{ label: t("inspection.item") }, { label: t("inspection.answer"), widthPt: 90 }];
+  const columns = [
+    { label: joinTexts([t("inspection.item"), inspection.tagNumber]) },
+    { label: t("inspection.answer"), widthPt: 90 },
+  ];
   const hasBulkPass = inspection.items.some((item) => item.isBulkPass);
   return html`${renderTable(t("inspection.checklist"), columns, inspection.items.map(renderItem))}
   ${hasBulkPass && html`<p class="muted">* ${t("inspection.bulkPass")}</p>`}`;

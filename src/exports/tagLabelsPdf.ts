@@ -25,9 +25,16 @@ const LABEL_STYLE = `
   .instruction { margin-top: 5pt; font-size: 8.5pt; font-weight: 700; }
 `;
 
+/** Scanners guess a code's encoding and misread an "Ñ" without a byte-order mark. `parseTagNumber` trims the mark. */
+const getCodeText = (number: string): string => (/^[ -~]*$/.test(number) ? number : `\uFEFF${number}`);
+
 const renderLabel = async (context: PrintContext, siteName: string, tag: LabeledTag): Promise<Html> => {
   // Level H still scans with 30% of the code covered by dirt or paint.
-  const markup = await QRCode.toString(tag.number, { type: "svg", errorCorrectionLevel: "H", margin: 4 });
+  const markup = await QRCode.toString(getCodeText(tag.number), {
+    type: "svg",
+    errorCorrectionLevel: "H",
+    margin: 4,
+  });
   return html`<div class="label">
     ${{ markup }}
     <div>

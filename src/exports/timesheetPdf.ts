@@ -127,7 +127,14 @@ const renderSignatures = (context: PrintContext, timesheet: Timesheet): Html => 
   const foreman = getForemanSigner(timesheet, { id: timesheet.foremanId, name: timesheet.foremanName });
   const columns = [
     { label: t("name"), widthPt: 180 },
-    { label: t("timesheet.statement") },
+    // The header repeats, so a page of signatures names its sheet.
+    {
+      label: joinTexts([
+        t("timesheet.statement"),
+        timesheet.jobCode,
+        getFormatters(context.locale).formatDate(timesheet.date, "withYear"),
+      ]),
+    },
     { label: t("signature"), widthPt: 116 },
   ];
   const rows = [...listCrewSigners(timesheet), foreman].map((signer) => renderSignerRow(context, signer));

@@ -14,7 +14,7 @@ import { useFormatters } from "@/src/hooks/useFormatters";
 import type { ForemanGap, PayrollPreview, PayrollSheet } from "@/src/services/reports/payrollPreview";
 import { spacing } from "@/src/theme/scales";
 
-import { formatDateRuns } from "../formatDateRuns";
+import { formatWeekdayRuns } from "../formatDateRuns";
 import { SheetRow } from "../SheetRow";
 
 type Section = "mismatches" | "unapproved" | "gaps";
@@ -86,7 +86,7 @@ export const PayrollChecks = ({
           <ListRow
             leading={<Avatar name={entry.foremanName} />}
             title={entry.foremanName}
-            subtitle={formatDateRuns(formatters, entry.dates)}
+            subtitle={formatWeekdayRuns(formatters, entry.dates)}
           />
         )}
       </GroupedRow>

@@ -7,7 +7,7 @@ import { EMPTY_CELL, type TableModel, type TableRow } from "./tableModel";
 
 type CostReport = CostRows & { totalHours: number };
 
-const MIN_TITLE_WIDTH = 120;
+const MIN_TITLE_WIDTH = 124;
 
 export const getGroupTitle = ({ t }: TableText, grouping: SummaryGrouping, { charge }: CostGroup): string =>
   grouping === "costCode"

@@ -36,29 +36,35 @@ export interface TableLayout {
 export const EMPTY_CELL = "–";
 
 // Rows are virtualized and cannot measure each other, so widths are estimated from the longest text.
-const CHARACTER_WIDTH = 9.5;
-const CELL_PADDING = 12;
-const MIN_CHARACTER_COUNT = 4;
-const MAX_CHARACTER_COUNT = 18;
+const CHARACTER_WIDTH = 10.4;
+const NARROW_CHARACTER_PATTERN = /[ ,./Ifijlrt]/g;
+const CELL_PADDING = 16;
+const MIN_TEXT_WIDTH = 30;
+const MAX_TEXT_WIDTH = 170;
 const MAX_TITLE_WIDTH_RATIO = 0.5;
+/** The first column gives up this much if the table then fits without sliding. */
+const MAX_TITLE_SHRINKAGE = 20;
+
+const estimateTextWidth = (text: string): number =>
+  (text.length - (text.match(NARROW_CHARACTER_PATTERN)?.length ?? 0) / 2) * CHARACTER_WIDTH;
 
 const getColumnWidth = (table: TableModel, columnIndex: number, fontScale: number): number => {
   const texts = [table.headers[columnIndex], ...table.rows.map((row) => row.cells[columnIndex])];
-  const characterCount = texts
+  const textWidth = texts
     .flatMap((text = "") => text.split("\n"))
-    .reduce((max, line) => Math.max(max, line.length), MIN_CHARACTER_COUNT);
-  return Math.min(characterCount, MAX_CHARACTER_COUNT) * CHARACTER_WIDTH * fontScale + CELL_PADDING;
+    .reduce((max, line) => Math.max(max, estimateTextWidth(line)), MIN_TEXT_WIDTH);
+  return Math.min(textWidth, MAX_TEXT_WIDTH) * fontScale + CELL_PADDING;
 };
 
-/** Half of any spare width goes to the first column, and the other columns share the rest. */
 export const getTableLayout = (table: TableModel, tableWidth: number, fontScale: number): TableLayout => {
-  const minWidths = table.headers.map((_, index) => getColumnWidth(table, index, fontScale));
-  const minTitleWidth = Math.min(table.minTitleWidth * fontScale, tableWidth * MAX_TITLE_WIDTH_RATIO);
-  const spareWidth = minWidths.reduce((remaining, width) => remaining - width, tableWidth - minTitleWidth);
-  const sharedWidth = Math.max(spareWidth, 0) / 2;
+  const columnWidths = table.headers.map((_, index) => getColumnWidth(table, index, fontScale));
+  const titleWidth = Math.min(table.minTitleWidth * fontScale, tableWidth * MAX_TITLE_WIDTH_RATIO);
+  const spareWidth = columnWidths.reduce((remaining, width) => remaining - width, tableWidth - titleWidth);
+  if (spareWidth < -MAX_TITLE_SHRINKAGE) return { titleWidth, columnWidths, maxOffset: -spareWidth };
+  if (spareWidth < 0) return { titleWidth: titleWidth + spareWidth, columnWidths, maxOffset: 0 };
   return {
-    titleWidth: minTitleWidth + sharedWidth,
-    columnWidths: minWidths.map((width) => width + sharedWidth / minWidths.length),
-    maxOffset: Math.max(-spareWidth, 0),
+    titleWidth: titleWidth + spareWidth / 2,
+    columnWidths: columnWidths.map((width) => width + spareWidth / 2 / columnWidths.length),
+    maxOffset: 0,
   };
 };

@@ -6,7 +6,7 @@ export const reports = {
   sharePdf: "Share as PDF",
   kinds: { dailyHours: "Daily hours", production: "Production", summary: "Summary", crews: "Crews" },
   groupings: { costCode: "By cost code", order: "By PO and work order" },
-  job: { title: "Job", label: "Job: {{name}}" },
+  job: { title: "Job", all: "All jobs", label: "Job: {{name}}" },
   range: {
     title: "Dates",
     label: "Dates: {{range}}",
@@ -42,7 +42,7 @@ export const reports = {
     total: "Total",
     quantity: "Quantity",
     hours: "Hours",
-    hoursPerUnit: "h / unit",
+    hoursPerUnit: "h/unit",
     labor: "Labor",
     equipment: "Equipment",
     material: "Materials",

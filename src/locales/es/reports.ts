@@ -9,7 +9,7 @@ export const reports: Translation<typeof source> = {
   sharePdf: "Compartir como PDF",
   kinds: { dailyHours: "Horas por día", production: "Producción", summary: "Resumen", crews: "Cuadrillas" },
   groupings: { costCode: "Por código de costo", order: "Por OC y OT" },
-  job: { title: "Trabajo", label: "Trabajo: {{name}}" },
+  job: { title: "Trabajo", all: "Todos", label: "Trabajo: {{name}}" },
   range: {
     title: "Fechas",
     label: "Fechas: {{range}}",
@@ -45,7 +45,7 @@ export const reports: Translation<typeof source> = {
     total: "Total",
     quantity: "Cantidad",
     hours: "Horas",
-    hoursPerUnit: "h / unid.",
+    hoursPerUnit: "h/unid.",
     labor: "Horas",
     equipment: "Equipo",
     material: "Materiales",

@@ -1,0 +1,103 @@
+import type { Page } from "@playwright/test";
+
+import { openTab, setAirplaneMode, setControls } from "@/tests/e2e/support/appDriver";
+import { capture, PHONE_VARIANTS } from "@/tests/e2e/support/capture";
+import { expect, test } from "@/tests/e2e/support/fixtures";
+import { pressPin } from "@/tests/e2e/support/map";
+import { openLastWeek, pickOption } from "@/tests/e2e/support/reports";
+import { getButton, pressButton } from "@/tests/e2e/support/wizard";
+
+const waitForText = (page: Page, text: string | RegExp) =>
+  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+
+const pressFirstRow = (page: Page, name: RegExp) => page.getByRole("button", { name }).first().click();
+
+test("captures the four reports", async ({ openApp }) => {
+  const page = await openApp("allRoles");
+  await openLastWeek(page);
+  await capture(page, "daily");
+  await pressFirstRow(page, /^Mon \d+, Reg/);
+  await page.getByRole("button", { name: /^Luis Herrera, Reg/ }).scrollIntoViewIfNeeded();
+  await capture(page, "daily-expanded", ["phone", "spanish"]);
+  await pressButton(page, "Production");
+  await waitForText(page, "Labor hours");
+  await capture(page, "production");
+  await pressFirstRow(page, /^110 Erect/);
+  await waitForText(page, /^\d+ sheets$/);
+  await capture(page, "row-sheets", ["phone"]);
+  await pressButton(page, "Close");
+  await pressButton(page, "Summary");
+  await waitForText(page, "Most hours");
+  await capture(page, "summary");
+  await pressButton(page, "By PO and work order");
+  await pressButton(page, "Show more columns");
+  await page.getByLabel(/^Total, Labor/).scrollIntoViewIfNeeded();
+  await capture(page, "summary-orders", ["phone"]);
+  await pressButton(page, "Crews");
+  await pressFirstRow(page, /, \d+ · \d days/);
+  await waitForText(page, /^J-\d+ · /);
+  await capture(page, "crews");
+});
+
+test("captures the report states", async ({ openApp }) => {
+  const page = await openApp("supervisor");
+  await openLastWeek(page);
+  await pickOption(page, /^Job: /, /^J-2207/);
+  await pickOption(page, /^Dates: /, "Today");
+  await waitForText(page, "No timesheets for these dates");
+  await capture(page, "empty", PHONE_VARIANTS);
+
+  await setAirplaneMode(page, true);
+  await pickOption(page, /^Dates: /, "Choose dates");
+  await pressButton(page, /^To, /);
+  await pressFirstRow(page, /^\w+ \d{4}$/);
+  await page.getByTestId(/^date-\d+-\d+-10$/).click();
+  await waitForText(page, "Swap the dates");
+  await capture(page, "range-reversed", PHONE_VARIANTS);
+  await pressButton(page, "Swap the dates");
+  await pressButton(page, "Show report");
+  await waitForText(page, "Some dates aren't on this device");
+  await capture(page, "missing-offline", PHONE_VARIANTS);
+
+  await setControls(page, { isAirplaneMode: false, serverMode: "slow" });
+  await waitForText(page, /^Downloading/);
+  await capture(page, "missing-downloading", ["phone"]);
+  await setControls(page, { serverMode: "normal" });
+  await waitForText(page, "Total hours");
+  await capture(page, "daily-month");
+});
+
+test("captures the payroll export", async ({ openApp }) => {
+  const page = await openApp("approver");
+  await openTab(page, "Reports");
+  await waitForText(page, "Updated just now");
+  await waitForText(page, "Total hours");
+  await pickOption(page, "Export", "Payroll CSV");
+  await waitForText(page, "Approved hours to export");
+  await capture(page, "payroll");
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 2000);
+  await waitForText(page, /^Days with no sheet/);
+  await capture(page, "payroll-gaps", ["phone"]);
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, -2000);
+  await pressButton(page, /^Export \d+ sheet/);
+  await waitForText(page, "Did the file go to payroll?");
+  await capture(page, "payroll-confirm", ["phone", "spanish"]);
+  await pressButton(page, "Yes, mark as exported");
+  await setAirplaneMode(page, true);
+  await expect(getButton(page, /Last export/)).toBeVisible();
+  await capture(page, "payroll-exported-offline", PHONE_VARIANTS);
+});
+
+test("captures the label chooser", async ({ openApp }) => {
+  const page = await openApp("supervisor");
+  await openTab(page, "Map");
+  await pressPin(page, "SC-0142");
+  await pressButton(page, /label/i);
+  await page.getByRole("checkbox").first().click();
+  await capture(page, "labels");
+  await page.getByRole("searchbox").fill("Zed");
+  await waitForText(page, "No tag matches");
+  await capture(page, "labels-no-match", ["phone"]);
+});
