@@ -48,6 +48,8 @@ test("acceptance 6: a failed inspection turns the pin red offline, and then for 
     await getButton(supervisorPage, /^SC-0105, Failed/).click({ timeout: 2000 });
   }).toPass();
   await expect(getButton(supervisorPage, /^Photo 1: .*, Still uploading$/)).toBeVisible();
+  await pressButton(supervisorPage, "Show tag on map");
+  await expect.poll(() => getPinColor(supervisorPage, "SC-0105")).toBe(FAILED_PIN_COLOR);
 });
 
 test("acceptance 7: a blank item is scrolled to and highlighted, and blocks the submit", async ({

@@ -7,7 +7,7 @@ import {
   setAirplaneMode,
   setControls,
 } from "@/tests/e2e/support/appDriver";
-import { capture, PHONE_VARIANTS } from "@/tests/e2e/support/capture";
+import { capture, PHONE_VARIANTS, TABLET_VARIANTS } from "@/tests/e2e/support/capture";
 import { expect, test } from "@/tests/e2e/support/fixtures";
 import {
   chooseOption,
@@ -27,7 +27,7 @@ const waitForText = (page: Page, text: string | RegExp) =>
 test("captures the tab, the picker and a stored inspection", async ({ openApp }) => {
   const page = await openApp("supervisor");
   await openInspectionsTab(page);
-  await capture(page, "tab");
+  await capture(page, "tab", PHONE_VARIANTS);
 
   await pressButton(page, "Pick tag");
   await expect(getButton(page, /^SC-0101, /)).toBeVisible();
@@ -43,6 +43,14 @@ test("captures the tab, the picker and a stored inspection", async ({ openApp })
   await capture(page, "detail");
   await getButton(page, "Show tag on map").scrollIntoViewIfNeeded();
   await capture(page, "detail-end", ["phone", "phone-dark"]);
+});
+
+test("captures the list beside a detail", async ({ openApp }) => {
+  const page = await openApp("foreman", { screen: "tablet" });
+  await openInspectionsTab(page);
+  await pressButton(page, /^Inspection of SC-0142, Failed/);
+  await expect(getButton(page, "Photo 1: Top rails and midrails in place")).toBeVisible();
+  await capture(page, "tab-detail", TABLET_VARIANTS);
 });
 
 test("captures an approver's tab and an inspection that needs signal", async ({ openApp }) => {
@@ -109,7 +117,7 @@ test("captures a failed inspection", async ({ openApp }) => {
 
   await pressButton(page, "Close");
   await waitForText(page, "Resume");
-  await capture(page, "tab-draft");
+  await capture(page, "tab-draft", PHONE_VARIANTS);
   await pressButton(page, /^Resume SC-0105/);
   await passRemainingItems(page);
   await pressButton(page, "Pin and sign");

@@ -95,7 +95,6 @@ export const SignStep = ({ store, tracker, onBack, onSubmitted }: SignStepProps)
           )}
           <Button
             label={t("sign.submit")}
-            icon="checkmark"
             isDisabled={missingInput !== null}
             isLoading={submission.isPending || submission.isSuccess}
             onPress={handleSubmit}

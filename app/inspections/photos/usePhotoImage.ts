@@ -9,7 +9,7 @@ import { useDependencies } from "@/src/hooks/useRuntime";
 import { getPhotoView } from "@/src/services/photos";
 import type { IconName } from "@/src/theme/icons";
 
-export type PlaceholderStatus = "loading" | "uploading" | "offline" | "failed" | "missing";
+type PlaceholderStatus = "loading" | "uploading" | "offline" | "failed" | "missing";
 
 export const PLACEHOLDER_ICONS: Record<PlaceholderStatus, IconName> = {
   loading: "image-outline",
@@ -19,7 +19,7 @@ export const PLACEHOLDER_ICONS: Record<PlaceholderStatus, IconName> = {
   missing: "alert-circle-outline",
 };
 
-export type PhotoImage =
+type PhotoImage =
   | { status: "ready"; source: ImageSource; isUnsent: boolean; onError: () => void }
   | { status: PlaceholderStatus; retry: () => void };
 

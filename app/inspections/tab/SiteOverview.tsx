@@ -84,11 +84,14 @@ export const SiteOverview = ({
       <QueryBoundary query={countsQuery}>
         {(counts) =>
           LISTED_STATES.every((state) => counts[state] === 0) ? (
-            <EmptyState
-              icon="pricetag-outline"
-              title={t("map:noTags.title")}
-              message={t(canInspect ? "tab.noTags" : "map:noTags.viewerMessage")}
-            />
+            <>
+              <DraftsSection />
+              <EmptyState
+                icon="pricetag-outline"
+                title={t("map:noTags.title")}
+                message={t(canInspect ? "tab.noTags" : "map:noTags.viewerMessage")}
+              />
+            </>
           ) : (
             <>
               <Row>
