@@ -47,7 +47,7 @@ export const TabBar = ({
         badgeCount={Number(descriptors[route.key]?.options.tabBarBadge ?? 0)}
         isCompact={isCompact}
         onPress={selectTab}
-        style={isWideLayout ? styles.railItem : styles.barItem}
+        style={isWideLayout ? styles.railItem : [styles.barItem, isCompact && styles.compactBarItem]}
       />
     );
   });
@@ -102,7 +102,8 @@ const getStyles = createStyleFactory(({ colors, spacing, radius, floatingShadow 
     backgroundColor: colors.surface,
     boxShadow: floatingShadow,
   },
-  barItem: { flex: 1 },
+  barItem: { flexGrow: 1, flexBasis: 0 },
+  compactBarItem: { flexBasis: "auto" },
   rail: { borderRightWidth: 1, borderRightColor: colors.divider, backgroundColor: colors.surface },
   railContent: { alignItems: "center", gap: spacing.xl, paddingVertical: spacing.sm },
   railItems: { alignSelf: "stretch", gap: spacing.xs },

@@ -1,8 +1,10 @@
 import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { loadAsync } from "expo-font";
 import { useState, type ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
 
 import { createI18n } from "@/src/locales/createI18n";
+import { FONT_SOURCES } from "@/src/theme/fonts";
 import { ServerError } from "@/src/types/server";
 import { chooseOption } from "@/tests/support/screenActions";
 
@@ -52,6 +54,8 @@ const renderExample = () => {
 };
 
 const pressButton = (name: string) => fireEvent.press(screen.getByRole("button", { name }));
+
+beforeAll(() => loadAsync(FONT_SOURCES));
 
 describe("useConfirm", () => {
   it.each([

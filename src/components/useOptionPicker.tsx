@@ -1,6 +1,6 @@
 import { useActionSheet } from "@expo/react-native-action-sheet";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { Keyboard, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { IconName } from "@/src/theme/icons";
@@ -27,12 +27,16 @@ interface PickerRequest<Value> {
 /** Resolves to the chosen option's value, or to undefined if the user cancels. */
 type PickOption = <Value>(request: PickerRequest<Value>) => Promise<Value | undefined>;
 
+/** The library sets no limit, and its options scroll only within one. */
+const MAX_HEIGHT_FRACTION = 0.85;
+
 export const useOptionPicker = (): PickOption => {
   const { showActionSheetWithOptions } = useActionSheet();
   const styles = useStyles(getStyles);
   const { colors, spacing } = useTheme();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
 
   return ({ title, message, options, selectedValue }) => {
     const icons = options.map((option, index) => {
@@ -63,7 +67,11 @@ export const useOptionPicker = (): PickOption => {
           cancelButtonTintColor: colors.textSecondary,
           destructiveButtonIndex: options.flatMap((option, index) => (option.isDestructive ? [index] : [])),
           destructiveColor: colors.danger,
-          containerStyle: { ...styles.container, paddingBottom: insets.bottom + spacing.sm },
+          containerStyle: {
+            ...styles.container,
+            maxHeight: height * MAX_HEIGHT_FRACTION,
+            paddingBottom: insets.bottom + spacing.sm,
+          },
           titleTextStyle: styles.title,
           messageTextStyle: styles.message,
           textStyle: styles.option,

@@ -23,3 +23,14 @@ test("shows an error for an unknown account", async ({ openDevice }) => {
 
   await expect(page.getByRole("alert")).toContainText(/email or password/i);
 });
+
+test("closes the password reset sheet on a press outside it", async ({ openDevice }) => {
+  const page = await openDevice();
+  await page.getByRole("button", { name: "Forgot password?" }).click();
+  await expect(page.getByRole("button", { name: "Send link" })).toBeInViewport({ ratio: 1 });
+
+  await page.mouse.click(195, 120);
+
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(page.getByRole("button", { name: "Sign in" })).toBeVisible();
+});

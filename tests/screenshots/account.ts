@@ -133,10 +133,12 @@ test("captures an item that got no answer", async ({ openApp }) => {
   await waitForToastEnd(page);
   await capture(page, "backoff", ["phone"]);
 
-  await expect(async () => {
+  // Each press uses one attempt.
+  while (await page.getByText("No answer after 10 tries").isHidden()) {
     await getButton(page, "Send now").click();
-    await expect(page.getByText("No answer after 10 tries")).toBeVisible({ timeout: 1000 });
-  }).toPass({ intervals: [0] });
+    await expect(getButton(page, "Send now")).toBeDisabled();
+    await expect(getButton(page, "Send now")).toBeEnabled();
+  }
   await capture(page, "no-answer", ["phone", "phone-dark", "narrow"]);
 });
 

@@ -10,4 +10,9 @@ test("captures sign-in and the first Home screen", async ({ company, openDevice 
   await signIn(page, company.logins.allRoles);
   await expect(page.getByRole("tab", { name: /^Approvals, \d+ waiting/ })).toBeVisible();
   await capture(page, "home");
+
+  await page.getByRole("button", { name: /All jobs/ }).click();
+  await expect(page.getByRole("button", { name: "Cancel" })).toBeInViewport({ ratio: 1 });
+  // The picker keeps the theme and language with which it opened.
+  await capture(page, "option-picker", ["phone", "narrow", "tablet"]);
 });
