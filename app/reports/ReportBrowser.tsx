@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Chip, ChipRow } from "@/src/components/Chip";
 import { useOptionPicker } from "@/src/components/useOptionPicker";
@@ -17,6 +17,9 @@ import { ReportResult } from "./ReportResult";
 import { useRangePicker } from "./useRangePicker";
 
 type ReportChoices = Omit<ReportQuery, "fromDate" | "toDate">;
+
+/** Below this width at normal text size, the job and date chips scroll instead of truncating. */
+const MIN_UNSCROLLED_WIDTH = 350;
 
 const INITIAL_CHOICES: ReportChoices = {
   kind: "dailyHours",
@@ -36,6 +39,8 @@ export const ReportBrowser = ({
   const { formatDate, formatDateRange } = useFormatters();
   const pickOption = useOptionPicker();
   const isWide = useIsWideLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const isCramped = !isWide && width / fontScale < MIN_UNSCROLLED_WIDTH;
   const jobs = useLocalQuery(listJobs).data ?? [];
   const [choices, setChoices] = useState(INITIAL_CHOICES);
   const { range, pickRange, rangeSheet } = useRangePicker(defaultPreset, today);
@@ -65,6 +70,27 @@ export const ReportBrowser = ({
     if (jobId !== undefined) updateChoices({ jobId });
   };
 
+  const filterChips = (
+    <>
+      <View style={styles.jobChip}>
+        <Chip
+          isDropdown
+          label={job?.name ?? t("job.all")}
+          accessibilityLabel={t("job.label", { name: jobName })}
+          onPress={pickJob}
+        />
+      </View>
+      <View style={styles.rangeChip}>
+        <Chip
+          isDropdown
+          label={shortRangeText}
+          accessibilityLabel={t("range.label", { range: rangeText })}
+          onPress={pickRange}
+        />
+      </View>
+    </>
+  );
+
   return (
     <>
       <View style={[styles.controls, isWide && styles.wideControls]}>
@@ -79,22 +105,13 @@ export const ReportBrowser = ({
           ))}
         </ChipRow>
         <View style={styles.filters}>
-          <View style={styles.jobChip}>
-            <Chip
-              isDropdown
-              label={job?.name ?? t("job.all")}
-              accessibilityLabel={t("job.label", { name: jobName })}
-              onPress={pickJob}
-            />
-          </View>
-          <View style={styles.rangeChip}>
-            <Chip
-              isDropdown
-              label={shortRangeText}
-              accessibilityLabel={t("range.label", { range: rangeText })}
-              onPress={pickRange}
-            />
-          </View>
+          {isCramped ? (
+            <View style={styles.chipScroller}>
+              <ChipRow>{filterChips}</ChipRow>
+            </View>
+          ) : (
+            filterChips
+          )}
           <ExportButton query={query} />
         </View>
       </View>
@@ -115,5 +132,6 @@ const styles = StyleSheet.create({
   wideControls: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
   filters: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   jobChip: { flexShrink: 1 },
-  rangeChip: { maxWidth: "58%", marginRight: "auto" },
+  rangeChip: { marginRight: "auto" },
+  chipScroller: { flex: 1, overflow: "hidden", marginLeft: -spacing.lg, paddingHorizontal: spacing.lg },
 });

@@ -45,6 +45,8 @@ export const TagLabelsScreen = ({ navigation, route }: RootScreenProps<"TagLabel
   const selectedCount = selectedIds.length;
   const refusal = getLabelCountRefusal(selectedCount);
 
+  const isPreselected = ({ id }: { id: string }): boolean => initialIds.includes(id);
+
   const toggleTag = (tagId: string): void =>
     setSelectedIds((ids) => (ids.includes(tagId) ? ids.filter((id) => id !== tagId) : [...ids, tagId]));
 
@@ -101,7 +103,7 @@ export const TagLabelsScreen = ({ navigation, route }: RootScreenProps<"TagLabel
       <QueryBoundary query={tagsQuery} skeletonStyle={styles.content}>
         {(tags) => (
           <FlashList
-            data={tags}
+            data={[...tags.filter(isPreselected), ...tags.filter((tag) => !isPreselected(tag))]}
             keyExtractor={(tag) => tag.id}
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}

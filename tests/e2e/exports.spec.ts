@@ -3,8 +3,9 @@ import { renderTagLabelsPdf } from "@/src/exports/tagLabelsPdf";
 import { renderTimesheetPdf } from "@/src/exports/timesheetPdf";
 import { buildExtra, buildTimesheet } from "@/tests/support/builders";
 
-import { setAirplaneMode, waitForExport } from "./support/appDriver";
+import { openTab, setAirplaneMode, waitForExport } from "./support/appDriver";
 import { expect, test } from "./support/fixtures";
+import { pressPin } from "./support/map";
 import { buildPrintContext, decodeQrCodes, printDocument } from "./support/printing";
 import { openLastWeek, pickOption } from "./support/reports";
 import { getButton, pressButton } from "./support/wizard";
@@ -54,4 +55,36 @@ test("a printed timesheet shows markup and accents as text", async ({ page }) =>
   const { text } = await printDocument(page, html, test.info().outputDir, "timesheet");
 
   expect(text).toContain(description);
+});
+
+test("shares a label for the tag on the map and one more", async ({ openApp, page }) => {
+  const appPage = await openApp("supervisor");
+  await openTab(appPage, "Map");
+  await pressPin(appPage, "SC-0142");
+  await pressButton(appPage, /label/i);
+
+  await appPage.getByRole("checkbox", { name: /^SC-0101/ }).click();
+  await pressButton(appPage, "Share 2 labels");
+
+  const { content } = await waitForExport(appPage);
+  const { imagePaths } = await printDocument(page, content, test.info().outputDir, "labels");
+  expect(decodeQrCodes(imagePaths).sort()).toEqual(["SC-0101", "SC-0142"]);
+});
+
+test("dragging a row slides the value columns and keeps the first column fixed", async ({ openApp }) => {
+  const page = await openApp("approver");
+  await openLastWeek(page);
+  await pressButton(page, "Summary");
+  const row = page.getByRole("button", { name: /^110 Erect, / }).first();
+  await row.hover();
+  const { y, height } = (await row.boundingBox())!;
+
+  await page.mouse.move(350, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(60, y + height / 2, { steps: 12 });
+  await page.mouse.up();
+
+  await expect(row.getByText(/sq ft$/)).toBeInViewport({ ratio: 0.9 });
+  await expect(row.getByText("110 Erect")).toBeInViewport();
+  await expect(page.getByRole("dialog")).toBeHidden();
 });

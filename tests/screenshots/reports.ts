@@ -95,7 +95,7 @@ test("captures the label chooser", async ({ openApp }) => {
   await openTab(page, "Map");
   await pressPin(page, "SC-0142");
   await pressButton(page, /label/i);
-  await page.getByRole("checkbox").first().click();
+  await page.getByRole("checkbox").nth(2).click();
   await capture(page, "labels");
   await page.getByRole("searchbox").fill("Zed");
   await waitForText(page, "No tag matches");

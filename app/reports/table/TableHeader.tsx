@@ -6,10 +6,9 @@ import { withTiming } from "react-native-reanimated";
 import { AppText } from "@/src/components/AppText";
 import { GroupedRow } from "@/src/components/GroupedRow";
 import { Icon } from "@/src/components/Icon";
-import { Touchable } from "@/src/components/Touchable";
 import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
 
-import { SlideDetector, type SlideProps, SlidingColumns } from "./SlidingColumns";
+import { type SlideProps, SlidingColumns, SlidingRow } from "./SlidingColumns";
 import type { TableModel } from "./tableModel";
 
 export const TableHeader = ({ table, layout, offset }: SlideProps & { table: TableModel }): ReactElement => {
@@ -48,15 +47,15 @@ export const TableHeader = ({ table, layout, offset }: SlideProps & { table: Tab
 
   return (
     <GroupedRow isFirst isLast={false}>
-      <SlideDetector layout={layout} offset={offset}>
-        {maxOffset > 0 ? (
-          <Touchable aria-label={t("table.moreColumns")} onPress={showNextColumns} style={styles.header}>
-            {cells}
-          </Touchable>
-        ) : (
-          <View style={styles.header}>{cells}</View>
-        )}
-      </SlideDetector>
+      <SlidingRow
+        layout={layout}
+        offset={offset}
+        label={maxOffset > 0 ? t("table.moreColumns") : undefined}
+        onPress={maxOffset > 0 ? showNextColumns : undefined}
+        style={styles.header}
+      >
+        {cells}
+      </SlidingRow>
     </GroupedRow>
   );
 };

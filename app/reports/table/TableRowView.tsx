@@ -4,10 +4,9 @@ import { View } from "react-native";
 import { AppText } from "@/src/components/AppText";
 import { GroupedRow } from "@/src/components/GroupedRow";
 import { Icon } from "@/src/components/Icon";
-import { Touchable } from "@/src/components/Touchable";
 import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
 
-import { SlideDetector, type SlideProps, SlidingColumns } from "./SlidingColumns";
+import { type SlideProps, SlidingColumns, SlidingRow } from "./SlidingColumns";
 import { EMPTY_CELL, type TableModel, type TableRow } from "./tableModel";
 
 interface TableRowViewProps extends SlideProps {
@@ -76,22 +75,16 @@ export const TableRowView = ({ table, row, layout, offset, onPress }: TableRowVi
 
   return (
     <GroupedRow isFirst={false} isLast={isTotal}>
-      <SlideDetector layout={layout} offset={offset}>
-        {action ? (
-          <Touchable
-            aria-label={describeRow(table, row)}
-            aria-expanded={isExpanded}
-            onPress={() => onPress(row)}
-            style={rowStyle}
-          >
-            {content}
-          </Touchable>
-        ) : (
-          <View accessible aria-label={describeRow(table, row)} style={rowStyle}>
-            {content}
-          </View>
-        )}
-      </SlideDetector>
+      <SlidingRow
+        layout={layout}
+        offset={offset}
+        label={describeRow(table, row)}
+        isExpanded={isExpanded}
+        onPress={action && (() => onPress(row))}
+        style={rowStyle}
+      >
+        {content}
+      </SlidingRow>
     </GroupedRow>
   );
 };
