@@ -14,10 +14,12 @@ service cloud.firestore {
       return getData('users', request.auth.uid);
     }
 
+    function hasCompanyClaim() {
+      return request.auth != null && request.auth.token.get('companyId', null) == companyId;
+    }
+
     function isMember() {
-      return request.auth != null
-        && request.auth.token.get('companyId', null) == companyId
-        && getUser().active == true;
+      return hasCompanyClaim() && getUser().active == true;
     }
 
     function isFieldUser() {
@@ -56,7 +58,8 @@ service cloud.firestore {
     allow get: if isMember();
 
     match /users/{userId} {
-      allow get: if isMember() && userId == request.auth.uid;
+      // A deactivated user's device reads this to learn that it must delete its downloaded data.
+      allow get: if hasCompanyClaim() && userId == request.auth.uid;
     }
 
     match /employees/{employeeId} {

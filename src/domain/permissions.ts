@@ -18,6 +18,11 @@ export const hasJobAccess = (user: UserProfile, jobId: string): boolean =>
 export const hasSiteAccess = (user: UserProfile, siteId: string): boolean =>
   user.active && user.siteIds.includes(siteId);
 
+/** Mirrors the read rule for timesheets in firestore.rules. */
+export const canReadTimesheet = (user: UserProfile, timesheet: Timesheet): boolean =>
+  timesheet.foremanId === user.id ||
+  (timesheet.isAccepted && canReadOthersTimesheets(user) && hasJobAccess(user, timesheet.jobId));
+
 /** Returns why `user` may not review the sheet, or null if they may. */
 export const getReviewRefusal = (
   user: UserProfile,

@@ -10,8 +10,13 @@ import { removeEntry, updateEntry } from "./outbox";
 import type { UploadResult } from "./types";
 
 /** Commits before the request, so that after a kill the entry counts as possibly sent and never coalesces. */
-export const startAttempt = async (db: Sql, id: number): Promise<OutboxEntry | null> =>
-  (await db.update(outbox).set({ outcome: "unknown" }).where(eq(outbox.id, id)).returning()).at(0) ?? null;
+export const startAttempt = async (db: Sql, id: number): Promise<OutboxEntry | null> => {
+  const entry = await db.select().from(outbox).where(eq(outbox.id, id)).get();
+  if (!entry) return null;
+  // Each write to the outbox starts another send pass, so writing on a repeat could loop with no delay.
+  if (entry.outcome !== "unknown") await updateEntry(db, id, { outcome: "unknown" });
+  return { ...entry, outcome: "unknown" };
+};
 
 export const recordResult = async (db: Sql, entry: OutboxEntry, result: UploadResult): Promise<void> => {
   // A pull can settle an entry while its request is in flight.

@@ -36,6 +36,22 @@ test("stores the server's sheet when a decision is acknowledged", async () => {
   expect(await readLocalSheet(account)).toMatchObject({ status: "approved", reviewerName: "Dana Whitlock" });
 });
 
+test("does not store a decision's reply for a job that was lost while it was in flight", async () => {
+  const { server, account } = await setUpPendingSheet();
+  await decideSheet(account, "approved");
+  const { callFunction } = account.dependencies.server;
+  jest.spyOn(account.dependencies.server, "callFunction").mockImplementationOnce(async (name, payload) => {
+    const reply = await callFunction(name, payload);
+    server.putDocument("users", { ...APPROVER, jobIds: [] });
+    await account.sync.pull();
+    return reply;
+  });
+
+  await account.sync.sendNow();
+
+  expect(await readLocalSheet(account)).toBeNull();
+});
+
 test("acknowledges a replayed decision without a refusal", async () => {
   const { device, account } = await setUpPendingSheet();
   await decideSheet(account, "approved");

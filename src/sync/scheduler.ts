@@ -5,6 +5,7 @@ import { createCoalescingRunner } from "@/src/utils/concurrency";
 import type { Account } from "./account";
 import { MAX_BACKOFF_MS } from "./backoff";
 import { type OutboxQueue, PULL_SOURCES } from "./engine";
+import { CONNECTION_ERROR_KINDS } from "./errors";
 import { findNextAttemptTime } from "./outboxSchedule";
 import type { PullSource } from "./types";
 
@@ -12,8 +13,9 @@ const PULL_INTERVAL_MS = 5 * MINUTE_MS;
 /** The system's last event can be stale, and a signal that carried nothing can recover with no event. */
 const RECOVERY_INTERVAL_MS = 30_000;
 const FOLLOW_UP_DELAYS_MS = [1_000, 2_000, 3_000, 5_000, 10_000, 15_000, 30_000, 60_000, 120_000];
-/** Bounds the retry rate when an outcome cannot be recorded, for example on a full disk. */
-const MIN_SEND_DELAY_MS = 1_000;
+/** The delay for an entry that is still due after a send pass, as happens on a full disk. */
+const OVERDUE_SEND_DELAY_MS = 5_000;
+const RECOVERABLE_PULL_ERROR_CODES: string[] = [...CONNECTION_ERROR_KINDS, "denied"];
 
 type RunTask = (task: () => Promise<unknown>) => void;
 
@@ -23,14 +25,18 @@ const scheduleQueue = (account: Account, queue: OutboxQueue, runTask: RunTask): 
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
-  const sendAndReschedule = createCoalescingRunner(async () => {
-    clearTimeout(timer);
-    await queue.sendDueEntries();
+  const scheduleNextSend = async (): Promise<void> => {
     const nextAttemptAt = await database.read((db) => findNextAttemptTime(db, queue.entities));
     const { isOnline, authProblem } = sync.store.getState();
     if (isStopped || nextAttemptAt === null || !isOnline || authProblem) return;
-    const delayMs = Math.max(nextAttemptAt - dependencies.clock.getTime(), MIN_SEND_DELAY_MS);
-    timer = setTimeout(() => runTask(sendAndReschedule), Math.min(delayMs, MAX_BACKOFF_MS));
+    const remainingMs = nextAttemptAt - dependencies.clock.getTime();
+    const delayMs = remainingMs > 0 ? Math.min(remainingMs, MAX_BACKOFF_MS) : OVERDUE_SEND_DELAY_MS;
+    timer = setTimeout(() => runTask(sendAndReschedule), delayMs);
+  };
+
+  const sendAndReschedule = createCoalescingRunner(async () => {
+    clearTimeout(timer);
+    await queue.sendDueEntries().finally(scheduleNextSend);
   });
 
   const unsubscribe = database.onCommit((tableNames) => {
@@ -66,10 +72,16 @@ const scheduleFollowUpPulls = ({ database, sync }: Account, runTask: RunTask): U
     timer = setTimeout(() => runTask(pullAwaitingSources), delayMs);
   };
 
-  const unsubscribe = sync.onAcknowledged(() => schedulePull(0));
+  const subscriptions = [
+    sync.onAcknowledged(() => schedulePull(0)),
+    // A pull can also acknowledge an upload, or find one from before the app was launched.
+    sync.store.subscribe((state, previous) => {
+      if (state.lastPullAt !== previous.lastPullAt) schedulePull(0);
+    }),
+  ];
   return () => {
     clearTimeout(timer);
-    unsubscribe();
+    subscriptions.forEach((unsubscribe) => unsubscribe());
   };
 };
 
@@ -92,12 +104,9 @@ export const startScheduler = (account: Account): Unsubscribe => {
   };
 
   const pullAndRecover = async (): Promise<void> => {
-    const before = sync.store.getState();
+    const wasOnline = sync.store.getState().isOnline;
     const isOnline = await dependencies.network.checkIsOnline();
-    if (!isOnline || !before.isOnline) return synchronize();
-    await sync.pull();
-    const hasRecovered = before.pullError !== null && sync.store.getState().pullError === null;
-    if (hasRecovered) await sync.sendNow();
+    await (isOnline && wasOnline ? sync.pull() : synchronize());
   };
 
   const pullTimer = setInterval(() => {
@@ -105,13 +114,17 @@ export const startScheduler = (account: Account): Unsubscribe => {
   }, PULL_INTERVAL_MS);
   const recoveryTimer = setInterval(() => {
     const { isOnline, isServerReachable, isPulling, pullError, authProblem } = sync.store.getState();
-    const isDisconnected = !isOnline || !isServerReachable || pullError?.code === "denied";
+    const hasRecoverableError = pullError !== null && RECOVERABLE_PULL_ERROR_CODES.includes(pullError.code);
+    const isDisconnected = !isOnline || !isServerReachable || hasRecoverableError;
     if (isForeground && isDisconnected && !isPulling && !authProblem) runTask(pullAndRecover);
   }, RECOVERY_INTERVAL_MS);
 
   const subscriptions = [
     ...sync.queues.map((queue) => scheduleQueue(account, queue, runTask)),
     scheduleFollowUpPulls(account, runTask),
+    sync.store.subscribe((state, previous) => {
+      if (previous.pullError !== null && state.pullError === null) runTask(sync.sendNow);
+    }),
     dependencies.network.onChange((isOnline) => {
       sync.store.setState({ isOnline });
       if (isOnline) runTask(synchronize);

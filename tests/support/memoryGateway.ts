@@ -55,7 +55,8 @@ export const createMemoryGateway = (
   return {
     getDocument: async (path) => {
       const [document = null] = await store.getDocuments([path]);
-      assertCanRead(path, document);
+      const { companyId, userId } = getCaller();
+      if (path !== getDocumentPath(companyId, "users", userId)) assertCanRead(path, document);
       return document;
     },
     queryDocuments: async (query) => {
@@ -67,7 +68,8 @@ export const createMemoryGateway = (
       const user = getUser();
       if (getCollectionName(path) !== "pushTokens") {
         const isOwnRecord = data.inspectorId === user.id && hasSiteAccess(user, String(data.siteId));
-        assertIsAllowed(isOwnRecord && !store.documents.has(path), path);
+        const hasCurrentName = (data.inspectorName ?? user.name) === user.name;
+        assertIsAllowed(isOwnRecord && hasCurrentName && !store.documents.has(path), path);
       }
       store.putDocument(path, data);
     },

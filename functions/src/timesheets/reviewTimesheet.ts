@@ -1,11 +1,6 @@
 import type { Company, UserProfile } from "@/src/domain/company";
 import { getDocumentPath } from "@/src/domain/documents";
-import {
-  canReadOthersTimesheets,
-  getReviewRefusal,
-  hasJobAccess,
-  isApprover,
-} from "@/src/domain/permissions";
+import { canReadTimesheet, getReviewRefusal, isApprover } from "@/src/domain/permissions";
 import type { Reason } from "@/src/domain/reason";
 import {
   getCommentRefusal,
@@ -23,11 +18,6 @@ import type { Caller, DocumentTransaction, HandlerContext } from "../types";
 import { addSheetHours, readOtherHours, writeDayTotals } from "./dayTotals";
 import { appendStatusEvents } from "./statusHistory";
 import { recheckWorkweeks, writeChangedFlags } from "./workweekRecheck";
-
-/** Mirrors the read rule for timesheets in firestore.rules. */
-const canReadTimesheet = (user: UserProfile, timesheet: Timesheet): boolean =>
-  timesheet.foremanId === user.id ||
-  (timesheet.isAccepted && canReadOthersTimesheets(user) && hasJobAccess(user, timesheet.jobId));
 
 const getStateRefusal = (timesheet: Timesheet, request: ReviewRequest): Reason | null => {
   const { status, version, reviewerName, flags } = timesheet;

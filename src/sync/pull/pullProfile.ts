@@ -8,31 +8,41 @@ import { getCompanyPath, getDocumentPath } from "@/src/domain/documents";
 import { ServerError, type ServerGateway } from "@/src/types/server";
 
 import type { AccountContext, AccountIdentity } from "../context";
-import { isServerError } from "../errors";
 import { requeueEntriesByError } from "../outboxSchedule";
 import type { PullSource } from "../types";
 import { recordAccessChange } from "./accessChange";
 
 /** Refusals that a change of the user's name, roles, jobs or sites can lift. */
-const ACCESS_REASON_CODES = ["denied", "noJobAccess", "noSiteAccess"];
+const ACCESS_REASON_CODES = [
+  "denied",
+  "noJobAccess",
+  "noSiteAccess",
+  "inspectionRefused",
+  "photoRefused",
+  "tagRoleRequired",
+  "tagMoveNeedsSupervisor",
+  "tagReleaseNeedsSupervisor",
+];
 
-/** The rules refuse a deactivated user at once, while their token stays valid for up to an hour. */
+/**
+ * Only the user's own document proves a deactivation, and it is all that a deactivated user can read. A denied
+ * request proves nothing, because a faulty deployment of the rules also causes it.
+ */
 export const fetchProfile = async (
   server: ServerGateway,
   { companyId, userId }: AccountIdentity,
 ): Promise<Profile> => {
-  const disabledError = new ServerError(
-    "accountDisabled",
-    `User "${userId}" has no access to "${companyId}"`,
-  );
-  const [user, company] = await Promise.all([
+  const [userResult, companyResult] = await Promise.allSettled([
     server.getDocument(getDocumentPath(companyId, "users", userId)),
     server.getDocument(getCompanyPath(companyId)),
-  ]).catch((error: unknown) => {
-    throw isServerError(error, ["denied"]) ? disabledError : error;
-  });
-  if (!user || !company) throw disabledError;
-  return { user: userSchema.parse(user.data), company: companySchema.parse(company.data) };
+  ]);
+  if (userResult.status === "rejected") throw userResult.reason;
+  const user = userResult.value && userSchema.parse(userResult.value.data);
+  if (!user?.active) {
+    throw new ServerError("accountDisabled", `User "${userId}" has no access to "${companyId}"`);
+  }
+  if (companyResult.status === "rejected") throw companyResult.reason;
+  return { user, company: companySchema.parse(companyResult.value?.data) };
 };
 
 const storeProfile = (context: AccountContext, sources: PullSource[], profile: Profile): Promise<void> =>

@@ -1,7 +1,6 @@
-import { ServerError, type ServerGateway } from "@/src/types/server";
+import type { ServerGateway } from "@/src/types/server";
 
-const isRefusal = (error: unknown): boolean =>
-  error instanceof ServerError && (error.kind === "denied" || error.kind === "invalid");
+import { isServerError, REFUSAL_ERROR_KINDS } from "../errors";
 
 /**
  * Creates an immutable document, and resolves with false if the server refuses it. Security rules deny a
@@ -17,12 +16,8 @@ export const createDocumentOnce = async (
     await server.setDocument(path, data);
     return true;
   } catch (error) {
-    if (!isRefusal(error)) throw error;
+    if (!isServerError(error, REFUSAL_ERROR_KINDS)) throw error;
   }
-  try {
-    return (await server.getDocument(path))?.data[identityField] === data[identityField];
-  } catch (error) {
-    if (!isRefusal(error)) throw error;
-    return false;
-  }
+  // An owner can always read the document, so a refusal here says nothing about it and is retried.
+  return (await server.getDocument(path))?.data[identityField] === data[identityField];
 };

@@ -8,6 +8,7 @@ import { getDocumentPath } from "@/src/domain/documents";
 import { inspectionUploadSchema } from "@/src/domain/inspection";
 import { getSiteWorkRefusal } from "@/src/domain/tagValidation";
 
+import { REQUEUED_FIELDS, updateEntry } from "../outbox";
 import type { UploadHandler } from "../types";
 import { createDocumentOnce } from "./createDocumentOnce";
 import { refreshTags } from "./localTags";
@@ -29,6 +30,10 @@ export const uploadInspection: UploadHandler = async ({ database, dependencies, 
   const apply = async (db: Sql): Promise<void> => {
     await db.update(inspections).set({ isRefused: !isStored }).where(eq(inspections.id, upload.id));
     await refreshTags(db, [upload.tagId]);
+    // A pull requeues refused entries when the profile changes, but this one was still in flight.
+    if (!isStored && JSON.stringify((await readProfile(db)).user) !== JSON.stringify(user)) {
+      await updateEntry(db, entry.id, REQUEUED_FIELDS);
+    }
   };
   if (isStored) return { outcome: "acknowledged", apply };
   const reason = getSiteWorkRefusal(user, upload.siteId) ?? { code: "inspectionRefused" };

@@ -2,6 +2,7 @@ import { and, eq, isNotNull } from "drizzle-orm";
 
 import { isIn } from "@/src/database/bulk";
 import type { Sql } from "@/src/database/database";
+import { readProfile } from "@/src/database/profile";
 import { outbox } from "@/src/database/schema/outbox";
 import {
   timesheetCopies,
@@ -16,6 +17,7 @@ import {
   writeTimesheets,
 } from "@/src/database/timesheets";
 import type { ServerDocument } from "@/src/domain/documents";
+import { canReadTimesheet } from "@/src/domain/permissions";
 import { type TimesheetContent, timesheetContentSchema, timesheetSchema } from "@/src/domain/timesheet";
 
 import type { AccountContext } from "../context";
@@ -106,10 +108,12 @@ export const reconcileTimesheets = async (
       .where(and(isNotNull(timesheetEditors.content), isIn(timesheetEditors.timesheetId, ids))),
   );
 
+  const { user } = await readProfile(db);
   const newRecords: StoredTimesheet[] = [];
   for (const document of documents) {
     const [timesheet] = parseDocuments(context, timesheetSchema, [document]);
-    if (!timesheet) continue;
+    // A pull can remove the job while a review or a report's download is in flight.
+    if (!timesheet || !canReadTimesheet(user, timesheet)) continue;
     const { id, version } = timesheet;
     const record = { timesheet, updatedAtMicros: document.updatedAtMicros };
     if (unsentById.has(id) && !(await settleEntries(context, db, record))) continue;
