@@ -31,7 +31,7 @@ const useSubjectExplanation = (
     return note ? `“${note}”` : t("signing:problems.noNote");
   };
 
-  return (kind, { id, dayHours = 0, actual = ZERO_HOURS, expected = ZERO_HOURS }) => {
+  return (kind, { id, dayHours = 0, actual = ZERO_HOURS, expected = ZERO_HOURS, before, after }) => {
     switch (kind) {
       case "injury":
         return getNote(id, "injury");
@@ -46,6 +46,11 @@ const useSubjectExplanation = (
         return t("flags.split", {
           actual: formatSplit(translateSplit, formatters, actual),
           expected: formatSplit(translateSplit, formatters, expected),
+        });
+      case "orderChanged":
+        return t("flags.orders", {
+          before: before || t("flags.noOrder"),
+          after: after || t("flags.noOrder"),
         });
       case "refusal": {
         const reason = timesheet.signatures.find(({ signerId }) => signerId === id)?.refusalReason;

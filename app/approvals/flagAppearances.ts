@@ -11,6 +11,7 @@ export const FLAG_APPEARANCES: Record<FlagKind, StatusAppearance> = {
   overtimeMismatch: { icon: "calculator", tone: "warning" },
   offRoster: { icon: "person-add", tone: "warning" },
   inactive: { icon: "remove-circle", tone: "warning" },
+  orderChanged: { icon: "swap-horizontal", tone: "warning" },
   refusal: { icon: "create", tone: "warning" },
   resubmitted: { icon: "repeat", tone: "info" },
 };

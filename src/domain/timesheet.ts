@@ -170,6 +170,7 @@ export const FLAG_KINDS = [
   "overtimeMismatch",
   "offRoster",
   "inactive",
+  "orderChanged",
   "refusal",
   "resubmitted",
 ] as const;
@@ -177,7 +178,7 @@ export type FlagKind = (typeof FLAG_KINDS)[number];
 
 const flagSchema = z.object({
   kind: z.enum(FLAG_KINDS),
-  /** The people concerned; for `inactive`, also a job, task or cost code. Empty for `resubmitted`. */
+  /** The people concerned; for `inactive`, also a job, task or cost code; for `orderChanged`, tasks. Empty for `resubmitted`. */
   subjects: z.array(
     z.object({
       id: idSchema,
@@ -187,6 +188,9 @@ const flagSchema = z.object({
       /** For `overtimeMismatch`: the day's split as entered, and under the rule. */
       actual: hoursSplitSchema.optional(),
       expected: hoursSplitSchema.optional(),
+      /** For `orderChanged`: the PO and work order as submitted, and as accepted. Empty means none. */
+      before: z.string().optional(),
+      after: z.string().optional(),
     }),
   ),
 });

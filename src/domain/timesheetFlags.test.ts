@@ -5,7 +5,12 @@ import type { HoursSplit, TimesheetFlag } from "./timesheet";
 import { listSubmissionFlags, recheckWorkweekFlags, type SubmissionFacts } from "./timesheetFlags";
 
 const ANA = { id: "ana", name: "Ana Ruiz" };
-const FACTS: SubmissionFacts = { rosterEmployeeIds: ["ana"], inactiveSubjects: [], isResubmission: false };
+const FACTS: SubmissionFacts = {
+  rosterEmployeeIds: ["ana"],
+  inactiveSubjects: [],
+  changedOrderSubjects: [],
+  isResubmission: false,
+};
 
 const buildHours = (regular: number, overtime = 0, doubleTime = 0) => ({ regular, overtime, doubleTime });
 

@@ -1,4 +1,4 @@
-import type { OvertimeRule } from "./company";
+import type { JobTask, OvertimeRule } from "./company";
 import { LONG_DAY_HOURS } from "./hours";
 import { areHoursEqual, getTotalHours, sumHours, ZERO_HOURS } from "./hoursTotals";
 import { splitWeekHours } from "./overtime";
@@ -18,6 +18,8 @@ export interface SubmissionFacts {
   rosterEmployeeIds: string[];
   /** The inactive employees, job, tasks and cost codes that the sheet uses. */
   inactiveSubjects: FlagSubject[];
+  /** The result of `listChangedOrders`. */
+  changedOrderSubjects: FlagSubject[];
   isResubmission: boolean;
 }
 
@@ -40,6 +42,19 @@ const sortFlags = (flags: TimesheetFlag[]): TimesheetFlag[] =>
 
 const hasSubjects = (flag: TimesheetFlag): boolean => flag.subjects.length > 0;
 
+const formatOrders = ({ poNumber, workOrder }: Pick<TimesheetContent, "poNumber" | "workOrder">): string =>
+  [poNumber, workOrder].filter(Boolean).join(" · ");
+
+/** The tasks whose PO or work order differs from the copy that the foreman submitted. */
+export const listChangedOrders = (submitted: TimesheetContent, tasks: JobTask[]): FlagSubject[] => {
+  const copies = [{ ...submitted, fromTaskId: submitted.taskId }, ...submitted.columns];
+  return tasks.flatMap((task) => {
+    const after = formatOrders(task);
+    const outdated = copies.find((copy) => copy.fromTaskId === task.id && formatOrders(copy) !== after);
+    return outdated ? [{ id: task.id, name: task.name, before: formatOrders(outdated), after }] : [];
+  });
+};
+
 /** The flags that depend only on the sheet and its references. */
 export const listSubmissionFlags = (content: TimesheetContent, facts: SubmissionFacts): TimesheetFlag[] => {
   const listReporters = (part: StatementPart): FlagSubject[] =>
@@ -60,6 +75,7 @@ export const listSubmissionFlags = (content: TimesheetContent, facts: Submission
     { kind: "missedBreak", subjects: listReporters("breaks") },
     { kind: "offRoster", subjects: offRosterSubjects },
     { kind: "inactive", subjects: facts.inactiveSubjects },
+    { kind: "orderChanged", subjects: facts.changedOrderSubjects },
     { kind: "refusal", subjects: refusalSubjects },
   ];
   const flags = candidateFlags.filter(hasSubjects);

@@ -57,6 +57,16 @@ describe("copied values", () => {
     ]);
   });
 
+  test("flags a task whose purchase order changed after the sheet was filled in", async () => {
+    await scenario.updateDocument("tasks/boiler", { poNumber: "PO-5000", workOrder: null });
+
+    const sheet = await scenario.submitSheet({ column: { workOrder: "WO-7" } });
+
+    expect(sheet.flags).toMatchObject([
+      { kind: "orderChanged", subjects: [{ id: "boiler", before: "PO-4471 · WO-7", after: "PO-5000" }] },
+    ]);
+  });
+
   test("clears a purchase order from a column with no task", async () => {
     const sheet = await scenario.submitSheet({ column: { fromTaskId: null } });
 

@@ -1,7 +1,7 @@
 import { addCalendarDays, getUtcDate, HOUR_MS } from "@/src/domain/dates";
 import type { Reason } from "@/src/domain/reason";
 import { type Timesheet, timesheetContentSchema, timesheetSchema } from "@/src/domain/timesheet";
-import { listSubmissionFlags } from "@/src/domain/timesheetFlags";
+import { listChangedOrders, listSubmissionFlags } from "@/src/domain/timesheetFlags";
 import { listDayTotalRefusals, validateSubmission } from "@/src/domain/timesheetValidation";
 
 import { readCompany } from "../readDocuments";
@@ -63,6 +63,7 @@ export const checkSubmission = async (
   const flags = listSubmissionFlags(content, {
     rosterEmployeeIds: references.job.employeeIds,
     inactiveSubjects: listInactiveReferences(references),
+    changedOrderSubjects: listChangedOrders(uploadedContent, [...references.tasks.values()]),
     isResubmission: upload.isAccepted,
   });
   const submission = { ...upload, ...content, flags };
