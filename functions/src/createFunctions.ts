@@ -5,12 +5,14 @@ import type { CloudFunction, CloudEvent, GlobalOptions } from "firebase-function
 import { onDocumentCreated, onDocumentWritten } from "firebase-functions/firestore";
 import { type CallableFunction, type CallableRequest, HttpsError, onCall } from "firebase-functions/https";
 import { error as logError } from "firebase-functions/logger";
+import { onSchedule, type ScheduleFunction } from "firebase-functions/scheduler";
 
 import { idSchema } from "@/src/domain/company";
 
 import { createFirestoreStore } from "./firestoreStore";
 import { applyInspection } from "./inspections/applyInspection";
 import { createMediaUrl } from "./media/createMediaUrl";
+import { MISSED_RECORD_INTERVAL_MINUTES, processMissedRecords } from "./processMissedRecords";
 import { sendNotification } from "./push/sendNotification";
 import { applyTagChange } from "./tags/applyTagChange";
 import { acceptTimesheet } from "./timesheets/acceptTimesheet";
@@ -21,7 +23,8 @@ import { updateUserClaims } from "./users/updateUserClaims";
 /** The secrets that each dependency reads. Only the function that uses the dependency gets them. */
 type DependencySecrets = Partial<Record<keyof FunctionDependencies, GlobalOptions["secrets"]>>;
 
-type DeployableFunction = CallableFunction<unknown, unknown> | CloudFunction<CloudEvent<unknown>>;
+type DeployableFunction =
+  CallableFunction<unknown, unknown> | CloudFunction<CloudEvent<unknown>> | ScheduleFunction;
 
 const getCaller = ({ auth }: CallableRequest<unknown>): Caller => {
   if (!auth) throw new HttpsError("unauthenticated", "The request has no ID token");
@@ -67,6 +70,10 @@ export const createFunctions = (
         secrets: secrets.pushSender ?? [],
       },
       ({ params }) => sendNotification({ ...context, pushSender }, params.companyId, params.id),
+    ),
+    processMissedRecords: onSchedule(
+      { schedule: `every ${MISSED_RECORD_INTERVAL_MINUTES} minutes`, memory: "1GiB", timeoutSeconds: 540 },
+      () => processMissedRecords(context, getFirestore(app)),
     ),
     reviewTimesheet: onCall<unknown>({ memory: "1GiB" }, (request) =>
       reviewTimesheet(context, getCaller(request), request.data),

@@ -37,6 +37,7 @@ export const {
   acceptTimesheet,
   applyInspection,
   sendNotification,
+  processMissedRecords,
   reviewTimesheet,
   applyTagChange,
   createMediaUrl,

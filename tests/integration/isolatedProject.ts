@@ -10,5 +10,11 @@ import { createFirestoreStore } from "@/functions/src/firestoreStore";
 export const createIsolatedProject = () => {
   const projectId = `demo-isolated-${randomUUID().slice(0, 8)}`;
   const app = initializeApp({ projectId }, projectId);
-  return { store: createFirestoreStore(getFirestore(app)), auth: getAuth(app), close: () => deleteApp(app) };
+  const firestore = getFirestore(app);
+  return {
+    firestore,
+    store: createFirestoreStore(firestore),
+    auth: getAuth(app),
+    close: () => deleteApp(app),
+  };
 };

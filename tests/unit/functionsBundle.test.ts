@@ -60,7 +60,7 @@ test("contains only server code, shared rules and text, and two libraries", () =
 });
 
 test("exports the three callables", () => {
-  expect(listNames((endpoint) => !endpoint.eventTrigger)).toEqual([
+  expect(listNames((endpoint) => endpoint.callableTrigger)).toEqual([
     "applyTagChange",
     "createMediaUrl",
     "reviewTimesheet",
@@ -74,6 +74,10 @@ test("exports the four triggers with retry enabled", () => {
     "sendNotification",
     "updateUserClaims",
   ]);
+});
+
+test("exports the schedule for records that got no trigger", () => {
+  expect(listNames((endpoint) => endpoint.scheduleTrigger)).toEqual(["processMissedRecords"]);
 });
 
 test("binds secrets only to the functions that use them", () => {
