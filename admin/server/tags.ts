@@ -1,10 +1,8 @@
-import { z } from "zod";
-
 import { readDocumentsById } from "@/functions/src/readDocuments";
+import { reservationSchema, reserveNumber } from "@/functions/src/tags/reserveNumber";
 import { writeTagUpdate } from "@/functions/src/tags/writeTagUpdate";
 import type { DocumentTransaction } from "@/functions/src/types";
 import type { Company } from "@/src/domain/company";
-import { getDocumentPath } from "@/src/domain/documents";
 import { createTag, type Tag, TAG_FORMAT_VERSION, type TagChangeRequest, tagSchema } from "@/src/domain/tag";
 import { applyChangeToTag, reduceEdit } from "@/src/domain/tagChanges";
 import { getTagNumberIndexId } from "@/src/domain/tagNumber";
@@ -21,15 +19,12 @@ interface BatchContext {
   now: number;
 }
 
-const reservationSchema = z.object({ tagId: z.string() });
-
 const getReservationId = ({ siteId, number }: TagRecord): string => getTagNumberIndexId(siteId, number);
 
 const writeNewTag = ({ transaction, company, now }: BatchContext, record: TagRecord): Outcome => {
-  const { id: tagId, siteId, number } = record;
-  const id = getReservationId(record);
-  writeTagUpdate(transaction, company.id, { tag: createTag({ ...record, createdAt: now }), events: [] });
-  transaction.setDocument(getDocumentPath(company.id, "tagNumberIndex", id), { id, siteId, number, tagId });
+  const tag = createTag({ ...record, createdAt: now });
+  writeTagUpdate(transaction, company.id, { tag, events: [] });
+  reserveNumber(transaction, company.id, tag);
   return "created";
 };
 

@@ -1,5 +1,3 @@
-import { z } from "zod";
-
 import { getDocumentPath } from "@/src/domain/documents";
 import { hasSiteAccess } from "@/src/domain/permissions";
 import type { Reason } from "@/src/domain/reason";
@@ -17,10 +15,9 @@ import { getTagChangeRefusal } from "@/src/domain/tagValidation";
 import { isMutationProcessed, recordProcessedMutation } from "../processedMutations";
 import { readActiveUser } from "../readActiveUser";
 import { readDocument } from "../readDocuments";
-import type { Caller, DocumentReader, DocumentTransaction, HandlerContext } from "../types";
+import type { Caller, DocumentReader, HandlerContext } from "../types";
+import { reservationSchema, reserveNumber } from "./reserveNumber";
 import { writeTagUpdate } from "./writeTagUpdate";
-
-const numberIndexSchema = z.object({ tagId: z.string() });
 
 const createRefusal = (refusal: Reason, tag: Tag | null = null): TagChangeResponse => ({
   refusal,
@@ -38,18 +35,8 @@ const readTagByNumber = async (
   number: string,
 ): Promise<Tag | null> => {
   const path = getDocumentPath(companyId, "tagNumberIndex", getTagNumberIndexId(siteId, number));
-  const indexEntry = await readDocument(reader, path, numberIndexSchema);
+  const indexEntry = await readDocument(reader, path, reservationSchema);
   return indexEntry && readTag(reader, companyId, indexEntry.tagId);
-};
-
-const reserveNumber = (transaction: DocumentTransaction, companyId: string, tag: Tag): void => {
-  const id = getTagNumberIndexId(tag.siteId, tag.number);
-  transaction.setDocument(getDocumentPath(companyId, "tagNumberIndex", id), {
-    id,
-    siteId: tag.siteId,
-    number: tag.number,
-    tagId: tag.id,
-  });
 };
 
 /** Returns the response for a request that the stored tags rule out, or null if it can be applied. */
