@@ -33,6 +33,9 @@ const WEIGHTS: Partial<Record<OperationName, number>> = {
   resolveTagProblem: 4,
   switchAccount: 3,
   changeTag: 3,
+  editLastSheet: 1,
+  submitLastSheet: 1,
+  signInSharedUser: 1,
   reuseCopy: 1,
   expireSession: 1,
   changeClock: 1,
@@ -43,6 +46,7 @@ const WEIGHTS: Partial<Record<OperationName, number>> = {
 /** The actors that perform each operation: 0 and 1 are field users, and 2 is an approver. */
 const getActorIndexes = (name: OperationName): number[] => {
   if (name === "reviewSheet") return [2];
+  if (name === "signInSharedUser") return [0, 1];
   return name in SYSTEM_OPERATIONS || name === "handleRefusedItem" ? [0, 1, 2] : [0, 1];
 };
 
@@ -52,19 +56,73 @@ export interface Step {
   choices: number[];
 }
 
-const stepArbitrary = fc.oneof(
+/** Independent steps rarely line up into these. The faults that earlier steps set up still apply to them. */
+const SEQUENCES: Record<string, [name: OperationName, actorIndex: number][]> = {
+  timesheetConflict: [
+    ["signInSharedUser", 0],
+    ["saveSheet", 0],
+    ["sendNow", 0],
+    ["signInSharedUser", 1],
+    ["editLastSheet", 1],
+    ["submitLastSheet", 0],
+    ["sendNow", 1],
+  ],
+  resubmission: [
+    ["saveAndSubmitSheet", 0],
+    ["sendNow", 0],
+    ["deliverTriggers", 0],
+    ["pullAll", 2],
+    ["reviewSheet", 2],
+    ["sendNow", 2],
+    ["pullAll", 0],
+    ["resubmitSheet", 0],
+  ],
+  competingReviews: [
+    ["pullAll", 2],
+    ["reviewSheet", 2],
+    ["switchAccount", 2],
+    ["reviewSheet", 2],
+    ["sendNow", 2],
+  ],
+  tagConflict: [
+    ["changeTag", 0],
+    ["changeTag", 1],
+    ["sendNow", 0],
+    ["sendNow", 1],
+    ["resolveTagProblem", 1],
+  ],
+  duplicateTag: [
+    ["createNewTag", 0],
+    ["createNewTag", 1],
+    ["inspectTag", 1],
+    ["sendNow", 0],
+    ["sendNow", 1],
+    ["resolveTagProblem", 1],
+  ],
+};
+
+const choicesArbitrary = fc.array(fc.nat(839), { minLength: 5, maxLength: 5 });
+
+const stepGroupArbitrary = fc.oneof(
   ...(Object.keys(OPERATIONS) as OperationName[]).map((name) => ({
     weight: WEIGHTS[name] ?? DEFAULT_WEIGHT,
-    arbitrary: fc.record({
-      name: fc.constant(name),
-      actorIndex: fc.constantFrom(...getActorIndexes(name)),
-      choices: fc.array(fc.nat(839), { minLength: 5, maxLength: 5 }),
-    }),
+    arbitrary: fc
+      .tuple(fc.constantFrom(...getActorIndexes(name)), choicesArbitrary)
+      .map(([actorIndex, choices]): Step[] => [{ name, actorIndex, choices }]),
+  })),
+  // A sequence's steps share their choices, so that two devices choose the same tag number.
+  ...Object.values(SEQUENCES).map((sequence) => ({
+    weight: DEFAULT_WEIGHT,
+    arbitrary: choicesArbitrary.map((choices) =>
+      sequence.map(([name, actorIndex]): Step => ({ name, actorIndex, choices })),
+    ),
   })),
 );
 
 export const createStepsArbitrary = (stepCount: number): fc.Arbitrary<Step[]> =>
-  fc.noBias(fc.array(fc.noShrink(stepArbitrary), { maxLength: stepCount, size: "max" }));
+  fc
+    .noBias(fc.array(fc.noShrink(stepGroupArbitrary), { maxLength: stepCount, size: "max" }))
+    .map((groups) => groups.flat().slice(0, stepCount));
 
 const isExpectedError = (error: unknown): boolean =>
   error instanceof Error &&

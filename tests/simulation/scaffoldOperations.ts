@@ -23,7 +23,7 @@ import { TAG_FIELDS } from "@/tests/support/scaffoldBuilders";
 import { type Actor, listMarkers, type Operation } from "./simulation";
 
 /** So few numbers that two devices often create the same one. */
-const TAG_NUMBERS = ["SC-0001", "SC-0002", "SC-0003"];
+const TAG_NUMBERS = ["SC-0001", "SC-0002", "SC-0003", "SC-0004", "SC-0005", "SC-0006"];
 const LOCATION = { lat: TAG_FIELDS.lat, lng: TAG_FIELDS.lng, accuracyM: 8, locationSource: "gps" } as const;
 
 const listTagRows = ({ account }: Actor) =>

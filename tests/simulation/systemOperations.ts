@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS } from "@/src/domain/dates";
 import { type CollectionName, getDocumentPath } from "@/src/domain/documents";
 import { listUnsentItems, retryUnsentItem } from "@/src/services/unsentItems";
 import { COMPANY_ID } from "@/tests/support/builders";
+import { FOREMAN } from "@/tests/support/fixtures";
 import { sendDueEntries } from "@/tests/support/syncSetup";
 
 import type { Operation, Simulation } from "./simulation";
@@ -71,6 +72,9 @@ export const SYSTEM_OPERATIONS = {
     device.setClockOffset(choose([0, 3 * HOUR_MS, -3 * HOUR_MS, -DAY_MS, 30 * DAY_MS])),
   switchAccount: async (_simulation, actor, choose) => {
     actor.account = await actor.device.signIn(choose(actor.users));
+  },
+  signInSharedUser: async (_simulation, actor) => {
+    actor.account = await actor.device.signIn(FOREMAN);
   },
   expireSession: async ({ backend }, { account }) => backend.expireSession(account.userId),
   changeAccess,

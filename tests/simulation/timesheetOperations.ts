@@ -32,16 +32,31 @@ const createContent = (simulation: Simulation, actor: Actor, choose: Choose, fix
     foremanId: actor.account.userId,
     date: addCalendarDays(getUtcDate(simulation.backend.clock.getTime()), -choose([1, 2, 3])),
     crewCount: choose([1, 2]),
-    hours: { regular: choose([2, 8, 13]) },
+    hours: { regular: choose([1, 2, 8, 13]) },
     columns: [buildColumn({ costCodeId })],
     extras: [buildExtra({ costCodeId, description: simulation.createMarker() })],
   });
 };
 
+type EditableSheet = Awaited<ReturnType<typeof listEditableSheets>>[number];
+/** Returns the sheet to edit, or nothing to start a new one. */
+type SelectSheet = (sheets: EditableSheet[], choose: Choose) => EditableSheet | undefined;
+
+const selectAnySheet: SelectSheet = (sheets, choose) => choose([undefined, ...sheets]);
+/** Two devices that hold the same sheets select the same one. */
+const selectLastSheet: SelectSheet = (sheets) => sheets.at(-1);
+const selectSentBackSheet: SelectSheet = (sheets, choose) =>
+  choose(sheets.filter((sheet) => sheet.isAccepted));
+
 /** Saves new content into a new sheet or an editable one, as the wizard does. */
-const saveSheet = async (simulation: Simulation, actor: Actor, choose: Choose) => {
+const saveSheet = async (
+  simulation: Simulation,
+  actor: Actor,
+  choose: Choose,
+  selectSheet = selectAnySheet,
+) => {
   const { account } = actor;
-  const existing = choose([null, ...(await listEditableSheets(actor))]);
+  const existing = selectSheet(await listEditableSheets(actor), choose);
   const timesheetId = existing?.id ?? account.dependencies.createId();
   const baseContent = existing ? (await openTimesheet(account, timesheetId)).sheet.content : null;
   const content = createContent(simulation, actor, choose, existing?.isAccepted ? existing.jobId : undefined);
@@ -50,8 +65,13 @@ const saveSheet = async (simulation: Simulation, actor: Actor, choose: Choose) =
   return { ...edit, baseContent: content };
 };
 
-const saveAndSubmitSheet: Operation = async (simulation, actor, choose) => {
-  const edit = await saveSheet(simulation, actor, choose);
+const saveAndSubmitSheet = async (
+  simulation: Simulation,
+  actor: Actor,
+  choose: Choose,
+  selectSheet = selectAnySheet,
+) => {
+  const edit = await saveSheet(simulation, actor, choose, selectSheet);
   expect(await submitTimesheet(actor.account, edit)).toBe("stored");
   const [marker] = listMarkers(edit.content);
   simulation.addSubmission(actor, { kind: "timesheet", recordId: edit.timesheetId, marker });
@@ -104,6 +124,11 @@ const reuseCopy: Operation = async (_simulation, { account }, choose) => {
 export const TIMESHEET_OPERATIONS = {
   saveSheet,
   saveAndSubmitSheet,
+  editLastSheet: (simulation, actor, choose) => saveSheet(simulation, actor, choose, selectLastSheet),
+  submitLastSheet: (simulation, actor, choose) =>
+    saveAndSubmitSheet(simulation, actor, choose, selectLastSheet),
+  resubmitSheet: (simulation, actor, choose) =>
+    saveAndSubmitSheet(simulation, actor, choose, selectSentBackSheet),
   deleteSheet,
   reviewSheet,
   handleRefusedItem,
