@@ -1,16 +1,16 @@
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler, Platform } from "react-native";
 
-/** Handles Android's back button while the component is mounted. The most recently mounted handler wins. */
-export const useHardwareBack = (onBack: () => void): void => {
+/** Handles Android's back button while the component is mounted and `isEnabled`. The latest such handler wins. */
+export const useHardwareBack = (onBack: () => void, isEnabled = true): void => {
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (Platform.OS !== "android") return;
+    if (!isEnabled || Platform.OS !== "android") return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 };

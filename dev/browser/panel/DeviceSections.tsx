@@ -22,6 +22,8 @@ const PERMISSION_LABELS: Record<PermissionState, string> = {
 
 const MODE_LABELS: Record<MediaMode, string> = { normal: "Normal", slow: "Slow", refusing: "Refusing" };
 
+const STORAGE_LABELS = { normal: "Normal", full: "Full", failing: "Failing" };
+
 const ACCURACY_LABELS: Record<string, string> = { 6: "6 m", 80: "80 m" };
 
 export const DeviceSections = ({ device }: { device: SimulatedDevice }): ReactElement => {
@@ -49,6 +51,12 @@ export const DeviceSections = ({ device }: { device: SimulatedDevice }): ReactEl
           value={controls.mediaMode}
           options={MODE_LABELS}
           onChange={(mediaMode) => setControls({ mediaMode })}
+        />
+        <SelectField
+          label="Device storage"
+          value={controls.storageMode}
+          options={STORAGE_LABELS}
+          onChange={(storageMode) => setControls({ storageMode })}
         />
       </section>
       <section>

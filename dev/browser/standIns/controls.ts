@@ -19,6 +19,8 @@ export interface DeviceControls extends Record<PermissionName, PermissionState> 
   mediaMode: MediaMode;
   /** Applies to Firebase requests. */
   serverMode: MediaMode;
+  /** `full` fails database writes, and `failing` fails reads too. */
+  storageMode: "normal" | "full" | "failing";
   /** Null uses the browser's languages. */
   languageTags: string[] | null;
 }
@@ -47,6 +49,7 @@ const DEFAULT_CONTROLS: DeviceControls = {
   hasFix: true,
   mediaMode: "normal",
   serverMode: "normal",
+  storageMode: "normal",
   languageTags: null,
 };
 

@@ -4,6 +4,8 @@ import { createId } from "@/src/adapters/expo/runtime";
 import { openSqliteDatabase } from "@/src/adapters/expo/sqliteDriver";
 import type { SqlDriver } from "@/src/types/storage";
 
+import { controlsStore } from "./controls";
+
 const STORAGE_KEY = "putlog.databases";
 
 /** In a browser, expo-sqlite has a fixed pool of six files, and journals need some of them. */
@@ -14,6 +16,18 @@ interface DatabaseEntry {
   /** In a browser, a path has at most 56 characters, which an account's `fileName` can exceed. */
   storedName: string;
 }
+
+const applyStorageMode = (driver: SqlDriver): SqlDriver => ({
+  ...driver,
+  query: async (sql, parameters) => {
+    const { storageMode } = controlsStore.getState();
+    if (storageMode === "failing" && /^\s*select/i.test(sql)) throw new Error("disk I/O error");
+    if (storageMode !== "normal" && /^\s*(insert|update|delete)/i.test(sql)) {
+      throw new Error("database or disk is full");
+    }
+    return driver.query(sql, parameters);
+  },
+});
 
 /** Keeps the databases of the most recently used accounts. An older account syncs again when it signs in. */
 export const openBrowserDatabase = async (fileName: string): Promise<SqlDriver> => {
@@ -26,5 +40,8 @@ export const openBrowserDatabase = async (fileName: string): Promise<SqlDriver> 
 
   for (const { storedName } of entries.splice(MAX_DATABASE_COUNT)) await deleteDatabaseAsync(storedName);
   localStorage.setItem(STORAGE_KEY, JSON.stringify(entries));
-  return openSqliteDatabase(entry.storedName);
+  const driver = await openSqliteDatabase(entry.storedName);
+  // Without shared memory, WAL needs an exclusive lock. The rollback journal makes a save take about 500 ms.
+  await driver.executeScript("PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL;");
+  return applyStorageMode(driver);
 };
