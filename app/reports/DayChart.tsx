@@ -85,7 +85,6 @@ const getStyles = createStyleFactory(({ colors, spacing }) => ({
     flexShrink: 1,
     flexDirection: "row",
     flexWrap: "wrap",
-    justifyContent: "flex-end",
     columnGap: spacing.sm,
   },
   legendItem: { flexDirection: "row", alignItems: "center", gap: spacing.xs },

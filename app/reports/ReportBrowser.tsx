@@ -20,6 +20,7 @@ type ReportChoices = Omit<ReportQuery, "fromDate" | "toDate">;
 
 /** Below this width at normal text size, the job and date chips scroll instead of truncating. */
 const MIN_UNSCROLLED_WIDTH = 350;
+const CRAMPED_JOB_CHIP_WIDTH = 112;
 
 const INITIAL_CHOICES: ReportChoices = {
   kind: "dailyHours",
@@ -72,7 +73,7 @@ export const ReportBrowser = ({
 
   const filterChips = (
     <>
-      <View style={styles.jobChip}>
+      <View style={[styles.jobChip, isCramped && { maxWidth: CRAMPED_JOB_CHIP_WIDTH * fontScale }]}>
         <Chip
           isDropdown
           label={job?.name ?? t("job.all")}

@@ -104,5 +104,11 @@ export const ReportHeadline = ({
 
 const getStyles = createStyleFactory(({ colors, spacing }) => ({
   figures: { gap: spacing.md, padding: spacing.lg, borderBottomWidth: 1, borderBottomColor: colors.divider },
-  total: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: spacing.md },
+  total: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
 }));
