@@ -26,7 +26,7 @@ const InspectionForm = ({ draft }: { draft: InspectionDraft }): ReactElement => 
   const [store] = useState(() => createFormStore(account, draft));
   const [tracker] = useState(() => createLocationTracker(dependencies));
   const [step, setStep] = useState<"checklist" | "sign">("checklist");
-  const discardDraft = useFormExit(store);
+  const { discardDraft, restartDraft } = useFormExit(store);
 
   // A first fix can take a minute, so the search runs while the checklist is answered.
   useEffect(() => tracker.start(), [tracker]);
@@ -36,6 +36,7 @@ const InspectionForm = ({ draft }: { draft: InspectionDraft }): ReactElement => 
       store={store}
       onClose={() => navigation.goBack()}
       onDiscard={discardDraft}
+      onRestart={restartDraft}
       onComplete={() => setStep("sign")}
     />
   ) : (

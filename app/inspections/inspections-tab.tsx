@@ -6,6 +6,7 @@ import { RefreshControl, ScrollView, StyleSheet } from "react-native";
 import type { TabScreenProps } from "@/app/navigation/routes";
 import { TabScreen } from "@/app/navigation/TabScreen";
 import { useTabBarInset } from "@/app/navigation/useTabBarInset";
+import { NoSitesState } from "@/app/tags/NoSitesState";
 import { useSelectedSite } from "@/app/tags/useSelectedSite";
 import { Chip, ChipRow } from "@/src/components/Chip";
 import { EmptyState } from "@/src/components/EmptyState";
@@ -53,9 +54,7 @@ export const InspectionsTab = ({ navigation }: TabScreenProps<"Inspections">): R
     }
     if (isLoading) return <SkeletonRows />;
     if (error) return <ErrorState error={error} onRetry={refetch} />;
-    return (
-      <EmptyState icon="business-outline" title={t("map:noSites.title")} message={t("map:noSites.message")} />
-    );
+    return <NoSitesState />;
   };
 
   const detail = selectedId ? (

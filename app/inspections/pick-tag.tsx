@@ -2,13 +2,14 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { filterPins, type TagFilter } from "@/app/map/tagFilters";
-import { TagList } from "@/app/map/TagList";
 import type { RootScreenProps } from "@/app/navigation/routes";
+import { NoSitesState } from "@/app/tags/NoSitesState";
+import { TagFilterChips } from "@/app/tags/TagFilterChips";
+import { filterPins, type TagFilter } from "@/app/tags/tagFilters";
+import { TagList } from "@/app/tags/TagList";
 import { TagPickerMap } from "@/app/tags/TagPickerMap";
 import { useStartInspection } from "@/app/tags/useStartInspection";
 import { useTagPins } from "@/app/tags/useTagQueries";
-import { Chip, ChipRow } from "@/src/components/Chip";
 import { EmptyState } from "@/src/components/EmptyState";
 import { IconButton } from "@/src/components/IconButton";
 import { QueryBoundary } from "@/src/components/QueryBoundary";
@@ -47,7 +48,7 @@ const TagPicker = ({ site, onBack, onScan }: TagPickerProps): ReactElement => {
   const header = (
     <>
       <ScreenHeader
-        title={t("pickTag")}
+        title={t("pickTitle")}
         subtitle={site.name}
         onBack={onBack}
         trailing={
@@ -59,17 +60,7 @@ const TagPicker = ({ site, onBack, onScan }: TagPickerProps): ReactElement => {
         }
       />
       {!isMapShown && <SearchField label={t("map:search")} value={search} onChangeText={setSearch} />}
-      <ChipRow>
-        {FILTERS.map((name) => (
-          <Chip
-            key={name}
-            label={t(`map:filters.${name}`)}
-            count={pinsQuery.data && filterPins(pinsQuery.data, name).length}
-            isSelected={name === filter}
-            onPress={() => setFilter(name)}
-          />
-        ))}
-      </ChipRow>
+      <TagFilterChips pins={pinsQuery.data} filters={FILTERS} filter={filter} onChange={setFilter} />
     </>
   );
 
@@ -103,23 +94,15 @@ const TagPicker = ({ site, onBack, onScan }: TagPickerProps): ReactElement => {
 };
 
 export const PickTagScreen = ({ navigation }: RootScreenProps<"PickTag">): ReactElement => {
-  const { t } = useTranslation(["inspections", "map"]);
+  const { t } = useTranslation("inspections");
   const query = useLocalQuery(getSiteSelection);
   const site = query.data?.site;
   if (site) {
     return <TagPicker site={site} onBack={navigation.goBack} onScan={() => navigation.replace("ScanTag")} />;
   }
   return (
-    <Screen header={<ScreenHeader title={t("pickTag")} onBack={navigation.goBack} />}>
-      <QueryBoundary query={query}>
-        {() => (
-          <EmptyState
-            icon="business-outline"
-            title={t("map:noSites.title")}
-            message={t("map:noSites.message")}
-          />
-        )}
-      </QueryBoundary>
+    <Screen header={<ScreenHeader title={t("pickTitle")} onBack={navigation.goBack} />}>
+      <QueryBoundary query={query}>{() => <NoSitesState />}</QueryBoundary>
     </Screen>
   );
 };

@@ -65,7 +65,7 @@ export const ScanTagScreen = ({ navigation }: RootScreenProps<"ScanTag">): React
     <Screen
       isScrollable={Boolean(problem)}
       isFullWidth={!problem}
-      header={<ScreenHeader title={t("scanTag")} onClose={navigation.goBack} trailing={torchButton} />}
+      header={<ScreenHeader title={t("scan.title")} onClose={navigation.goBack} trailing={torchButton} />}
       footer={
         <Button
           variant={problem ? "primary" : "tonal"}

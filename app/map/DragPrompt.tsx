@@ -10,6 +10,7 @@ import { Notice } from "@/src/components/Notice";
 import { Row } from "@/src/components/Row";
 import type { Site } from "@/src/domain/company";
 import { isInsideBounds } from "@/src/domain/siteBounds";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import type { MapPin } from "@/src/types/map";
 
@@ -28,17 +29,15 @@ export const DragPrompt = ({ site, pin, drag, onUseCrosshair }: DragPromptProps)
   const { formatNumber } = useFormatters();
   const { number } = pin;
   const distance = drag.distanceM === null ? null : formatNumber(Math.round(drag.distanceM));
+  const title = t(distance === null ? "move.title" : "move.confirmTitle", { number });
+  const message = distance === null ? t("move.dragHint") : t("move.confirmMessage", { distance });
+  useAnnouncement(`${title} ${message}`);
 
   return (
     <Card>
-      <ListRow
-        isPadded={false}
-        leading={<IconSquare icon="move" />}
-        title={distance === null ? t("move.title", { number }) : t("move.confirmTitle", { number })}
-        subtitle={distance === null ? t("move.dragHint") : t("move.confirmMessage", { distance })}
-      />
+      <ListRow isPadded={false} leading={<IconSquare icon="move" />} title={title} subtitle={message} />
       {!isInsideBounds(pin, site.bounds) && <Notice tone="warning" message={t("picker.outside")} />}
-      <Row>
+      <Row isWrapping>
         <Button
           variant="outline"
           size="compact"
@@ -62,4 +61,4 @@ export const DragPrompt = ({ site, pin, drag, onUseCrosshair }: DragPromptProps)
   );
 };
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

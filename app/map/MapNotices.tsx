@@ -3,37 +3,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useIsConnected } from "@/app/tags/useIsConnected";
-import { useTagPins } from "@/app/tags/useTagQueries";
+import { canEditTags } from "@/app/tags/tagPermissions";
+import type { useTagPins } from "@/app/tags/useTagQueries";
 import { Button } from "@/src/components/Button";
 import { Notice } from "@/src/components/Notice";
-import { Pill } from "@/src/components/Pill";
 import { Row } from "@/src/components/Row";
-import { MINUTE_MS } from "@/src/domain/dates";
-import { useSyncState } from "@/src/hooks/useAccount";
-import { useFormatters } from "@/src/hooks/useFormatters";
-import { useNow } from "@/src/hooks/useNow";
 import { useProfile } from "@/src/hooks/useProfile";
-
-import { canEditTags } from "./tagPermissions";
-
-/** Offline, says how old the pins' statuses are. */
-export const SyncAgePill = (): ReactElement | null => {
-  const { t } = useTranslation("map");
-  const { formatAge } = useFormatters();
-  const now = useNow(MINUTE_MS);
-  const isConnected = useIsConnected();
-  const lastPullAt = useSyncState((state) => state.lastPullAt);
-  if (isConnected || lastPullAt === null) return null;
-  return (
-    <Pill
-      icon="time"
-      tone="warning"
-      label={t("asOf", { age: formatAge(lastPullAt, now) })}
-      style={styles.pill}
-    />
-  );
-};
 
 interface MapNoticesProps {
   siteId: string;
@@ -46,7 +21,6 @@ export const MapNotices = ({ siteId, pinsQuery, isSiteMapMissing }: MapNoticesPr
   const { t } = useTranslation(["map", "common"]);
   const navigation = useNavigation();
   const { user } = useProfile();
-  const isPulling = useSyncState((state) => state.isPulling && state.lastPullAt === null);
   const isEmpty = pinsQuery.data?.length === 0;
 
   return (
@@ -58,8 +32,7 @@ export const MapNotices = ({ siteId, pinsQuery, isSiteMapMissing }: MapNoticesPr
           action={{ label: t("common:actions.retry"), onPress: () => pinsQuery.refetch() }}
         />
       )}
-      {isEmpty && isPulling && <Notice tone="info" icon="cloud-download" message={t("downloadingTags")} />}
-      {isEmpty && !isPulling && (
+      {isEmpty && (
         <Notice
           tone="info"
           title={t("noTags.title")}
@@ -82,6 +55,5 @@ export const MapNotices = ({ siteId, pinsQuery, isSiteMapMissing }: MapNoticesPr
 };
 
 const styles = StyleSheet.create({
-  pill: { pointerEvents: "none" },
   buttonRow: { pointerEvents: "box-none" },
 });

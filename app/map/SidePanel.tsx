@@ -4,22 +4,28 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTabBarInset } from "@/app/navigation/useTabBarInset";
 import { SyncBanner } from "@/app/unsent/SyncBanner";
-import type { Site } from "@/src/domain/company";
 import { spacing } from "@/src/theme/scales";
 import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
 
-import { TagPanel } from "./TagPanel";
+import type { TagFormRequest } from "./forms/TagChangeForm";
+import { TagPanel } from "./panel/TagPanel";
 
 interface SidePanelProps {
-  site: Site;
   tagId: string | null;
+  onOpenForm: (request: TagFormRequest) => void;
   onCloseTag: () => void;
   siteBar: ReactNode;
   browser: ReactNode;
 }
 
 /** The wide layout's column beside the map. The list stays mounted behind a tag, so it keeps its scroll position. */
-export const SidePanel = ({ site, tagId, onCloseTag, siteBar, browser }: SidePanelProps): ReactElement => {
+export const SidePanel = ({
+  tagId,
+  onOpenForm,
+  onCloseTag,
+  siteBar,
+  browser,
+}: SidePanelProps): ReactElement => {
   const styles = useStyles(getStyles);
   const insets = useSafeAreaInsets();
   const paddingBottom = useTabBarInset();
@@ -40,7 +46,7 @@ export const SidePanel = ({ site, tagId, onCloseTag, siteBar, browser }: SidePan
             <View style={styles.banner}>
               <SyncBanner />
             </View>
-            <TagPanel tagId={tagId} site={site} source="map" onClose={onCloseTag} />
+            <TagPanel tagId={tagId} source="map" onOpenForm={onOpenForm} onClose={onCloseTag} />
           </ScrollView>
         )}
       </View>

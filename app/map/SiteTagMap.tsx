@@ -7,9 +7,12 @@ import type { TabScreenProps } from "@/app/navigation/routes";
 import { useTabBarInset } from "@/app/navigation/useTabBarInset";
 import { CreateTagForm } from "@/app/tags/CreateTagForm";
 import { MapButtons } from "@/app/tags/MapButtons";
+import type { TagFilter } from "@/app/tags/tagFilters";
+import { canEditTags } from "@/app/tags/tagPermissions";
 import { useIsConnected } from "@/app/tags/useIsConnected";
 import { useSiteLayers } from "@/app/tags/useSiteLayers";
 import type { Site } from "@/src/domain/company";
+import { useHardwareBack } from "@/src/hooks/useHardwareBack";
 import { useProfile } from "@/src/hooks/useProfile";
 import { useDependencies } from "@/src/hooks/useRuntime";
 import type { TagSummary } from "@/src/services/tags";
@@ -19,15 +22,13 @@ import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
 import type { MapPin } from "@/src/types/map";
 
 import { DragPrompt } from "./DragPrompt";
-import { HardwareBackHandler } from "./HardwareBackHandler";
+import { TagChangeForm } from "./forms/TagChangeForm";
 import { MapNotices } from "./MapNotices";
-import { MoveTagPicker } from "./MoveTagPicker";
+import { getMapPaddings, getSheetHeight, SITE_BAR_HEIGHT } from "./mapPadding";
+import { TagSheet } from "./panel/TagSheet";
 import { SidePanel } from "./SidePanel";
 import { SiteBar } from "./SiteBar";
 import { TagBrowser } from "./TagBrowser";
-import type { TagFilter } from "./tagFilters";
-import { canEditTags } from "./tagPermissions";
-import { getSheetHeight, TagSheet } from "./TagSheet";
 import { useMapController } from "./useMapController";
 
 interface SiteTagMapProps {
@@ -36,12 +37,6 @@ interface SiteTagMapProps {
   onSelect: (tagId: string | null) => void;
   onPickSite: () => void;
 }
-
-/** The search field and the filter chips, with their gaps. */
-const TOP_CONTROLS_HEIGHT = 2 * sizes.target + 2 * spacing.md;
-/** The sync banner and the age of the last sync, with their gaps. */
-const OFFLINE_NOTICES_HEIGHT = 84;
-const SITE_BAR_HEIGHT = sizes.target + spacing.sm;
 
 export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTagMapProps): ReactElement => {
   const styles = useStyles(getStyles);
@@ -58,18 +53,19 @@ export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTa
   const [searchText, setSearchText] = useState("");
   const [isListView, setIsListView] = useState(false);
   const [sheetContentHeight, setSheetContentHeight] = useState<number>();
-  const sheetHeight = getSheetHeight(useWindowDimensions().height, sheetContentHeight);
   const [bottomControlsHeight, setBottomControlsHeight] = useState(0);
 
-  const controlsBottom = insets.top + (isWideLayout ? spacing.lg : TOP_CONTROLS_HEIGHT);
-  const padding = {
-    top: controlsBottom + (isWideLayout || isConnected ? 0 : OFFLINE_NOTICES_HEIGHT),
-    bottom: tabBarInset + (isWideLayout ? 0 : SITE_BAR_HEIGHT),
-    left: spacing.md,
-    right: spacing.md,
-  };
-  const selectionPadding = isWideLayout ? padding : { ...padding, top: controlsBottom, bottom: sheetHeight };
-  const controller = useMapController({ site, filter, selectedTagId, onSelect, padding, selectionPadding });
+  const { height: windowHeight } = useWindowDimensions();
+  const sheetHeight = getSheetHeight(windowHeight, sheetContentHeight);
+  const paddings = getMapPaddings({
+    windowHeight,
+    topInset: insets.top,
+    tabBarInset,
+    sheetHeight,
+    isWideLayout,
+    isConnected,
+  });
+  const controller = useMapController({ site, filter, selectedTagId, onSelect, paddings });
   const { drag, openForm, setOpenForm, pinsQuery } = controller;
 
   const isMapCovered = !isWideLayout && (isListView || searchText.trim() !== "");
@@ -80,6 +76,7 @@ export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTa
 
   useEffect(() => {
     navigation.setOptions({ tabBarStyle: isSheetOpen ? { display: "none" } : undefined });
+    return () => navigation.setOptions({ tabBarStyle: undefined });
   }, [navigation, isSheetOpen]);
 
   const selectListedTag = ({ id }: TagSummary): void => {
@@ -93,7 +90,7 @@ export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTa
   };
   const switchToCrosshair = (pin: MapPin): void => {
     drag.cancelDrag();
-    setOpenForm({ kind: "move", pin });
+    setOpenForm({ kind: "move", tag: pin });
   };
   const handleCreated = (tagId: string): void => {
     closeForm();
@@ -101,6 +98,16 @@ export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTa
     setSearchText("");
     onSelect(tagId);
   };
+
+  const handleBack = (): void => {
+    if (drag.pin) drag.cancelDrag();
+    else if (openTagId !== null) closeTag();
+    else toggleList();
+  };
+  useHardwareBack(
+    handleBack,
+    isFocused && !openForm && (drag.pin !== null || openTagId !== null || isMapCovered),
+  );
 
   const mapButtons = <MapButtons onPickLayer={layers.pickLayer} onLocate={controller.requestLocation} />;
   const siteBar = (
@@ -128,11 +135,19 @@ export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTa
     />
   );
   const draggedPin = drag.pin;
+  // The side rail covers the left inset in the wide layout.
+  const sideInsets = { paddingLeft: isWideLayout ? 0 : insets.left, paddingRight: insets.right };
 
   return (
     <View style={styles.screen}>
       {isWideLayout && (
-        <SidePanel site={site} tagId={openTagId} onCloseTag={closeTag} siteBar={siteBar} browser={browser} />
+        <SidePanel
+          tagId={openTagId}
+          onOpenForm={setOpenForm}
+          onCloseTag={closeTag}
+          siteBar={siteBar}
+          browser={browser}
+        />
       )}
       <View style={styles.fill}>
         <View aria-hidden={isMapCovered} style={styles.fill}>
@@ -147,14 +162,15 @@ export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTa
           style={[
             StyleSheet.absoluteFill,
             isMapCovered ? styles.cover : touchStyles.passThrough,
-            { paddingTop: insets.top + spacing.xs, paddingBottom: padding.bottom },
+            { paddingTop: insets.top + spacing.xs, paddingBottom: tabBarInset + SITE_BAR_HEIGHT },
+            sideInsets,
           ]}
         >
           {isWideLayout ? <View style={styles.sideButtons}>{mapButtons}</View> : browser}
         </View>
         <View
           aria-hidden={isSheetOpen}
-          style={[styles.bottomControls, touchStyles.passThrough, { bottom: tabBarInset }]}
+          style={[styles.bottomControls, touchStyles.passThrough, sideInsets, { bottom: tabBarInset }]}
           onLayout={(event) => setBottomControlsHeight(event.nativeEvent.layout.height)}
         >
           {draggedPin ? (
@@ -178,13 +194,11 @@ export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTa
           )}
         </View>
       </View>
-      {isFocused && openTagId !== null && <HardwareBackHandler onBack={closeTag} />}
-      {isFocused && draggedPin && <HardwareBackHandler onBack={drag.cancelDrag} />}
       {isSheetOpen && (
         <TagSheet
           tagId={openTagId}
-          site={site}
           source="map"
+          onOpenForm={setOpenForm}
           onClose={closeTag}
           onHeightChange={setSheetContentHeight}
         />
@@ -199,8 +213,8 @@ export const SiteTagMap = ({ site, selectedTagId, onSelect, onPickSite }: SiteTa
           onCancel={closeForm}
         />
       )}
-      {openForm?.kind === "move" && (
-        <MoveTagPicker tag={openForm.pin} site={site} editor={controller.editor} onClose={closeForm} />
+      {openForm && openForm.kind !== "create" && (
+        <TagChangeForm request={openForm} site={site} source="map" onClose={closeForm} />
       )}
     </View>
   );

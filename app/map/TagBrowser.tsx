@@ -2,6 +2,9 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { TagFilterChips } from "@/app/tags/TagFilterChips";
+import type { TagFilter } from "@/app/tags/tagFilters";
+import { TagList } from "@/app/tags/TagList";
 import { SyncBanner } from "@/app/unsent/SyncBanner";
 import { Row } from "@/src/components/Row";
 import { SearchField } from "@/src/components/SearchField";
@@ -9,10 +12,7 @@ import type { TagSummary } from "@/src/services/tags";
 import { spacing } from "@/src/theme/scales";
 import type { MapPin } from "@/src/types/map";
 
-import { SyncAgePill } from "./MapNotices";
-import { TagFilterChips } from "./TagFilterChips";
-import type { TagFilter } from "./tagFilters";
-import { TagList } from "./TagList";
+import { SyncAgePill } from "./SyncAgePill";
 
 interface TagBrowserProps {
   siteId: string;

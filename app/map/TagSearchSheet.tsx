@@ -18,10 +18,12 @@ const MAX_ROW_COUNT = 30;
 interface TagSearchSheetProps {
   site: Site;
   onPick: (tag: TagSummary) => void;
+  /** Offered when no tag matches. `number` is the search text. */
+  onCreate: (number: string) => void;
   onClose: () => void;
 }
 
-const TagSearch = ({ site, onPick }: Omit<TagSearchSheetProps, "onClose">): ReactElement => {
+const TagSearch = ({ site, onPick, onCreate }: Omit<TagSearchSheetProps, "onClose">): ReactElement => {
   const { t } = useTranslation("map");
   const [search, setSearch] = useState("");
   const query = useTagList({ siteId: site.id, search: search.trim(), limit: MAX_ROW_COUNT + 1 });
@@ -34,7 +36,16 @@ const TagSearch = ({ site, onPick }: Omit<TagSearchSheetProps, "onClose">): Reac
         {(rows) => (
           <>
             {rows.length === 0 && (
-              <EmptyState icon="pricetag-outline" title={t(isSearching ? "noMatch.title" : "noTags.title")} />
+              <EmptyState
+                icon="pricetag-outline"
+                title={t(isSearching ? "noMatch.title" : "noTags.title")}
+                action={{
+                  label: t("newTag"),
+                  icon: "add",
+                  variant: "tonal",
+                  onPress: () => onCreate(search.trim()),
+                }}
+              />
             )}
             <RowGroup>
               {rows.slice(0, MAX_ROW_COUNT).map((tag) => (
@@ -53,11 +64,11 @@ const TagSearch = ({ site, onPick }: Omit<TagSearchSheetProps, "onClose">): Reac
   );
 };
 
-export const TagSearchSheet = ({ site, onPick, onClose }: TagSearchSheetProps): ReactElement => {
+export const TagSearchSheet = ({ onClose, ...searchProps }: TagSearchSheetProps): ReactElement => {
   const { t } = useTranslation("map");
   return (
-    <Sheet title={t("timesheet.pickTitle")} subtitle={site.name} isFullHeight onClose={onClose}>
-      <TagSearch site={site} onPick={onPick} />
+    <Sheet title={t("timesheet.pickTitle")} subtitle={searchProps.site.name} isFullHeight onClose={onClose}>
+      <TagSearch {...searchProps} />
     </Sheet>
   );
 };

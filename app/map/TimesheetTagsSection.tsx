@@ -2,22 +2,22 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
-import { TagRow } from "@/app/tags/TagRow";
-import { useTagDetail } from "@/app/tags/useTagQueries";
+import { CreateTagForm } from "@/app/tags/CreateTagForm";
+import { TagRowById } from "@/app/tags/TagRowById";
 import { AppText } from "@/src/components/AppText";
 import { Button } from "@/src/components/Button";
 import { RowGroup } from "@/src/components/GroupedRow";
-import { ListRow } from "@/src/components/ListRow";
 import { SectionHeader } from "@/src/components/SectionHeader";
 import { SheetPortal } from "@/src/components/SheetProvider";
 import type { TimesheetContent } from "@/src/domain/timesheet";
+import { useHardwareBack } from "@/src/hooks/useHardwareBack";
 import { useLocalQuery } from "@/src/hooks/useLocalQuery";
 import { getSite } from "@/src/services/selectedSite";
 import type { TagSummary } from "@/src/services/tags";
 
-import { HardwareBackHandler } from "./HardwareBackHandler";
+import { TagChangeForm, type TagFormRequest } from "./forms/TagChangeForm";
+import { TagSheet } from "./panel/TagSheet";
 import { TagSearchSheet } from "./TagSearchSheet";
-import { TagSheet } from "./TagSheet";
 
 type TouchedTag = TimesheetContent["touchedTags"][number];
 
@@ -27,18 +27,6 @@ interface TimesheetTagsSectionProps {
   /** Runs after each saved change, also for a tag that is already in `touchedTags`. */
   onTagTouched: (tag: TouchedTag) => void;
 }
-
-const TouchedTagRow = ({
-  touchedTag,
-  onPress,
-}: {
-  touchedTag: TouchedTag;
-  onPress: () => void;
-}): ReactElement => {
-  const { data: detail } = useTagDetail(touchedTag.tagId);
-  if (!detail) return <ListRow title={touchedTag.number} />;
-  return <TagRow tag={{ ...detail.tag, ...detail }} onPress={onPress} />;
-};
 
 /** Edits tags from a timesheet's Extras step. Each change is saved at once, apart from the sheet. */
 export const TimesheetTagsSection = ({
@@ -50,6 +38,20 @@ export const TimesheetTagsSection = ({
   const { data: site } = useLocalQuery(getSite, siteId);
   const [isSearching, setIsSearching] = useState(false);
   const [openTag, setOpenTag] = useState<TouchedTag | null>(null);
+  const [formRequest, setFormRequest] = useState<TagFormRequest | null>(null);
+  const [newTagNumber, setNewTagNumber] = useState<string | null>(null);
+  const closeTag = (): void => setOpenTag(null);
+  useHardwareBack(closeTag, openTag !== null);
+
+  const openCreateForm = (number: string): void => {
+    setIsSearching(false);
+    setNewTagNumber(number);
+  };
+
+  const handleCreated = (tagId: string, number: string): void => {
+    setNewTagNumber(null);
+    onTagTouched({ tagId, number });
+  };
 
   const handlePick = ({ id, number }: TagSummary): void => {
     Keyboard.dismiss();
@@ -65,7 +67,7 @@ export const TimesheetTagsSection = ({
       ) : (
         <RowGroup>
           {touchedTags.map((tag) => (
-            <TouchedTagRow key={tag.tagId} touchedTag={tag} onPress={() => setOpenTag(tag)} />
+            <TagRowById key={tag.tagId} {...tag} onPress={() => setOpenTag(tag)} />
           ))}
         </RowGroup>
       )}
@@ -78,19 +80,41 @@ export const TimesheetTagsSection = ({
         onPress={() => setIsSearching(true)}
       />
       {site && isSearching && (
-        <TagSearchSheet site={site} onPick={handlePick} onClose={() => setIsSearching(false)} />
+        <TagSearchSheet
+          site={site}
+          onPick={handlePick}
+          onCreate={openCreateForm}
+          onClose={() => setIsSearching(false)}
+        />
       )}
-      {site && openTag && (
+      {site && newTagNumber !== null && (
+        <CreateTagForm
+          site={site}
+          initialNumber={newTagNumber}
+          source="timesheet"
+          onCreated={handleCreated}
+          onCancel={() => setNewTagNumber(null)}
+        />
+      )}
+      {openTag && (
         <SheetPortal>
-          <HardwareBackHandler onBack={() => setOpenTag(null)} />
           <TagSheet
             tagId={openTag.tagId}
-            site={site}
             source="timesheet"
             onChanged={() => onTagTouched(openTag)}
-            onClose={() => setOpenTag(null)}
+            onOpenForm={setFormRequest}
+            onClose={closeTag}
           />
         </SheetPortal>
+      )}
+      {site && openTag && formRequest && (
+        <TagChangeForm
+          request={formRequest}
+          site={site}
+          source="timesheet"
+          onChanged={() => onTagTouched(openTag)}
+          onClose={() => setFormRequest(null)}
+        />
       )}
     </>
   );

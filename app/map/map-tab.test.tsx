@@ -17,12 +17,12 @@ import {
 import { APPROVER, FOREMAN, SUPERVISOR } from "@/tests/support/fixtures";
 import { renderApp } from "@/tests/support/renderApp";
 import { buildChecklistTemplate, buildTag, buildTagFailure, putTag } from "@/tests/support/scaffoldBuilders";
-import { listControlDefects } from "@/tests/support/screenAudit";
-import { buildLastTimesheet, openHoursGrid } from "@/tests/support/wizardFlows";
 import { chooseOption, enterText, openTab, pressButton } from "@/tests/support/screenActions";
+import { listControlDefects } from "@/tests/support/screenAudit";
 import { putSiteWithMap } from "@/tests/support/siteMapFixtures";
 import { createTestDevice } from "@/tests/support/testDevice";
 import { createTestServer, type TestServer } from "@/tests/support/testServer";
+import { buildLastTimesheet, openHoursGrid } from "@/tests/support/wizardFlows";
 
 const NEW_POINT = { lat: 29.706, lng: -95.004 };
 const ACTIVE_TAG = buildTag({ lat: 29.705, lng: -95.005, passAt: TEST_TIME });

@@ -4,8 +4,8 @@ import { StyleSheet } from "react-native";
 
 import type { TabScreenProps } from "@/app/navigation/routes";
 import { TabScreen } from "@/app/navigation/TabScreen";
+import { NoSitesState } from "@/app/tags/NoSitesState";
 import { useSelectedSite } from "@/app/tags/useSelectedSite";
-import { EmptyState } from "@/src/components/EmptyState";
 import { QueryBoundary } from "@/src/components/QueryBoundary";
 import { HOUR_MS } from "@/src/domain/dates";
 import { useLocalQueryWith } from "@/src/hooks/useLocalQuery";
@@ -16,7 +16,7 @@ import { spacing } from "@/src/theme/scales";
 import { SiteTagMap } from "./SiteTagMap";
 
 export const MapTab = ({ navigation, route }: TabScreenProps<"Map">): ReactElement => {
-  const { t } = useTranslation(["map", "common"]);
+  const { t } = useTranslation();
   const { site, isLoading, error, refetch, selectSite, pickSite } = useSelectedSite();
   // The selection is a route parameter, so another screen can open a tag on any of the user's sites.
   const tagId = route.params?.tagId ?? null;
@@ -30,9 +30,10 @@ export const MapTab = ({ navigation, route }: TabScreenProps<"Map">): ReactEleme
   const showSite = useEffectEvent((siteId: string): void => {
     if (siteId !== site?.id) selectSite(siteId);
   });
+  // Each navigation has new `params`, also one that asks for the same tag again.
   useEffect(() => {
     if (tagSiteId !== undefined) showSite(tagSiteId);
-  }, [tagId, tagSiteId]);
+  }, [route.params, tagSiteId]);
 
   if (site) {
     return (
@@ -47,12 +48,12 @@ export const MapTab = ({ navigation, route }: TabScreenProps<"Map">): ReactEleme
   }
 
   return (
-    <TabScreen title={t("common:tabs.Map")}>
+    <TabScreen title={t("tabs.Map")}>
       <QueryBoundary
         query={{ data: isLoading || error ? undefined : null, error, isError: Boolean(error), refetch }}
         skeletonStyle={styles.gutter}
       >
-        {() => <EmptyState icon="map-outline" title={t("noSites.title")} message={t("noSites.message")} />}
+        {() => <NoSitesState />}
       </QueryBoundary>
     </TabScreen>
   );

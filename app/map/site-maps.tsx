@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { RootScreenProps } from "@/app/navigation/routes";
-import { EmptyState } from "@/src/components/EmptyState";
+import { NoSitesState } from "@/app/tags/NoSitesState";
 import { Notice } from "@/src/components/Notice";
 import { QueryBoundary } from "@/src/components/QueryBoundary";
 import { Screen } from "@/src/components/Screen";
@@ -32,7 +32,7 @@ export const SiteMapsScreen = ({ navigation }: RootScreenProps<"SiteMaps">): Rea
       <QueryBoundary query={query}>
         {(siteMaps) =>
           siteMaps.length === 0 ? (
-            <EmptyState icon="map-outline" title={t("noSites.title")} message={t("noSites.message")} />
+            <NoSitesState />
           ) : (
             siteMaps.map((siteMap) => <SiteMapCard key={siteMap.site.id} siteMap={siteMap} />)
           )

@@ -3,6 +3,8 @@ import { type ReactNode, useMemo, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { createPointTarget, TAG_ZOOM } from "@/app/tags/cameraTargets";
+import { filterPins, type TagFilter } from "@/app/tags/tagFilters";
+import { getMoveRefusal } from "@/app/tags/tagPermissions";
 import { usePinChooser } from "@/app/tags/usePinChooser";
 import { useSiteCamera } from "@/app/tags/useSiteCamera";
 import { useTagPins } from "@/app/tags/useTagQueries";
@@ -15,16 +17,16 @@ import { getSiteWorkRefusal } from "@/src/domain/tagValidation";
 import { useProfile } from "@/src/hooks/useProfile";
 import { useReasonText } from "@/src/hooks/useReasonText";
 import { useDependencies } from "@/src/hooks/useRuntime";
-import type { MapPadding, MapPin, MapViewProps } from "@/src/types/map";
+import type { MapPin, MapViewProps } from "@/src/types/map";
 
-import { filterPins, type TagFilter } from "./tagFilters";
-import { getMoveRefusal } from "./tagPermissions";
+import type { TagFormRequest } from "./forms/TagChangeForm";
+import type { MapPaddings } from "./mapPadding";
 import { type PinDrag, usePinDrag } from "./usePinDrag";
-import { type TagEditor, useTagEditor } from "./useTagEditor";
+import { useTagEditor } from "./useTagEditor";
 
-type OpenForm = { kind: "create"; point?: Coordinates } | { kind: "move"; pin: MapPin } | null;
+type OpenForm = TagFormRequest | { kind: "create"; point?: Coordinates } | null;
 
-export interface MapController {
+interface MapController {
   pinsQuery: ReturnType<typeof useTagPins>;
   viewProps: Pick<
     MapViewProps,
@@ -39,7 +41,6 @@ export interface MapController {
   >;
   chooserSheet: ReactNode;
   drag: PinDrag;
-  editor: TagEditor;
   openForm: OpenForm;
   setOpenForm: (form: OpenForm) => void;
   requestLocation: () => void;
@@ -50,9 +51,7 @@ interface MapControllerOptions {
   filter: TagFilter;
   selectedTagId: string | null;
   onSelect: (tagId: string | null) => void;
-  /** The parts of the map that controls cover, without and with the tag sheet. */
-  padding: MapPadding;
-  selectionPadding: MapPadding;
+  paddings: MapPaddings;
 }
 
 const NO_PINS: MapPin[] = [];
@@ -63,8 +62,7 @@ export const useMapController = ({
   filter,
   selectedTagId,
   onSelect,
-  padding,
-  selectionPadding,
+  paddings,
 }: MapControllerOptions): MapController => {
   const { system } = useDependencies();
   const { user } = useProfile();
@@ -75,11 +73,13 @@ export const useMapController = ({
 
   const pinsQuery = useTagPins(site.id);
   const [openForm, setOpenForm] = useState<OpenForm>(null);
-  const [cameraTarget, setCameraTarget] = useSiteCamera(site, padding);
+  const [cameraTarget, setCameraTarget] = useSiteCamera(site, paddings.overview);
   const [touchedPinId, setTouchedPinId] = useState<string | null>(null);
   const [appliedFocusKey, setAppliedFocusKey] = useState<string | null>(null);
   const { position, requestLocation } = useUserLocation(useIsFocused(), (point) =>
-    setCameraTarget(createPointTarget(point, selectedTagId ? selectionPadding : padding, TAG_ZOOM)),
+    setCameraTarget(
+      createPointTarget(point, selectedTagId ? paddings.selection : paddings.overview, TAG_ZOOM),
+    ),
   );
 
   const allPins = pinsQuery.data ?? NO_PINS;
@@ -89,12 +89,12 @@ export const useMapController = ({
 
   // The camera follows the selected pin when it loads or moves, and when the sheet's height changes.
   const focusKey =
-    selectedPin && `${selectedPin.id} ${formatCoordinates(selectedPin)} ${selectionPadding.bottom}`;
+    selectedPin && `${selectedPin.id} ${formatCoordinates(selectedPin)} ${paddings.selection.bottom}`;
   if (focusKey !== appliedFocusKey) {
     setAppliedFocusKey(focusKey);
     // A pin that the user touched is already at a zoom level of their choice.
     const zoom = selectedPin?.id === touchedPinId ? undefined : TAG_ZOOM;
-    if (selectedPin) setCameraTarget(createPointTarget(selectedPin, selectionPadding, zoom));
+    if (selectedPin) setCameraTarget(createPointTarget(selectedPin, paddings.selection, zoom));
     else setTouchedPinId(null);
   }
 
@@ -131,7 +131,7 @@ export const useMapController = ({
     if (!pin) return;
     system.playHaptic("selection");
     // The drag prompt would cover a pin near the bottom edge.
-    setCameraTarget(createPointTarget(pin, selectionPadding));
+    setCameraTarget(createPointTarget(pin, paddings.drag));
     drag.startDrag(pin);
   };
 
@@ -149,7 +149,6 @@ export const useMapController = ({
     },
     chooserSheet,
     drag,
-    editor,
     openForm,
     setOpenForm,
     requestLocation,

@@ -1,14 +1,11 @@
-import { useQuery } from "@tanstack/react-query";
-import { type ReactElement, useEffect, useEffectEvent } from "react";
+import type { ReactElement } from "react";
 import { useForm, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/src/components/Button";
 import { useToast } from "@/src/components/useToast";
 import type { Site } from "@/src/domain/company";
-import { isFixFresh, MAX_ACCURACY_M } from "@/src/domain/location";
 import { ReasonError } from "@/src/domain/reason";
-import { isInsideBounds } from "@/src/domain/siteBounds";
 import type { Coordinates, TagSource } from "@/src/domain/tag";
 import { normalizeTagNumber } from "@/src/domain/tagNumber";
 import { getTagNumberRefusal } from "@/src/domain/tagValidation";
@@ -20,6 +17,7 @@ import { addTag } from "@/src/services/tagCommands";
 import { FormSheet } from "./FormSheet";
 import { FormTextField } from "./FormTextField";
 import { TagFormFields, type TagFormValues } from "./TagFormFields";
+import { useFixOnSite } from "./useFixOnSite";
 
 interface CreateTagFormProps {
   site: Site;
@@ -27,33 +25,9 @@ interface CreateTagFormProps {
   /** Without it, the first accurate GPS fix on the site fills in the location. */
   initialPoint?: Coordinates;
   source: TagSource;
-  onCreated: (tagId: string) => void;
+  onCreated: (tagId: string, number: string) => void;
   onCancel: () => void;
 }
-
-/** Reports accurate fixes inside the site while `isEnabled`. It never prompts for permission. */
-const useFixOnSite = (site: Site, isEnabled: boolean, onFix: (point: Coordinates) => void): void => {
-  const { locationService, clock, logger } = useDependencies();
-  const { data: permission } = useQuery({
-    queryKey: ["locationPermission"],
-    queryFn: () => locationService.getPermission(),
-    gcTime: 0,
-  });
-  const handleFix = useEffectEvent(onFix);
-
-  useEffect(() => {
-    if (!isEnabled || permission !== "granted") return;
-    return locationService.watchLocation(
-      (fix) => {
-        const isAccurate = fix.accuracyM !== null && fix.accuracyM <= MAX_ACCURACY_M;
-        if (isAccurate && isFixFresh(fix, clock.getTime()) && isInsideBounds(fix, site.bounds)) {
-          handleFix({ lat: fix.lat, lng: fix.lng });
-        }
-      },
-      (error) => logger.reportError("No location fix is available for the new tag", error),
-    );
-  }, [isEnabled, permission, site.bounds, locationService, clock, logger]);
-};
 
 /** A sheet that is open while it is mounted. */
 export const CreateTagForm = ({
@@ -97,8 +71,9 @@ export const CreateTagForm = ({
       .catch(handleError);
     if (!tagId) return;
     system.playHaptic("success");
-    toast.showSuccess(t("form.created", { number: normalizeTagNumber(fields.number) }));
-    onCreated(tagId);
+    const number = normalizeTagNumber(fields.number);
+    toast.showSuccess(t("form.created", { number }));
+    onCreated(tagId, number);
   });
 
   return (

@@ -3,12 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/src/components/Button";
 import { RowGroup } from "@/src/components/GroupedRow";
-import { ListRow } from "@/src/components/ListRow";
 import { Sheet } from "@/src/components/Sheet";
 import { TAG_STATE_PRIORITIES } from "@/src/domain/tag";
 import type { MapPin } from "@/src/types/map";
 
-import { TagStatusPill } from "./TagStatusPill";
+import { TagRowById } from "./TagRowById";
 
 /** A zoomed-out map can have hundreds of pins under one finger. */
 const PAGE_SIZE = 20;
@@ -24,7 +23,7 @@ const comparePins = (left: MapPin, right: MapPin): number =>
   (left.number < right.number ? -1 : 1);
 
 export const PinChooserSheet = ({ pins, onChoose }: PinChooserSheetProps): ReactElement => {
-  const { t } = useTranslation(["map", "common"]);
+  const { t } = useTranslation("map");
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const listedPins = [...pins].sort(comparePins).slice(0, rowCount);
 
@@ -32,13 +31,7 @@ export const PinChooserSheet = ({ pins, onChoose }: PinChooserSheetProps): React
     <Sheet title={t("overlap", { count: pins.length })} onClose={() => onChoose()}>
       <RowGroup>
         {listedPins.map((pin) => (
-          <ListRow
-            key={pin.id}
-            title={pin.number}
-            trailing={<TagStatusPill state={pin.state} />}
-            accessibilityLabel={`${pin.number}, ${t(`common:status.${pin.state}`)}`}
-            onPress={() => onChoose(pin)}
-          />
+          <TagRowById key={pin.id} tagId={pin.id} number={pin.number} onPress={() => onChoose(pin)} />
         ))}
       </RowGroup>
       {pins.length > rowCount && (

@@ -4,7 +4,7 @@ import { useToast } from "@/src/components/useToast";
 import { useCommand } from "@/src/hooks/useCommand";
 import { startInspection } from "@/src/services/inspectionDrafts";
 
-/** Resolves to true once the form is open, and to false after it has shown why the inspection cannot start. */
+/** Resolves to true once the form is open, and to false if it did not open it. It shows any refusal itself. */
 type StartInspection = (tagId: string, options?: { replace?: boolean }) => Promise<boolean>;
 
 /** Opens the tag's draft if it has one. */
@@ -15,7 +15,8 @@ export const useStartInspection = (): StartInspection => {
 
   return async (tagId, options) => {
     const inspectionId = await startCommand.mutateAsync(tagId).catch(toast.showError);
-    if (!inspectionId) return false;
+    // After a double tap, the first call has already left this screen.
+    if (!inspectionId || !navigation.isFocused()) return false;
     if (options?.replace) navigation.dispatch(StackActions.replace("InspectionForm", { inspectionId }));
     else navigation.navigate("InspectionForm", { inspectionId });
     return true;

@@ -2,8 +2,8 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { canEditTags } from "@/app/map/tagPermissions";
 import { ShareInspectionButton } from "@/app/reports/ShareInspectionButton";
+import { canEditTags } from "@/app/tags/tagPermissions";
 import { useIsConnected } from "@/app/tags/useIsConnected";
 import { useStartInspection } from "@/app/tags/useStartInspection";
 import { Button } from "@/src/components/Button";
@@ -75,7 +75,7 @@ export const InspectionDetail = ({ inspectionId, onBack }: InspectionDetailProps
       isEmbedded={!onBack}
       header={
         <ScreenHeader
-          title={inspection ? t("inspectionOf", { number: inspection.tagNumber }) : t("inspection")}
+          title={inspection?.tagNumber ?? t("inspection")}
           subtitle={inspection && formatDateTime(inspection.submittedAt)}
           onBack={onBack}
           trailing={inspection && <ShareInspectionButton inspectionId={inspectionId} />}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Notice } from "@/src/components/Notice";
-import { MINUTE_MS } from "@/src/domain/dates";
+import { HOUR_MS, MINUTE_MS } from "@/src/domain/dates";
 import type { InspectionDraft } from "@/src/domain/inspectionDraft";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import { useNow } from "@/src/hooks/useNow";
@@ -12,9 +12,14 @@ import { spacing } from "@/src/theme/scales";
 import { FailureNotice } from "../FailureNotice";
 
 /** About one shift. */
-const OLD_DRAFT_AGE_MS = 8 * 60 * MINUTE_MS;
+const OLD_DRAFT_AGE_MS = 8 * HOUR_MS;
 
-export const ChecklistNotices = ({ draft }: { draft: InspectionDraft }): ReactElement => {
+interface ChecklistNoticesProps {
+  draft: InspectionDraft;
+  onRestart: () => void;
+}
+
+export const ChecklistNotices = ({ draft, onRestart }: ChecklistNoticesProps): ReactElement => {
   const { t } = useTranslation("inspections");
   const { formatRecentTime } = useFormatters();
   const now = useNow(MINUTE_MS);
@@ -26,6 +31,7 @@ export const ChecklistNotices = ({ draft }: { draft: InspectionDraft }): ReactEl
           icon="time"
           title={t("form.oldDraft.title", { time: formatRecentTime(draft.startedAt, now) })}
           message={t("form.oldDraft.message")}
+          action={{ label: t("form.oldDraft.restart"), onPress: onRestart }}
         />
       )}
       {draft.previousFailures.map((failure) => (

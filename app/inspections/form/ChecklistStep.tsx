@@ -1,13 +1,15 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
+import { AccessibilityInfo, Keyboard, StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { Button } from "@/src/components/Button";
 import { useConfirm } from "@/src/components/ConfirmProvider";
 import { Screen } from "@/src/components/Screen";
+import { getLocalizedText } from "@/src/domain/checklist";
 import { areAllItemsNotApplicable } from "@/src/domain/inspectionDraft";
+import { useLocale } from "@/src/hooks/useLocale";
 import { useDependencies } from "@/src/hooks/useRuntime";
 import { spacing } from "@/src/theme/scales";
 
@@ -24,6 +26,7 @@ interface ChecklistStepProps {
   store: FormStore;
   onClose: () => void;
   onDiscard: () => void;
+  onRestart: () => void;
   onComplete: () => void;
 }
 
@@ -32,10 +35,12 @@ export const ChecklistStep = ({
   store,
   onClose,
   onDiscard,
+  onRestart,
   onComplete,
 }: ChecklistStepProps): ReactElement => {
   const { t } = useTranslation(["inspections", "common"]);
   const { system } = useDependencies();
+  const locale = useLocale();
   const confirm = useConfirm();
   const isMotionReduced = useReducedMotion();
   const handleAnswer = useAnswerHandler(store);
@@ -48,10 +53,11 @@ export const ChecklistStep = ({
   useEffect(() => {
     const subscription = Keyboard.addListener("keyboardDidShow", () => {
       const index = focusedRowIndexRef.current;
-      if (index !== null) void listRef.current?.scrollToIndex({ index, viewPosition: 1, animated: true });
+      if (index !== null)
+        void listRef.current?.scrollToIndex({ index, viewPosition: 1, animated: !isMotionReduced });
     });
     return () => subscription.remove();
-  }, []);
+  }, [isMotionReduced]);
 
   const handleNoteFocus = (itemIndex: number): void => {
     focusedRowIndexRef.current = findRowIndex(rows, itemIndex);
@@ -61,7 +67,10 @@ export const ChecklistStep = ({
     Keyboard.dismiss();
     const { items } = store.getState();
     const blankIndex = items.findIndex(({ answer }) => answer === null);
-    if (blankIndex >= 0) {
+    const blankItem = items[blankIndex];
+    if (blankItem) {
+      const itemText = getLocalizedText(blankItem.text, locale);
+      AccessibilityInfo.announceForAccessibility(`${t("form.needsAnswer")}: ${itemText}`);
       store.highlightBlanks();
       system.playHaptic("warning");
       const index = findRowIndex(rows, blankIndex);
@@ -103,7 +112,7 @@ export const ChecklistStep = ({
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
         renderItem={renderRow}
-        ListHeaderComponent={<ChecklistNotices draft={draft} />}
+        ListHeaderComponent={<ChecklistNotices draft={draft} onRestart={onRestart} />}
         ListFooterComponent={
           <Button variant="text" icon="trash-outline" label={t("form.discard.action")} onPress={onDiscard} />
         }

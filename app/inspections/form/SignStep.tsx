@@ -4,7 +4,6 @@ import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
-import { HardwareBackHandler } from "@/app/map/HardwareBackHandler";
 import { AppText } from "@/src/components/AppText";
 import { Button } from "@/src/components/Button";
 import { Screen } from "@/src/components/Screen";
@@ -12,6 +11,7 @@ import { SectionHeader } from "@/src/components/SectionHeader";
 import { useToast } from "@/src/components/useToast";
 import { getInspectionResult } from "@/src/domain/inspection";
 import { useAccount } from "@/src/hooks/useAccount";
+import { useHardwareBack } from "@/src/hooks/useHardwareBack";
 import { useLocale } from "@/src/hooks/useLocale";
 import { saveDraftDetails, submitInspection } from "@/src/services/inspectionDrafts";
 
@@ -54,7 +54,7 @@ export const SignStep = ({ store, tracker, onBack, onSubmitted }: SignStepProps)
   // A second tap can arrive before the render that disables the button.
   const isSubmittingRef = useRef(false);
   const isFailed = getInspectionResult(items) === "fail";
-  const isFocused = useIsFocused();
+  useHardwareBack(onBack, useIsFocused());
 
   const submission = useMutation({
     mutationFn: async () => {
@@ -102,7 +102,6 @@ export const SignStep = ({ store, tracker, onBack, onSubmitted }: SignStepProps)
         </>
       }
     >
-      {isFocused && <HardwareBackHandler onBack={onBack} />}
       <ResultSummary title={t(isFailed ? "sign.willFail" : "sign.willPass")} items={items} />
       <SectionHeader title={t("location.title")} />
       <LocationCard store={store} choice={choice} onRetry={tracker.retry} />

@@ -1,6 +1,6 @@
+import type { PermissionState } from "@/src/types/common";
 import { createFakeDevice } from "@/tests/support/fakeDevice";
 import { createFakeLocationService } from "@/tests/support/fakeSensors";
-import type { PermissionState } from "@/src/types/common";
 
 import { createLocationTracker } from "./locationTracker";
 

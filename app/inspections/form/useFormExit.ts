@@ -3,6 +3,7 @@ import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
+import { useStartInspection } from "@/app/tags/useStartInspection";
 import { useConfirm } from "@/src/components/ConfirmProvider";
 import { useToast } from "@/src/components/useToast";
 import { useAccount } from "@/src/hooks/useAccount";
@@ -10,13 +11,20 @@ import { deleteInspectionDraft } from "@/src/services/inspectionDrafts";
 
 import { type FormStore, hasInput } from "./formStore";
 
-/** Guards every way out of the form, and returns the action that discards the draft. */
-export const useFormExit = (store: FormStore): (() => Promise<void>) => {
+interface FormExit {
+  discardDraft: () => Promise<void>;
+  /** Replaces the draft with a blank one for the same tag. */
+  restartDraft: () => Promise<void>;
+}
+
+/** Guards every way out of the form. */
+export const useFormExit = (store: FormStore): FormExit => {
   const { t } = useTranslation(["inspections", "common"]);
   const navigation = useNavigation();
   const account = useAccount();
   const confirm = useConfirm();
   const toast = useToast();
+  const startInspection = useStartInspection();
   const draft = useStore(store, (state) => state.draft);
   const hasUnsavedInput = useStore(store, ({ saveState }) => saveState === "failed");
   const isDiscardedRef = useRef(false);
@@ -47,7 +55,8 @@ export const useFormExit = (store: FormStore): (() => Promise<void>) => {
     [navigation, store, account, draft.id],
   );
 
-  return async () => {
+  /** Resolves to true once the user has confirmed and the draft is deleted. */
+  const deleteDraft = async (): Promise<boolean> => {
     const isConfirmed = await confirm({
       icon: "trash",
       title: t("form.discard.title"),
@@ -56,10 +65,24 @@ export const useFormExit = (store: FormStore): (() => Promise<void>) => {
       cancelLabel: t("common:actions.keepEditing"),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    await deleteInspectionDraft(account, draft.id).then(() => {
+    if (!isConfirmed) return false;
+    try {
+      await deleteInspectionDraft(account, draft.id);
       isDiscardedRef.current = true;
-      navigation.goBack();
-    }, toast.showError);
+    } catch (error) {
+      toast.showError(error);
+    }
+    return isDiscardedRef.current;
+  };
+
+  return {
+    discardDraft: async () => {
+      if (await deleteDraft()) navigation.goBack();
+    },
+    restartDraft: async () => {
+      if (!(await deleteDraft())) return;
+      const isStarted = await startInspection(draft.tagId, { replace: true });
+      if (!isStarted) navigation.goBack();
+    },
   };
 };

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/src/components/AppText";
 import { Notice } from "@/src/components/Notice";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { MEDIA_COLORS } from "@/src/theme/palette";
 import { radius, spacing } from "@/src/theme/scales";
 
@@ -20,6 +21,7 @@ const CORNER_ROTATIONS = ["0deg", "90deg", "180deg", "270deg"];
 export const ScanFrame = ({ hint, warning }: ScanFrameProps): ReactElement => {
   const { width, height } = useWindowDimensions();
   const size = Math.min(MAX_FRAME_SIZE, width * 0.66, height * 0.34);
+  useAnnouncement(warning?.title ?? null);
   return (
     <View style={styles.overlay}>
       <View style={[styles.window, { width: size, height: size }]}>

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { canEditTags } from "@/app/map/tagPermissions";
+import { canEditTags } from "@/app/tags/tagPermissions";
 import { useStartInspection } from "@/app/tags/useStartInspection";
 import { Button } from "@/src/components/Button";
 import { EmptyState } from "@/src/components/EmptyState";
@@ -49,7 +49,8 @@ export const SiteOverview = ({
   /** Opens the inspection that gave the tag its status, or the tag itself if none did. */
   const openCause = async (tagId: string): Promise<void> => {
     const tag = (await getTagDetail(account, { tagId, now }))?.tag;
-    const failure = tag?.openFailures[0];
+    const failure =
+      tag?.openFailures.find(({ inspectionId }) => inspectionId !== null) ?? tag?.openFailures[0];
     const inspectionId = failure ? failure.inspectionId : tag?.lastInspection?.id;
     if (inspectionId) onOpenInspection(inspectionId);
     else navigation.navigate("Home", { screen: "Map", params: { tagId } });

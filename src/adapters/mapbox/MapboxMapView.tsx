@@ -144,12 +144,15 @@ const MapboxMapView = ({
   const reportTouch = async (touch: TouchFeature, handler: MapViewProps["onPress"]): Promise<void> => {
     if (!handler) return;
     const { screenPointX: x, screenPointY: y } = touch.properties;
-    const result = await mapRef.current?.queryRenderedFeaturesInRect(
-      [y - HIT_SLOP, x - HIT_SLOP, y + HIT_SLOP, x + HIT_SLOP],
-      [],
-      [LAYER_IDS.pins, LAYER_IDS.selectionPin],
-    );
-    handler(convertToPoint(touch.geometry.coordinates), getPinIds(result?.features ?? []));
+    const result = await mapRef.current
+      ?.queryRenderedFeaturesInRect(
+        [y - HIT_SLOP, x - HIT_SLOP, y + HIT_SLOP, x + HIT_SLOP],
+        [],
+        [LAYER_IDS.pins, LAYER_IDS.selectionPin],
+      )
+      .catch(() => undefined);
+    // Without a result, a touch on a pin cannot be told from one on the map, so it is dropped.
+    if (result) handler(convertToPoint(touch.geometry.coordinates), getPinIds(result.features));
   };
 
   return (

@@ -3,6 +3,7 @@ export const inspections = {
   inspectionOf: "Inspection of {{number}}",
   scanTag: "Scan tag",
   pickTag: "Pick tag",
+  pickTitle: "Pick tag",
   inspectAgain: "Inspect again",
   followUp: "Follow-up",
   actionTaken: "Action taken",
@@ -41,6 +42,7 @@ export const inspections = {
     },
   },
   scan: {
+    title: "Scan tag",
     hint: "Point the camera at the tag's QR code",
     typeNumber: "Type the number",
     torchOn: "Turn the flashlight on",
@@ -94,7 +96,8 @@ export const inspections = {
     },
     oldDraft: {
       title: "Started {{time}}",
-      message: "A pass counts from when it was started. For a new shift, discard this one and start again.",
+      message: "A pass counts from when it was started. For a new shift, start again.",
+      restart: "Start again",
     },
     discard: {
       action: "Discard inspection",

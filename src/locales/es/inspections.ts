@@ -6,6 +6,7 @@ export const inspections: Translation<typeof source> = {
   inspectionOf: "Inspección de {{number}}",
   scanTag: "Escanear",
   pickTag: "Elegir",
+  pickTitle: "Elegir etiqueta",
   inspectAgain: "Inspeccionar de nuevo",
   followUp: "Seguimiento",
   actionTaken: "Medida tomada",
@@ -44,6 +45,7 @@ export const inspections: Translation<typeof source> = {
     },
   },
   scan: {
+    title: "Escanear etiqueta",
     hint: "Apunte la cámara al código QR de la etiqueta",
     typeNumber: "Escribir el número",
     torchOn: "Encender la linterna",
@@ -100,8 +102,8 @@ export const inspections: Translation<typeof source> = {
     },
     oldDraft: {
       title: "Iniciada: {{time}}",
-      message:
-        "Una inspección cuenta desde que se inició. Para un turno nuevo, descarte esta y empiece otra.",
+      message: "Una inspección cuenta desde que se inició. Para un turno nuevo, empiece otra.",
+      restart: "Empezar de nuevo",
     },
     discard: {
       action: "Descartar la inspección",

@@ -8,7 +8,6 @@ export const map: Translation<typeof source> = {
   showList: "Ver como lista",
   showMap: "Ver el mapa",
   newTag: "Nueva etiqueta",
-  downloadingTags: "Descargando las etiquetas de la obra…",
   asOf: "Etiquetas actualizadas {{age}}",
   pickSite: "Elija una obra",
   changeSite: "Obra: {{site}}. Cambiar de obra",

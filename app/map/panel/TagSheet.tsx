@@ -1,15 +1,18 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  BottomSheetFooter,
+  type BottomSheetFooterProps,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { type ReactElement, useRef, useState } from "react";
-import { type LayoutChangeEvent, useWindowDimensions } from "react-native";
+import { type LayoutChangeEvent, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { sizes, spacing } from "@/src/theme/scales";
 import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
 
+import { getSheetHeight } from "../mapPadding";
 import { TagPanel, type TagPanelProps } from "./TagPanel";
 
 interface TagSheetProps extends Omit<TagPanelProps, "onSummaryLayout" | "onShowHistory" | "summaryGap"> {
@@ -18,13 +21,6 @@ interface TagSheetProps extends Omit<TagPanelProps, "onSummaryLayout" | "onShowH
 }
 
 const HANDLE_HEIGHT = 25;
-/** The share of the screen that the collapsed sheet may cover. */
-const MAX_COLLAPSED_RATIO = 0.62;
-const ESTIMATED_CONTENT_HEIGHT = 400;
-
-/** The collapsed height for a given content height, which is an estimate until the content is measured. */
-export const getSheetHeight = (windowHeight: number, contentHeight = ESTIMATED_CONTENT_HEIGHT): number =>
-  Math.round(Math.min(contentHeight, windowHeight * MAX_COLLAPSED_RATIO));
 
 /** Opens with the tag's summary and expands to its history. Over the map, it leaves the map usable. */
 export const TagSheet = ({ onHeightChange, ...panelProps }: TagSheetProps): ReactElement => {
@@ -55,6 +51,13 @@ export const TagSheet = ({ onHeightChange, ...panelProps }: TagSheetProps): Reac
     />
   );
 
+  // A summary that is taller than the collapsed sheet would put buttons under the home indicator.
+  const renderFooter = (props: BottomSheetFooterProps): ReactElement => (
+    <BottomSheetFooter {...props}>
+      <View style={[styles.footer, { height: insets.bottom }]} />
+    </BottomSheetFooter>
+  );
+
   return (
     <BottomSheet
       ref={sheetRef}
@@ -67,6 +70,7 @@ export const TagSheet = ({ onHeightChange, ...panelProps }: TagSheetProps): Reac
       enableDynamicSizing={false}
       topInset={insets.top + spacing.sm}
       backdropComponent={isOverMap ? undefined : renderBackdrop}
+      footerComponent={renderFooter}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
       style={{ marginHorizontal: Math.max(0, (frame.width - sizes.readableWidth) / 2) }}
@@ -96,5 +100,6 @@ const getStyles = createStyleFactory(({ colors, radius, floatingShadow }) => ({
     backgroundColor: colors.surface,
     boxShadow: floatingShadow,
   },
+  footer: { backgroundColor: colors.surface },
   handle: { width: 40, height: 5, backgroundColor: colors.controlBorder },
 }));

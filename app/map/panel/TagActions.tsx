@@ -1,48 +1,43 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { canEditTags } from "@/app/tags/tagPermissions";
 import { useStartInspection } from "@/app/tags/useStartInspection";
 import { Button } from "@/src/components/Button";
 import { useConfirm } from "@/src/components/ConfirmProvider";
 import { Row } from "@/src/components/Row";
-import type { Site } from "@/src/domain/company";
 import { isSupervisor } from "@/src/domain/permissions";
 import type { Tag, TagSource } from "@/src/domain/tag";
 import { useProfile } from "@/src/hooks/useProfile";
 import type { IconName } from "@/src/theme/icons";
 
-import { EditTagForm } from "./EditTagForm";
-import { MarkFailedForm } from "./MarkFailedForm";
-import { MoveTagPicker } from "./MoveTagPicker";
-import { canEditTags } from "./tagPermissions";
-import { useTagEditor } from "./useTagEditor";
+import type { TagFormRequest } from "../forms/TagChangeForm";
+import { useTagEditor } from "../useTagEditor";
 
 interface TagActionsProps {
   tag: Tag;
-  site: Site;
   source: TagSource;
   onChanged?: () => void;
+  onOpenForm: (request: TagFormRequest) => void;
   onShowHistory?: () => void;
 }
 
-/** The buttons that the user's roles allow, and the forms that they open. */
+/** The buttons that the user's roles allow. */
 export const TagActions = ({
   tag,
-  site,
   source,
   onChanged,
+  onOpenForm,
   onShowHistory,
 }: TagActionsProps): ReactElement => {
   const { t } = useTranslation(["map", "common"]);
   const { user } = useProfile();
   const confirm = useConfirm();
-  const openInspection = useStartInspection();
+  const startInspection = useStartInspection();
   const editor = useTagEditor(source, onChanged);
-  const [openForm, setOpenForm] = useState<"edit" | "move" | "fail" | null>(null);
-  const closeForm = (): void => setOpenForm(null);
   const { number, isReleased } = tag;
-  const canEdit = canEditTags(user, site.id);
+  const canEdit = canEditTags(user, tag.siteId);
   const canManage = canEdit && isSupervisor(user);
   const releaseKey = isReleased ? "restore" : "release";
 
@@ -72,11 +67,14 @@ export const TagActions = ({
   return (
     <>
       {canEdit && !isReleased && source === "map" && (
-        <Button label={t("startInspection")} onPress={() => openInspection(tag.id)} />
+        <Button label={t("startInspection")} onPress={() => startInspection(tag.id)} />
       )}
       <Row isWrapping>
-        {canEdit && renderAction("create-outline", t("common:actions.edit"), () => setOpenForm("edit"))}
-        {canManage && !isReleased && renderAction("move", t("move.action"), () => setOpenForm("move"))}
+        {canEdit &&
+          renderAction("create-outline", t("common:actions.edit"), () => onOpenForm({ kind: "edit", tag }))}
+        {canManage &&
+          !isReleased &&
+          renderAction("move", t("move.action"), () => onOpenForm({ kind: "move", tag }))}
         {canManage &&
           renderAction(
             isReleased ? "arrow-undo-outline" : "archive-outline",
@@ -85,21 +83,9 @@ export const TagActions = ({
           )}
         {canEdit &&
           !isReleased &&
-          renderAction("close-circle-outline", t("fail.action"), () => setOpenForm("fail"))}
+          renderAction("close-circle-outline", t("fail.action"), () => onOpenForm({ kind: "fail", tag }))}
         {onShowHistory && renderAction("time-outline", t("history.title"), onShowHistory)}
       </Row>
-      {openForm === "edit" && (
-        <EditTagForm
-          tag={tag}
-          site={site}
-          onSave={(edit) => editor.saveEdit(tag.id, edit, t("form.saved", { number }))}
-          onClose={closeForm}
-        />
-      )}
-      {openForm === "move" && <MoveTagPicker tag={tag} site={site} editor={editor} onClose={closeForm} />}
-      {openForm === "fail" && (
-        <MarkFailedForm tag={tag} source={source} onChanged={onChanged} onClose={closeForm} />
-      )}
     </>
   );
 };

@@ -10,12 +10,18 @@ interface TagFilterChipsProps {
   /** Undefined while the site's pins load. */
   pins: readonly MapPin[] | undefined;
   filter: TagFilter;
+  filters?: readonly TagFilter[];
   onChange: (filter: TagFilter) => void;
 }
 
-export const TagFilterChips = ({ pins, filter, onChange }: TagFilterChipsProps): ReactElement => {
+export const TagFilterChips = ({
+  pins,
+  filter,
+  filters = TAG_FILTERS,
+  onChange,
+}: TagFilterChipsProps): ReactElement => {
   const { t } = useTranslation("map");
-  const chips = TAG_FILTERS.map((name) => ({ name, count: pins && filterPins(pins, name).length }));
+  const chips = filters.map((name) => ({ name, count: pins && filterPins(pins, name).length }));
   return (
     <ChipRow>
       {chips.map(({ name, count }) => (

@@ -3,8 +3,6 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { TagRow } from "@/app/tags/TagRow";
-import { useTagList } from "@/app/tags/useTagQueries";
 import { EmptyState } from "@/src/components/EmptyState";
 import { GroupedRow } from "@/src/components/GroupedRow";
 import { QueryBoundary } from "@/src/components/QueryBoundary";
@@ -14,6 +12,8 @@ import { spacing } from "@/src/theme/scales";
 
 import { getListedStates, type TagFilter } from "./tagFilters";
 import { canEditTags } from "./tagPermissions";
+import { TagRow } from "./TagRow";
+import { useTagList } from "./useTagQueries";
 
 const PAGE_SIZE = 50;
 

@@ -1,39 +1,38 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FormSheet } from "@/app/tags/FormSheet";
 import { TagFormFields, type TagFormValues } from "@/app/tags/TagFormFields";
+import { getMoveRefusal } from "@/app/tags/tagPermissions";
 import { Button } from "@/src/components/Button";
 import type { Site } from "@/src/domain/company";
-import type { Tag, TagEdit } from "@/src/domain/tag";
+import type { Tag } from "@/src/domain/tag";
 import { reduceEdit } from "@/src/domain/tagChanges";
 import { useProfile } from "@/src/hooks/useProfile";
 
-import { getMoveRefusal } from "./tagPermissions";
+import type { TagEditor } from "../useTagEditor";
 
 interface EditTagFormProps {
+  /** Only fields that differ from it are saved, so a field that someone else changes meanwhile is not reverted. */
   tag: Tag;
   site: Site;
-  /** Resolves to true if the edit was saved. */
-  onSave: (edit: TagEdit) => Promise<boolean>;
+  editor: TagEditor;
   onClose: () => void;
 }
 
-export const EditTagForm = ({ tag, site, onSave, onClose }: EditTagFormProps): ReactElement => {
+export const EditTagForm = ({ tag, site, editor, onClose }: EditTagFormProps): ReactElement => {
   const { t } = useTranslation(["map", "common"]);
   const { user } = useProfile();
-  // Compared with the tag as it was opened, so that a field which someone else changes meanwhile is not reverted.
-  const [initialTag] = useState(tag);
-  const { number, scaffoldType, size, description, lat, lng } = initialTag;
+  const { number, scaffoldType, size, description, lat, lng } = tag;
   const { control, handleSubmit } = useForm<TagFormValues>({
     defaultValues: { number, scaffoldType, size, description, location: { lat, lng } },
   });
   const { isDirty, isSubmitting } = useFormState({ control });
 
   const submitForm = handleSubmit(async (values) => {
-    const edit = reduceEdit(initialTag, { ...values, location: values.location ?? undefined });
-    if (await onSave(edit)) onClose();
+    const edit = reduceEdit(tag, { ...values, location: values.location ?? undefined });
+    if (await editor.saveEdit(tag.id, edit, t("form.saved", { number }))) onClose();
   });
 
   return (

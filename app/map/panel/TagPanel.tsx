@@ -3,33 +3,28 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 
-import { TagStatusPill } from "@/app/tags/TagStatusPill";
 import { useTagDetail } from "@/app/tags/useTagQueries";
-import { AppText } from "@/src/components/AppText";
 import { Button } from "@/src/components/Button";
 import { EmptyState } from "@/src/components/EmptyState";
-import { IconButton } from "@/src/components/IconButton";
 import { QueryBoundary } from "@/src/components/QueryBoundary";
 import { Row } from "@/src/components/Row";
 import { ValueTile } from "@/src/components/ValueTile";
-import type { Site } from "@/src/domain/company";
 import { formatCoordinates } from "@/src/domain/tagChanges";
-import type { TagDetail } from "@/src/services/tags";
 import { spacing } from "@/src/theme/scales";
 
+import type { TagFormRequest } from "../forms/TagChangeForm";
 import { TagActions } from "./TagActions";
-import { TagCondition } from "./TagCondition";
-import { TagConflictCard } from "./TagConflictCard";
 import { TagHistory } from "./TagHistory";
 import { TagInspections } from "./TagInspections";
-import { useTagValueText } from "./useTagValueText";
+import { TagSummarySection } from "./TagSummarySection";
 
 export interface TagPanelProps {
   tagId: string;
-  site: Site;
   /** From a timesheet, the panel links to no other screen. */
   source: "map" | "timesheet";
+  /** Runs after a release or a restore. */
   onChanged?: () => void;
+  onOpenForm: (request: TagFormRequest) => void;
   onClose: () => void;
   /** Reports the height of the part above the history. */
   onSummaryLayout?: (event: LayoutChangeEvent) => void;
@@ -38,49 +33,17 @@ export interface TagPanelProps {
   summaryGap?: number;
 }
 
-const TagSummarySection = ({
-  detail,
-  onOpenInspection,
-  site,
+/** The content of the tag sheet on a phone, and of the side panel on a tablet. */
+export const TagPanel = ({
+  tagId,
   source,
   onChanged,
+  onOpenForm,
   onClose,
+  onSummaryLayout,
   onShowHistory,
-}: TagPanelProps & {
-  detail: TagDetail;
-  onOpenInspection?: (inspectionId: string) => void;
-}): ReactElement => {
-  const { t } = useTranslation(["map", "common"]);
-  const getValueText = useTagValueText();
-  const { tag } = detail;
-  return (
-    <>
-      <Row>
-        <View style={styles.heading}>
-          <Row isWrapping style={styles.titleRow}>
-            <AppText role="heading" variant="heading">
-              {tag.number}
-            </AppText>
-            <TagStatusPill state={detail.state} />
-          </Row>
-          {tag.description !== "" && <AppText variant="secondary">{tag.description}</AppText>}
-        </View>
-        <IconButton icon="close" label={t("common:actions.close")} onPress={onClose} />
-      </Row>
-      <TagConflictCard tagId={tag.id} />
-      <Row>
-        <ValueTile label={t("fields.scaffoldType")} value={getValueText("scaffoldType", tag.scaffoldType)} />
-        <ValueTile label={t("fields.size")} value={getValueText("size", tag.size)} />
-      </Row>
-      <TagCondition detail={detail} onOpenInspection={onOpenInspection} />
-      <TagActions tag={tag} site={site} source={source} onChanged={onChanged} onShowHistory={onShowHistory} />
-    </>
-  );
-};
-
-/** The content of the tag sheet on a phone, and of the side panel on a tablet. */
-export const TagPanel = (props: TagPanelProps): ReactElement => {
-  const { tagId, site, source, onClose, onSummaryLayout, summaryGap = spacing.md } = props;
+  summaryGap = spacing.md,
+}: TagPanelProps): ReactElement => {
   const { t } = useTranslation(["map", "common"]);
   const navigation = useNavigation();
   const query = useTagDetail(tagId);
@@ -98,11 +61,20 @@ export const TagPanel = (props: TagPanelProps): ReactElement => {
         <QueryBoundary query={query} skeletonRowCount={3}>
           {(detail) =>
             detail ? (
-              <TagSummarySection
-                {...props}
-                detail={detail}
-                onOpenInspection={source === "map" ? openInspection : undefined}
-              />
+              <>
+                <TagSummarySection
+                  detail={detail}
+                  onOpenInspection={source === "map" ? openInspection : undefined}
+                  onClose={onClose}
+                />
+                <TagActions
+                  tag={detail.tag}
+                  source={source}
+                  onChanged={onChanged}
+                  onOpenForm={onOpenForm}
+                  onShowHistory={onShowHistory}
+                />
+              </>
             ) : (
               <EmptyState
                 icon="pricetag-outline"
@@ -127,7 +99,7 @@ export const TagPanel = (props: TagPanelProps): ReactElement => {
               size="compact"
               icon="qr-code-outline"
               label={t("printLabel")}
-              onPress={() => navigation.navigate("TagLabels", { siteId: site.id, tagIds: [tag.id] })}
+              onPress={() => navigation.navigate("TagLabels", { siteId: tag.siteId, tagIds: [tag.id] })}
             />
           )}
         </View>
@@ -139,6 +111,4 @@ export const TagPanel = (props: TagPanelProps): ReactElement => {
 const styles = StyleSheet.create({
   panel: { paddingHorizontal: spacing.lg },
   section: { gap: spacing.md },
-  heading: { flex: 1, justifyContent: "center", gap: 2 },
-  titleRow: { alignItems: "center", rowGap: 2 },
 });

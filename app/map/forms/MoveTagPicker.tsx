@@ -5,10 +5,12 @@ import { LocationPicker } from "@/app/tags/LocationPicker";
 import type { Site } from "@/src/domain/company";
 import type { Coordinates, Tag } from "@/src/domain/tag";
 
-import type { TagEditor } from "./useTagEditor";
+import type { TagEditor } from "../useTagEditor";
+
+export type MovedTag = Pick<Tag, "id" | "number" | "lat" | "lng">;
 
 interface MoveTagPickerProps {
-  tag: Pick<Tag, "id" | "number" | "lat" | "lng">;
+  tag: MovedTag;
   site: Site;
   editor: TagEditor;
   onClose: () => void;

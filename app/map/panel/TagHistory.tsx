@@ -19,7 +19,7 @@ import { listTagHistory, type TagHistoryItem } from "@/src/services/tags";
 import type { IconName } from "@/src/theme/icons";
 import { spacing } from "@/src/theme/scales";
 
-import { useTagValueText } from "./useTagValueText";
+import { useTagValueText } from "../useTagValueText";
 
 const PAGE_SIZE = 10;
 
