@@ -7,7 +7,7 @@ import { useAccount, useSyncState } from "@/src/hooks/useAccount";
 import { useLocale } from "@/src/hooks/useLocale";
 import { useProfile } from "@/src/hooks/useProfile";
 import { loadNotifiedTimesheet } from "@/src/services/notifications";
-import { registerPushToken } from "@/src/services/pushTokens";
+import { uploadPushToken } from "@/src/services/pushTokens";
 import { ServerError } from "@/src/types/server";
 
 import { useNotificationPermission } from "./useNotificationPermission";
@@ -24,7 +24,7 @@ const usePushTokenRegistration = (): void => {
   useEffect(() => {
     if (permission !== "granted" || registeredLocaleRef.current === locale) return;
     registeredLocaleRef.current = locale;
-    registerPushToken(account, locale).then(
+    uploadPushToken(account, locale).then(
       (isRegistered) => {
         if (!isRegistered) registeredLocaleRef.current = null;
       },

@@ -12,7 +12,7 @@ const TOKEN_ID_KEY = "pushTokenId";
  * Prompts for permission if it is undetermined, then stores the device's token on the server. Resolves
  * with false without permission. It is safe to repeat, and rejects with a `ServerError` when offline.
  */
-export const registerPushToken = async (account: Account, locale: Locale): Promise<boolean> => {
+export const uploadPushToken = async (account: Account, locale: Locale): Promise<boolean> => {
   const { pushService, server, system, createId } = account.dependencies;
   const token = await pushService.register();
   if (token === null) return false;

@@ -3,7 +3,7 @@ import { readLocalSheet, submitSheet } from "@/tests/support/syncSetup";
 import { createTestDevice } from "@/tests/support/testDevice";
 import { createTestServer } from "@/tests/support/testServer";
 
-import { registerPushToken } from "./pushTokens";
+import { uploadPushToken } from "./pushTokens";
 import { createRuntime } from "./runtime";
 import { listUnsentItems } from "./unsentItems";
 
@@ -118,7 +118,7 @@ describe("sign-out", () => {
 
   test("removes the device's push token", async () => {
     const { server, app } = await setUpSignedIn();
-    await registerPushToken(app.getAccount(), "en");
+    await uploadPushToken(app.getAccount(), "en");
 
     await app.session.signOut();
 
