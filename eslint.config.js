@@ -59,7 +59,7 @@ module.exports = defineConfig([
   restrictImports(["src/utils/**", "src/locales/**"], ["src/locales"]),
   restrictImports(["src/theme/**"], ["src/theme", "assets"]),
   restrictImports(["src/database/**"], ["src/database"]),
-  restrictImports(["src/stores/**"], ["src/stores", "src/locales", "src/theme"]),
+  restrictImports(["src/stores/**"], ["src/stores", "src/sync/account"]),
   restrictImports(["src/sync/**"], SYNC_LAYERS),
   restrictImports(["src/services/**"], SERVICE_LAYERS),
   restrictImports(["src/exports/**"], [...SERVICE_LAYERS, "src/theme"]),

@@ -141,8 +141,6 @@ interface FakeDeviceOptions {
   languageTags?: string[];
 }
 
-export type FakeDevice = ReturnType<typeof createFakeDevice>;
-
 let deviceCount = 0;
 
 const formatHex = (value: number, digitCount: number): string => value.toString(16).padStart(digitCount, "0");

@@ -42,8 +42,6 @@ export const pickDate = async (date: string): Promise<void> => {
   fireEvent(await screen.findByTestId("date-picker"), "select", date);
 };
 
-export const cancelDatePicker = async (): Promise<void> => {
-  fireEvent(await screen.findByTestId("date-picker"), "cancel");
 };
 
 export const scanCode = async (text: string, eventCount = 1): Promise<void> => {

@@ -18,8 +18,6 @@ export interface RecordedRequest {
 
 const READ_METHODS = ["getDocument", "queryDocuments"];
 
-export type Faults = ReturnType<typeof createFaults>;
-
 /** One device's connection faults, and a log of its requests. */
 export const createFaults = (getIsOnline: () => boolean) => {
   const delayedRequests: (() => Promise<unknown>)[] = [];

@@ -1,7 +1,5 @@
 import { TEST_TIME } from "./builders";
 
-export type TestClock = ReturnType<typeof createTestClock>;
-
 /** Runs at real speed from `startTime`, or with Jest's fake timers when they are on. */
 export const createTestClock = (startTime = TEST_TIME) => {
   const origin = Date.now();
