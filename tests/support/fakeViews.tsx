@@ -42,8 +42,6 @@ export const pickDate = async (date: string): Promise<void> => {
   fireEvent(await screen.findByTestId("date-picker"), "select", date);
 };
 
-};
-
 export const scanCode = async (text: string, eventCount = 1): Promise<void> => {
   const scanner = await screen.findByTestId("scanner-view");
   for (let index = 0; index < eventCount; index += 1) fireEvent(scanner, "scan", text);
