@@ -1,27 +1,25 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import type { ComponentProps } from "react";
+import { AccessibilityInfo } from "react-native";
 
+import { HOUR_MS } from "@/src/domain/dates";
 import { listInspectionDrafts } from "@/src/services/inspectionDrafts";
-import { TEST_TIME } from "@/tests/support/builders";
-import { getMapProps, panMap } from "@/tests/support/fakeMapView";
-import { drawSignature } from "@/tests/support/fakeViews";
-import { SECOND_FOREMAN } from "@/tests/support/fixtures";
+import { getMapProps } from "@/tests/support/fakeMapView";
 import {
   answerItem,
   completeChecklist,
   createInspectionServer,
+  failFirstItem,
+  openForm,
   openInspectionsTab,
   scanTag,
   signAndSubmitInspection,
-  TAG_POINT,
   waitForChecklist,
 } from "@/tests/support/inspectionFlows";
 import { buildTag, buildTagFailure } from "@/tests/support/scaffoldBuilders";
-import { inspectTag, readPinState } from "@/tests/support/scaffoldScenario";
+import { readPinState } from "@/tests/support/scaffoldScenario";
 import { chooseOption, enterText, openTab, pressButton } from "@/tests/support/screenActions";
 import { listControlDefects } from "@/tests/support/screenAudit";
-import { createTestDevice, type TestDevice } from "@/tests/support/testDevice";
-import type { TestServer } from "@/tests/support/testServer";
 
 const mockRenderedItemIndexes = new Set<number>();
 
@@ -39,35 +37,10 @@ jest.mock("./form/ChecklistItemCard", () => {
   };
 });
 
-const openForm = async (server = createInspectionServer(), arrangeDevice?: (device: TestDevice) => void) => {
-  const device = arrangeDevice && createTestDevice(server);
-  if (device) arrangeDevice(device);
-  const app = await openInspectionsTab({ server, device });
-  await scanTag();
-  return app;
-};
-
-const openSignStep = async (arrangeDevice?: (device: TestDevice) => void) => {
-  const app = await openForm(undefined, arrangeDevice);
-  await completeChecklist();
-  await drawSignature();
-  return app;
-};
-
-const failFirstItem = async (choice = "When I submit") => {
-  fireEvent.press(await screen.findByRole("radio", { name: "Fail: Check 1" }));
-  await pressButton(choice);
-};
-
 const addPhoto = async (origin = "Take photo") => {
   await pressButton("Add a photo: Check 1");
   await chooseOption(origin);
 };
-
-const getSubmitButton = () => screen.getByRole("button", { name: "Submit inspection" });
-
-const waitForUpload = (server: TestServer, fields: object) =>
-  waitFor(() => expect(server.listData("inspections")).toMatchObject([fields]));
 
 describe("checklist", () => {
   test("acceptance 6: a failed inspection submitted offline turns the pin to failed", async () => {
@@ -155,6 +128,15 @@ describe("checklist", () => {
     await waitFor(async () => expect(await readPinState(app.getAccount())).toBe("failed"));
   });
 
+  test("warns that a pass will not clear a failure that was marked from this form", async () => {
+    await openForm();
+    await failFirstItem("Mark failed now");
+
+    await answerItem("Pass", "Check 1");
+
+    expect(await screen.findByText("Marked failed after you started")).toBeOnTheScreen();
+  });
+
   test("shows a previous failure and leaves its item out of Pass the rest", async () => {
     const failedItems = [{ itemId: "item-1", text: "Check 1", note: "Midrail missing" }];
     const openFailures = [buildTagFailure({ failedItemIds: ["item-1"], failedItems })];
@@ -195,16 +177,39 @@ describe("checklist", () => {
     await waitFor(async () => expect(await listInspectionDrafts(app.getAccount())).toEqual([]));
   });
 
-  test("gives every control of both steps a role, a label and a full target", async () => {
+  test("announces the first blank item", async () => {
+    await openForm();
+    await answerItem("Pass", "Check 1");
+
+    await pressButton("Pin and sign");
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("Needs an answer: Check 2");
+  });
+
+  test("replaces a draft from an earlier shift with a blank one on Start again", async () => {
+    const app = await openForm();
+    await answerItem("Pass", "Check 1");
+    await screen.findByText("Saved");
+    app.server.clock.advanceTime(9 * HOUR_MS);
+    await app.relaunch();
+    await openTab("Inspections");
+    await pressButton(/^Resume SC-0042/);
+
+    await pressButton("Start again");
+    await pressButton("Discard");
+
+    await screen.findByText("Frame · 0 of 3");
+    expect(screen.queryByRole("button", { name: "Start again" })).toBeNull();
+  });
+
+  test("gives every control a role, a label and a full-size target", async () => {
     await openForm();
     await failFirstItem();
+
     await addPhoto();
     await screen.findByText("1 of 5 photos");
-    const checklistDefects = listControlDefects();
-    await completeChecklist();
-    await pressButton("Add a second signer");
 
-    expect([...checklistDefects, ...listControlDefects()]).toEqual([]);
+    expect(listControlDefects()).toEqual([]);
   });
 });
 
@@ -233,6 +238,33 @@ describe("photos", () => {
     expect(app.device.fileStore.files.size).toBe(0);
   });
 
+  test("gives every control of the viewer a role, a label and a full-size target", async () => {
+    await openForm();
+    await addPhoto();
+
+    await pressButton("Photo 1: Check 1");
+    await screen.findByRole("button", { name: "Remove photo" });
+
+    expect(listControlDefects()).toEqual([]);
+  });
+
+  test("removes a photo whose file is gone from the unsent items on Dismiss", async () => {
+    const app = await openForm();
+    await app.setIsOnline(false);
+    await addPhoto();
+    await screen.findByText("1 of 5 photos");
+    await completeChecklist();
+    await signAndSubmitInspection();
+    await pressButton("Done");
+    app.device.fileStore.files.clear();
+    await app.setIsOnline(true);
+    await pressButton(/1 item needs you/);
+
+    await pressButton(/^Dismiss/);
+
+    expect(await screen.findByText("Everything is sent")).toBeOnTheScreen();
+  });
+
   test("opens the system settings when the camera permission is denied", async () => {
     const app = await openForm();
     app.device.photoSource.nextResults.push({ status: "permissionDenied" });
@@ -255,141 +287,5 @@ describe("photos", () => {
 
     await screen.findByRole("button", { name: "Photo 1: Check 1" });
     expect(screen.getByRole("radio", { name: "Pass: Check 2" })).toBeChecked();
-  });
-});
-
-describe("location", () => {
-  test("acceptance 8: with location permission denied, the submit requires a manual pin", async () => {
-    const app = await openSignStep((device) => device.locationService.setPermission("denied"));
-    await screen.findByText("Location is off for Putlog");
-    expect(getSubmitButton()).toBeDisabled();
-
-    await pressButton("Drop pin on map");
-    await panMap({ lat: 29.7051, lng: -95.0051 });
-    await screen.findByText(/^29\.7051/);
-    await pressButton("Pin here");
-    await pressButton("Submit inspection");
-
-    await waitForUpload(app.server, {
-      lat: 29.7051,
-      lng: -95.0051,
-      accuracyM: null,
-      locationSource: "manual",
-    });
-  });
-
-  test("watches the location from the moment the form opens until it closes", async () => {
-    const { device } = await openForm();
-    await waitFor(() => expect(device.locationService.getWatcherCount()).toBe(1));
-
-    await pressButton("Close");
-
-    await waitFor(() => expect(device.locationService.getWatcherCount()).toBe(0));
-  });
-
-  test("does not accept a fix that is 20 minutes old", async () => {
-    await openSignStep((device) =>
-      device.locationService.setFix({ ...TAG_POINT, capturedAt: TEST_TIME - 20 * 60_000 }),
-    );
-
-    expect(await screen.findByText("Finding your location")).toBeOnTheScreen();
-    expect(getSubmitButton()).toBeDisabled();
-  });
-
-  test("offers the manual pin when no fix can come", async () => {
-    const { device } = await openSignStep((arranged) => arranged.locationService.setFix(null));
-
-    device.locationService.emitError(new Error("Location services are off"));
-
-    expect(await screen.findByRole("button", { name: "Drop pin on map" })).toBeOnTheScreen();
-  });
-
-  test.each([
-    ["an accuracy of 85 m", { accuracyM: 85 }, /could be off by 85 m/],
-    ["an unknown accuracy", { accuracyM: null }, /can't tell how accurate/],
-    ["a distance of 222 m", { lat: 29.707 }, /222 m from SC-0042/],
-  ])("submits a fix with %s only after its warning is accepted", async (_name, fields, warning) => {
-    const app = await openSignStep((device) => device.locationService.setFix({ ...TAG_POINT, ...fields }));
-    await screen.findByText(warning);
-    expect(getSubmitButton()).toBeDisabled();
-
-    await pressButton("Keep this reading");
-    await pressButton("Submit inspection");
-
-    await waitForUpload(app.server, { ...fields, locationSource: "gps" });
-  });
-});
-
-describe("submission", () => {
-  test("stores the action taken and the further action of a failed inspection", async () => {
-    const app = await openForm();
-    await failFirstItem();
-    await completeChecklist();
-    await enterText("Action taken (optional)", "Red tag hung");
-    await enterText("Further action (optional)", "Fit a midrail");
-
-    await signAndSubmitInspection();
-
-    await waitForUpload(app.server, { actionTaken: "Red tag hung", furtherAction: "Fit a midrail" });
-  });
-
-  test("stores a second signer after both the name and the signature are given", async () => {
-    const app = await openSignStep();
-    await pressButton("Add a second signer");
-    await enterText("Second signer's name", "Luis Herrera");
-    await screen.findByText("Needs the second signer's signature");
-
-    await signAndSubmitInspection();
-
-    const signatures = [{ signerName: "Sam Ortega" }, { signerName: "Luis Herrera", signerRole: "second" }];
-    await waitForUpload(app.server, { signatures });
-  });
-
-  test("requires a new signature after an answer changes", async () => {
-    await openSignStep();
-    await pressButton("Back");
-
-    await answerItem("N/A", "Check 1");
-    await pressButton("Pin and sign");
-
-    expect(await screen.findByText("Needs your signature")).toBeOnTheScreen();
-  });
-
-  test("submits once, with one haptic and a toast, on a double tap", async () => {
-    const app = await openSignStep();
-    const button = await screen.findByRole("button", { name: "Submit inspection", disabled: false });
-
-    fireEvent.press(button);
-    fireEvent.press(button);
-
-    await screen.findByText("Inspection submitted");
-    await waitForUpload(app.server, { result: "pass" });
-    expect(app.device.system.haptics.filter((kind) => kind === "success")).toEqual(["success"]);
-  });
-
-  test("says why a pass left the tag failed", async () => {
-    const app = await openSignStep();
-    const otherAccount = await createTestDevice(app.server).signIn(SECOND_FOREMAN);
-    await inspectTag(otherAccount, "fail");
-    await otherAccount.sync.sendNow();
-    otherAccount.disconnect();
-
-    await pressButton("Submit inspection");
-    await app.synchronize();
-
-    await screen.findByRole("heading", { name: "SC-0042 is still failed" });
-    expect(screen.getByText("• Check 1: Midrail missing")).toBeOnTheScreen();
-  });
-
-  test("starts the nearest due tag from the result", async () => {
-    const nearTag = buildTag({ id: "tag-2", number: "SC-0002", lat: 29.7052 });
-    const farTag = buildTag({ id: "tag-3", number: "SC-0001", lat: 29.709 });
-    await openForm(createInspectionServer([buildTag(), nearTag, farTag]));
-    await completeChecklist();
-    await signAndSubmitInspection();
-
-    await pressButton("Inspect SC-0002");
-
-    expect(await screen.findByRole("heading", { name: "SC-0002" })).toBeOnTheScreen();
   });
 });

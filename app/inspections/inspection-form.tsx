@@ -44,6 +44,7 @@ const InspectionForm = ({ draft }: { draft: InspectionDraft }): ReactElement => 
       store={store}
       tracker={tracker}
       onBack={() => setStep("checklist")}
+      onRestart={restartDraft}
       onSubmitted={() =>
         navigation.dispatch(StackActions.replace("InspectionResult", { inspectionId: draft.id }))
       }

@@ -1,66 +1,33 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 
-import type { UserProfile } from "@/src/domain/company";
 import type { Tag } from "@/src/domain/tag";
-import { editTag } from "@/src/services/tagCommands";
-import { buildSite, TEST_TIME } from "@/tests/support/builders";
+import { buildSite } from "@/tests/support/builders";
 import {
   dragPin,
   failMapLoad,
   findPin,
   getMapProps,
-  longPressMap,
   longPressPin,
   panMap,
   pressPin,
 } from "@/tests/support/fakeMapView";
-import { APPROVER, FOREMAN, SUPERVISOR } from "@/tests/support/fixtures";
+import { FOREMAN, SUPERVISOR } from "@/tests/support/fixtures";
+import { pressHardwareBack } from "@/tests/support/hardwareBack";
+import { completeChecklist, signAndSubmitInspection } from "@/tests/support/inspectionFlows";
+import {
+  ACTIVE_TAG,
+  createMapServer,
+  listPins,
+  NEW_POINT,
+  openMap,
+  waitForServerTag,
+} from "@/tests/support/mapFlows";
 import { renderApp } from "@/tests/support/renderApp";
-import { buildChecklistTemplate, buildTag, buildTagFailure, putTag } from "@/tests/support/scaffoldBuilders";
+import { buildTag } from "@/tests/support/scaffoldBuilders";
+import { inspectTag } from "@/tests/support/scaffoldScenario";
 import { chooseOption, enterText, openTab, pressButton } from "@/tests/support/screenActions";
 import { listControlDefects } from "@/tests/support/screenAudit";
-import { putSiteWithMap } from "@/tests/support/siteMapFixtures";
-import { createTestDevice } from "@/tests/support/testDevice";
-import { createTestServer, type TestServer } from "@/tests/support/testServer";
-import { buildLastTimesheet, openHoursGrid } from "@/tests/support/wizardFlows";
-
-const NEW_POINT = { lat: 29.706, lng: -95.004 };
-const ACTIVE_TAG = buildTag({ lat: 29.705, lng: -95.005, passAt: TEST_TIME });
-const TAGS = [
-  ACTIVE_TAG,
-  buildTag({ id: "tag-2", number: "SC-0002", lat: 29.702, lng: -95.002 }),
-  buildTag({
-    id: "tag-3",
-    number: "SC-0003",
-    lat: 29.703,
-    lng: -95.003,
-    openFailures: [buildTagFailure({ at: TEST_TIME })],
-  }),
-  buildTag({ id: "tag-4", number: "SC-0004", lat: 29.704, lng: -95.004, isReleased: true }),
-];
-
-const createServer = (tags: Tag[] = TAGS) => {
-  const server = createTestServer();
-  putSiteWithMap(server);
-  server.putDocument("checklistTemplates", buildChecklistTemplate());
-  tags.forEach((tag) => putTag(server, tag));
-  return server;
-};
-
-const openMap = async (user: UserProfile, server: TestServer = createServer()) => {
-  const app = await renderApp({ server, user });
-  await openTab("Map");
-  await screen.findByRole("button", { name: /^All \d/ });
-  return app;
-};
-
-const listPins = () =>
-  getMapProps()
-    .pins.map(({ number, state }) => `${number} ${state}`)
-    .sort();
-const queryButton = (name: string) => screen.queryByRole("button", { name });
-const waitForServerTag = (server: TestServer, fields: Partial<Tag>) =>
-  waitFor(() => expect(server.getData("tags", "tag-1")).toMatchObject(fields));
 
 describe("moving a tag", () => {
   test("acceptance 9: a confirmed drag shows the old and new coordinates in the history, with source map", async () => {
@@ -77,7 +44,7 @@ describe("moving a tag", () => {
   });
 
   test("returns the pin to its position when the drop is cancelled", async () => {
-    await openMap(SUPERVISOR, createServer([ACTIVE_TAG]));
+    await openMap(SUPERVISOR, createMapServer([ACTIVE_TAG]));
     await longPressPin("SC-0042");
     await dragPin(NEW_POINT);
 
@@ -178,16 +145,16 @@ describe("finding a tag", () => {
   });
 
   test("asks which of two pins at one position to open", async () => {
-    await openMap(FOREMAN, createServer([ACTIVE_TAG, { ...ACTIVE_TAG, id: "tag-2", number: "SC-0043" }]));
+    await openMap(FOREMAN, createMapServer([ACTIVE_TAG, { ...ACTIVE_TAG, id: "tag-2", number: "SC-0043" }]));
 
     await pressPin("SC-0042");
-    await pressButton("SC-0043, Active");
+    await pressButton(/^SC-0043, Active/);
 
     expect(await screen.findByRole("heading", { name: "SC-0043" })).toBeOnTheScreen();
   });
 
   test("shows the tags of the chosen site only", async () => {
-    const server = createServer([ACTIVE_TAG, buildTag({ id: "tag-2", number: "DP-1", siteId: "site-2" })]);
+    const server = createMapServer([ACTIVE_TAG, buildTag({ id: "tag-2", number: "DP-1", siteId: "site-2" })]);
     const user = { ...FOREMAN, siteIds: ["site-1", "site-2"] };
     server.putDocument("sites", buildSite({ id: "site-2", name: "Delta Point" }));
     server.putDocument("users", user);
@@ -232,114 +199,9 @@ describe("finding a tag", () => {
   });
 });
 
-describe("changing a tag", () => {
-  test("creates a tag at a long press while offline", async () => {
-    const { setIsOnline } = await openMap(FOREMAN);
-    await setIsOnline(false);
-
-    await longPressMap(NEW_POINT);
-    await enterText("Tag number", "sc-0100");
-    await pressButton("Frame");
-    await pressButton("Create tag");
-
-    await findPin("SC-0100");
-    expect(getMapProps().selectedPin).toMatchObject({ ...NEW_POINT, number: "SC-0100", state: "due" });
-  });
-
-  test.each([
-    [" ", "Enter the number printed on the tag."],
-    ["sc-0004", "This site already has a tag SC-0004."],
-  ])("refuses the number %j", async (number, message) => {
-    await openMap(FOREMAN);
-    await longPressMap(NEW_POINT);
-    await enterText("Tag number", number);
-    await pressButton("Frame");
-
-    await pressButton("Create tag");
-
-    expect(await screen.findByRole("alert", { name: message })).toBeOnTheScreen();
-  });
-
-  test("fills in a new tag's location from a GPS fix on the site", async () => {
-    const { device } = await openMap(FOREMAN);
-    device.locationService.setFix({ ...NEW_POINT, accuracyM: 8 });
-
-    await pressButton("New tag");
-
-    expect(await screen.findByLabelText("Location: 29.706000, -95.004000")).toBeOnTheScreen();
-  });
-
-  test("asks before it discards typed text", async () => {
-    await openMap(FOREMAN);
-    await longPressMap(NEW_POINT);
-    await enterText("Tag number", "SC-0100");
-
-    await pressButton("Close");
-    await pressButton("Keep editing");
-
-    expect(await screen.findByLabelText("Tag number")).toHaveDisplayValue("SC-0100");
-  });
-
-  test("turns the pin red when the tag is marked failed", async () => {
-    await openMap(FOREMAN, createServer([ACTIVE_TAG]));
-    await pressPin("SC-0042");
-    await pressButton("Mark failed");
-
-    await enterText("What's wrong?", "Struck by a forklift");
-    await pressButton("Mark as failed");
-
-    await waitFor(() => expect(listPins()).toEqual(["SC-0042 failed"]));
-  });
-
-  test("hides a tag that a supervisor releases", async () => {
-    await openMap(SUPERVISOR, createServer([ACTIVE_TAG]));
-    await pressPin("SC-0042");
-
-    await pressButton("Release");
-    await pressButton("Release tag");
-
-    await waitFor(() => expect(listPins()).toEqual([]));
-  });
-
-  test("shows a restored tag as due", async () => {
-    await openMap(SUPERVISOR, createServer([buildTag({ ...ACTIVE_TAG, isReleased: true })]));
-    await pressButton("Released 1");
-    await pressPin("SC-0042");
-
-    await pressButton("Restore");
-    await pressButton("Restore tag");
-
-    expect(await screen.findByRole("button", { name: "Due 1" })).toBeOnTheScreen();
-  });
-
-  test.each([
-    [SUPERVISOR, ["Start inspection", "Edit", "Move", "Release", "Mark failed"]],
-    [FOREMAN, ["Start inspection", "Edit", "Mark failed"]],
-    [APPROVER, []],
-  ])("offers only the actions of the user's roles (case %#)", async (user, expectedActions) => {
-    await openMap(user);
-
-    await pressPin("SC-0042");
-    await screen.findByRole("heading", { name: "SC-0042" });
-
-    expect(["Start inspection", "Edit", "Move", "Release", "Mark failed"].filter(queryButton)).toEqual(
-      expectedActions,
-    );
-  });
-
-  test("explains that a scaffold type has no checklist", async () => {
-    await openMap(FOREMAN, createServer([{ ...ACTIVE_TAG, scaffoldType: "mast_climber" }]));
-    await pressPin("SC-0042");
-
-    await pressButton("Start inspection");
-
-    expect(await screen.findByText(/no checklist/)).toBeOnTheScreen();
-  });
-});
-
 describe("layout and access", () => {
   test("shows the list and the selected tag beside the map on a tablet", async () => {
-    await renderApp({ server: createServer(), isTablet: true });
+    await renderApp({ server: createMapServer(), isTablet: true });
     await openTab("Map");
 
     await pressButton(/^SC-0003, Failed/);
@@ -348,137 +210,111 @@ describe("layout and access", () => {
     expect(await findPin("SC-0042")).toBeOnTheScreen();
   });
 
+  test("announces the tag that opens", async () => {
+    await openMap(FOREMAN);
+
+    await pressPin("SC-0003");
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("Tag SC-0003"),
+    );
+  });
+
   test.each([
-    ["tag sheet", () => pressPin("SC-0042"), "SC-0042"],
-    ["tag form", () => pressButton("New tag"), "New tag"],
-  ])("gives every control of the %s a role, a label and a full-size target", async (_name, open, heading) => {
+    ["list", ["Show as a list"], /^SC-0042,/],
+    ["tag sheet", [/^Pin SC-0042/], "Print label"],
+    ["new tag form", ["New tag"], "Create tag"],
+    ["edit form", [/^Pin SC-0042/, "Edit"], "Save"],
+    ["failure form", [/^Pin SC-0042/, "Mark failed"], "Mark as failed"],
+    ["location picker", [/^Pin SC-0042/, "Move"], "Move here"],
+  ])("gives every control of the %s a role, a label and a full-size target", async (_name, steps, name) => {
     await openMap(SUPERVISOR);
 
-    await open();
-    await screen.findByRole("heading", { name: heading });
+    for (const step of steps) await pressButton(step);
+    await screen.findByRole("button", { name });
+
+    expect(listControlDefects()).toEqual([]);
+  });
+
+  test("gives every control of the site maps screen a role, a label and a full-size target", async () => {
+    await renderApp({ server: createMapServer() });
+
+    await pressButton("Settings");
+    await pressButton(/site maps/i);
+    await screen.findByRole("button", { name: "Remove: Bayside Refinery" });
 
     expect(listControlDefects()).toEqual([]);
   });
 });
 
-describe("editing from a timesheet", () => {
-  const editSizeFromExtras = async () => {
-    const server = createServer();
-    server.putDocument("timesheets", buildLastTimesheet(1));
-    await renderApp({ server });
-    await pressButton("New");
-    await openHoursGrid();
-    await pressButton("Set everyone to 10 hours");
-    await pressButton("Next: Extras");
-    await pressButton("Edit a tag");
-    await pressButton(/^SC-0042,/);
-    await pressButton("Edit");
-    await enterText("Size", "14 x 7 x 20 ft");
-    await pressButton("Save");
-    await screen.findByText("To 14 x 7 x 20 ft");
-  };
+describe("links from the tag sheet", () => {
+  test("shows the new status on the sheet after an inspection that it started", async () => {
+    const { device } = await openMap(FOREMAN);
+    device.locationService.setFix({ lat: 29.702, lng: -95.002 });
+    await pressPin("SC-0002");
 
-  test("records the source timesheet in the history", async () => {
-    await editSizeFromExtras();
+    await pressButton("Start inspection");
+    await completeChecklist();
+    await signAndSubmitInspection();
+    await pressButton("Done");
 
-    expect(screen.getByText("Source: timesheet")).toBeOnTheScreen();
+    expect(await screen.findByRole("button", { name: /^Passed inspection, Today/ })).toBeOnTheScreen();
   });
 
-  test("lists the edited tag on the sheet", async () => {
-    await editSizeFromExtras();
-
-    await pressButton("Close");
-
-    expect(await screen.findByRole("heading", { name: "Tags · 1" })).toBeOnTheScreen();
-  });
-});
-
-describe("conflicts", () => {
-  const createStaleEdit = async () => {
-    const { server, setIsOnline } = await openMap(FOREMAN);
-    await setIsOnline(false);
+  test.each([
+    ["failure", /^Midrail missing, Today/],
+    ["inspection list", /^Today .*, Failed, Sam Ortega/],
+  ])("opens an inspection from the tag's %s", async (_name, rowName) => {
+    const { getAccount } = await openMap(FOREMAN);
+    await inspectTag(getAccount(), "fail");
     await pressPin("SC-0042");
-    await pressButton("Edit");
-    await enterText("Size", "14 x 7 x 20 ft");
-    await pressButton("Save");
-    await screen.findByText("SC-0042 saved");
-    const otherAccount = await createTestDevice(server).signIn(SUPERVISOR);
-    await editTag(otherAccount, { tagId: "tag-1", source: "map", fields: { size: "14 x 7 x 26 ft" } });
-    await otherAccount.sync.sendNow();
-    await setIsOnline(true);
-    return server;
-  };
 
-  const createDuplicateNumber = async () => {
-    const { server, setIsOnline } = await openMap(FOREMAN, createServer([]));
-    await setIsOnline(false);
-    await longPressMap(NEW_POINT);
-    await enterText("Tag number", "SC-0042");
-    await pressButton("Frame");
-    await pressButton("Create tag");
-    await findPin("SC-0042");
-    putTag(server, ACTIVE_TAG);
-    await setIsOnline(true);
-    return server;
-  };
+    await pressButton(rowName);
 
-  test("shows both versions of a stale edit", async () => {
-    await createStaleEdit();
-
-    expect(await screen.findByLabelText("Your size: 14 x 7 x 20 ft")).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^Priya's, .*: 14 x 7 x 26 ft$/)).toBeOnTheScreen();
+    expect(await screen.findByText("Failed inspection")).toBeOnTheScreen();
   });
 
-  test("sends the user's version when they keep it", async () => {
-    const server = await createStaleEdit();
+  test("opens the label screen with the tag selected", async () => {
+    await openMap(FOREMAN);
+    await pressPin("SC-0042");
 
-    await pressButton("Keep mine");
+    await pressButton("Print label");
 
-    await waitForServerTag(server, { size: "14 x 7 x 20 ft" });
-  });
-
-  test("shows the other user's version when they keep that", async () => {
-    await createStaleEdit();
-
-    await pressButton("Keep Priya's");
-
-    expect(await screen.findByLabelText("Size: 14 x 7 x 26 ft")).toBeOnTheScreen();
-  });
-
-  test("lets the user discard a move that the server refused", async () => {
-    const { server, setIsOnline } = await openMap(SUPERVISOR, createServer([ACTIVE_TAG]));
-    await setIsOnline(false);
-    await longPressPin("SC-0042");
-    await dragPin(NEW_POINT);
-    await pressButton("Move tag");
-    await screen.findByText("SC-0042 moved");
-    const demotedUser = { ...SUPERVISOR, roles: ["foreman"] };
-    server.putDocument("users", demotedUser);
-    await setIsOnline(true);
-
-    await pressButton("Discard my change");
-    await pressButton("Discard");
-
-    await waitFor(() => expect(getMapProps().pins).toMatchObject([{ lat: 29.705, lng: -95.005 }]));
-  });
-
-  test("renumbers a duplicate tag", async () => {
-    const server = await createDuplicateNumber();
-
-    await pressButton("Renumber mine");
-    await enterText("New tag number", "SC-0043");
-    await pressButton("Save");
-
-    await waitFor(() =>
-      expect(server.listData("tags").map(({ number }) => number)).toEqual(["SC-0042", "SC-0043"]),
-    );
-  });
-
-  test("replaces a duplicate tag with the existing one", async () => {
-    await createDuplicateNumber();
-
-    await pressButton("Use the existing tag");
-
-    await waitFor(() => expect(getMapProps().pins).toMatchObject([{ id: "tag-1" }]));
+    expect(await screen.findByRole("checkbox", { checked: true })).toHaveAccessibleName(/^SC-0042/);
   });
 });
+
+if (Platform.OS === "android") {
+  describe("the back button", () => {
+    test("closes a form and leaves its tag open", async () => {
+      await openMap(FOREMAN);
+      await pressPin("SC-0042");
+      await pressButton("Edit");
+      await screen.findByRole("button", { name: "Save" });
+
+      await pressHardwareBack();
+
+      expect(await screen.findByRole("heading", { name: "SC-0042" })).toBeOnTheScreen();
+    });
+
+    test("cancels a drag", async () => {
+      await openMap(SUPERVISOR);
+      await longPressPin("SC-0042");
+      await screen.findByRole("button", { name: "Use crosshair" });
+
+      await pressHardwareBack();
+
+      expect(getMapProps().draggablePin).toBeNull();
+    });
+
+    test("returns from the list to the map", async () => {
+      await openMap(FOREMAN);
+      await pressButton("Show as a list");
+      await screen.findByRole("button", { name: /^SC-0042,/ });
+
+      await pressHardwareBack();
+
+      expect(await findPin("SC-0042")).toBeOnTheScreen();
+    });
+  });
+}

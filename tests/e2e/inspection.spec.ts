@@ -102,3 +102,15 @@ test("restores answers and notes after a restart", async ({ openApp }) => {
   await expect(getAnswers(page, "N/A").first()).toBeChecked();
   await expect(page.getByLabel(/^Note: /)).toHaveValue("Stands on a concrete slab");
 });
+
+test("zooms a photo on a double tap", async ({ openApp }) => {
+  const page = await openApp("foreman");
+  await openInspectionsTab(page);
+  await pressButton(page, /^Inspection of SC-0142, Failed/);
+  await pressButton(page, "Photo 1: Top rails and midrails in place");
+  const stage = page.getByRole("img", { name: /^Photo 1: / });
+
+  await stage.dblclick();
+
+  await expect.poll(async () => (await stage.locator("img").last().boundingBox())?.width).toBe(975);
+});

@@ -1,8 +1,9 @@
-import type { Page } from "@playwright/test";
-
+import { HOUR_MS } from "@/src/domain/dates";
+import { FIX_TIMEOUT_MS } from "@/src/domain/location";
 import {
   drawSignature,
   openTab,
+  restartApp,
   scanCode,
   setAirplaneMode,
   setControls,
@@ -18,14 +19,13 @@ import {
   signAndSubmit,
   TAG_POSITION,
 } from "@/tests/e2e/support/inspection";
-import { waitForPin } from "@/tests/e2e/support/map";
+import { editSize, findTag, openSiteMap, waitForPin } from "@/tests/e2e/support/map";
+import { waitForText, waitForToastEnd } from "@/tests/e2e/support/text";
 import { getButton, pressButton } from "@/tests/e2e/support/wizard";
-
-const waitForText = (page: Page, text: string | RegExp) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
 test("captures the tab, the picker and a stored inspection", async ({ openApp }) => {
   const page = await openApp("supervisor");
+  await openSiteMap(page);
   await openInspectionsTab(page);
   await capture(page, "tab", PHONE_VARIANTS);
 
@@ -43,6 +43,11 @@ test("captures the tab, the picker and a stored inspection", async ({ openApp })
   await capture(page, "detail");
   await getButton(page, "Show tag on map").scrollIntoViewIfNeeded();
   await capture(page, "detail-end", ["phone", "phone-dark"]);
+  await pressButton(page, "Back");
+
+  await setControls(page, { storageMode: "failing" });
+  await expect(getButton(page, "Retry").first()).toBeVisible();
+  await capture(page, "tab-error", ["phone"]);
 });
 
 test("captures the list beside a detail", async ({ openApp }) => {
@@ -80,8 +85,14 @@ test("captures the scanner", async ({ openApp }) => {
   await scanCode(page, "SC-0900");
   await waitForText(page, "Create tag here");
   await capture(page, "scan-unknown", ["phone", "narrow"]);
-  await pressButton(page, "Cancel");
+  await pressButton(page, "Create tag here");
+  await expect(getButton(page, "Change location")).toBeVisible();
+  await capture(page, "scan-create", ["phone"]);
+  await pressButton(page, "Close");
 
+  await setControls(page, { cameraPermission: "denied" });
+  await waitForText(page, "Putlog needs the camera to scan");
+  await capture(page, "scan-denied", ["phone"]);
   await setControls(page, { cameraPermission: "blocked" });
   await waitForText(page, "The camera is off for Putlog");
   await capture(page, "scan-blocked", PHONE_VARIANTS);
@@ -109,8 +120,16 @@ test("captures a failed inspection", async ({ openApp }) => {
     await waitForText(page, `${photoCount} of 5 photos`);
   }
   await capture(page, "form");
+  await getButton(page, /^Add a photo: /)
+    .first()
+    .click();
+  await capture(page, "photo-origin", ["phone"]);
+  await chooseOption(page, "Cancel");
   await pressButton(page, /^Photo 1: /);
   await capture(page, "photo", ["phone", "tablet-dark"]);
+  await pressButton(page, "Remove photo");
+  await capture(page, "photo-remove", ["phone"]);
+  await pressButton(page, "Cancel");
   await pressButton(page, "Close");
   await pressButton(page, "Pin and sign");
   await capture(page, "form-blank", ["phone", "phone-dark"]);
@@ -124,6 +143,7 @@ test("captures a failed inspection", async ({ openApp }) => {
   await page.getByLabel(/^Action taken/).fill("Red tag hung and the ladder removed.");
   await capture(page, "sign-fail");
   await signAndSubmit(page);
+  await waitForToastEnd(page, "Inspection submitted");
   await capture(page, "result-fail");
   await pressButton(page, "View inspection");
   await waitForText(page, "Failed items");
@@ -132,6 +152,7 @@ test("captures a failed inspection", async ({ openApp }) => {
 
 test("captures previous failures and each location state", async ({ openApp }) => {
   const page = await openApp("foreman", { controls: { locationPermission: "blocked" } });
+  await openSiteMap(page);
   await openInspectionsTab(page);
   await scanTag(page, "SC-0142");
   await capture(page, "form-previous-failure", PHONE_VARIANTS);
@@ -148,6 +169,8 @@ test("captures previous failures and each location state", async ({ openApp }) =
   await waitForText(page, "Keep this reading");
   await capture(page, "location-warnings", PHONE_VARIANTS);
   await pressButton(page, "Drop pin on map");
+  await waitForPin(page, "SC-0152");
+  await capture(page, "location-picker", ["phone"]);
   await pressButton(page, "Pin here");
   await drawSignature(page);
   await capture(page, "sign-pass", ["phone", "phone-dark"]);
@@ -156,6 +179,74 @@ test("captures previous failures and each location state", async ({ openApp }) =
   await drawSignature(page);
   await capture(page, "second-signer", ["phone"]);
   await pressButton(page, "Submit inspection");
-  await waitForText(page, "SC-0152 passed");
+  await waitForToastEnd(page, "Inspection submitted");
   await capture(page, "result-pass", ["phone", "phone-dark"]);
+});
+
+test("captures an old draft, a full disk and a GPS timeout", async ({ openApp }) => {
+  const page = await openApp("foreman", { controls: { hasFix: false } });
+  await openInspectionsTab(page);
+  await setAirplaneMode(page, true);
+  await scanTag(page, "SC-0105");
+  await page.clock.install({ time: Date.now() + 9 * HOUR_MS });
+  await restartApp(page);
+  await openTab(page, "Inspections");
+  await pressButton(page, /^Resume SC-0105/);
+  await expect(getButton(page, "Start again")).toBeVisible();
+  await capture(page, "form-old-draft", PHONE_VARIANTS);
+  await pressButton(page, "Start again");
+  await capture(page, "form-discard", ["phone"]);
+  await pressButton(page, "Discard");
+  await expect(getButton(page, "Start again")).toBeHidden();
+
+  await setControls(page, { storageMode: "full" });
+  await getAnswers(page, "Pass").first().click();
+  await waitForText(page, "Not saved");
+  await capture(page, "form-not-saved", PHONE_VARIANTS);
+  await pressButton(page, "Close");
+  await capture(page, "form-leave-unsaved", ["phone"]);
+  await pressButton(page, "Keep editing");
+  await setControls(page, { storageMode: "normal" });
+
+  await passRemainingItems(page);
+  await pressButton(page, "Pin and sign");
+  await page.clock.fastForward(FIX_TIMEOUT_MS);
+  await waitForText(page, "No GPS signal yet");
+  await capture(page, "location-timeout", ["phone", "spanish"]);
+});
+
+test("captures passes that leave the tag failed, due or released", async ({ openApp }) => {
+  const page = await openApp("supervisor", { controls: { position: TAG_POSITION } });
+  /** Runs `changeTag` on the tag's sheet between the start of an inspection and its submission. */
+  const captureResult = async (name: string, changeTag: () => Promise<void>) => {
+    await pressButton(page, "Start inspection");
+    await passRemainingItems(page);
+    await pressButton(page, "Close");
+    await changeTag();
+    await page.getByRole("dialog", { name: "Tag SC-0105" }).getByRole("button", { name: "Close" }).click();
+    await openTab(page, "Inspections");
+    await pressButton(page, /^Resume SC-0105/);
+    await pressButton(page, "Pin and sign");
+    await waitForText(page, /^GPS, within/);
+    await capture(page, `sign-${name}`, ["phone"]);
+    await signAndSubmit(page);
+    await waitForToastEnd(page, "Inspection submitted");
+    await capture(page, `result-${name}`, ["phone", "phone-dark", "spanish"]);
+    await pressButton(page, "Done");
+    await openTab(page, "Map");
+    await findTag(page, "SC-0105");
+  };
+  await openTab(page, "Map");
+  await findTag(page, "SC-0105");
+
+  await captureResult("still-due", () => editSize(page, "14 × 5 × 40 ft"));
+  await captureResult("still-failed", async () => {
+    await pressButton(page, "Mark failed");
+    await page.getByLabel("What's wrong?").fill("Struck by a forklift at the north leg.");
+    await pressButton(page, "Mark as failed");
+  });
+  await captureResult("released", async () => {
+    await pressButton(page, "Release");
+    await pressButton(page, "Release tag");
+  });
 });

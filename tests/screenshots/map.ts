@@ -1,32 +1,19 @@
-import type { Page } from "@playwright/test";
-
-import { openTab, setAirplaneMode, setControls } from "@/tests/e2e/support/appDriver";
+import { openTab, restartApp, setAirplaneMode, setControls } from "@/tests/e2e/support/appDriver";
 import { capture, PHONE_VARIANTS, TABLET_VARIANTS } from "@/tests/e2e/support/capture";
+import { deleteTags, updateUser } from "@/tests/e2e/support/company";
 import { expect, test } from "@/tests/e2e/support/fixtures";
-import { dragPin, getIsSiteImageDrawn, longPressAt, pressPin, waitForPin } from "@/tests/e2e/support/map";
-import { openHoursGrid, pressButton } from "@/tests/e2e/support/wizard";
-
-const openSiteMap = async (page: Page) => {
-  await openTab(page, "Map");
-  await pressButton(page, "Map layer");
-  await page.waitForFunction(() => document.getAnimations().length === 0);
-  await expect(async () => {
-    await page.getByRole("button", { name: "Site map" }).click({ timeout: 1000 });
-    await expect(page.getByRole("button", { name: "Site map" })).toBeHidden({ timeout: 1000 });
-  }).toPass();
-  await expect.poll(() => getIsSiteImageDrawn(page)).toBe(true);
-};
-
-const findTag = async (page: Page, tagNumber: string) => {
-  await page.getByRole("searchbox", { name: "Find a tag" }).fill(tagNumber);
-  await pressButton(page, new RegExp(`^${tagNumber},`));
-};
-
-const editSize = async (page: Page, size: string) => {
-  await pressButton(page, "Edit");
-  await page.getByLabel("Size", { exact: true }).fill(size);
-  await pressButton(page, "Save");
-};
+import { chooseOption } from "@/tests/e2e/support/inspection";
+import {
+  dragPin,
+  editSize,
+  findTag,
+  longPressAt,
+  openSiteMap,
+  pressPin,
+  waitForPin,
+} from "@/tests/e2e/support/map";
+import { waitForText, waitForToastEnd } from "@/tests/e2e/support/text";
+import { getButton, openHoursGrid, openNewSheet, pressButton } from "@/tests/e2e/support/wizard";
 
 test("captures the map, its list and the tag sheet", async ({ openApp }) => {
   const page = await openApp("supervisor");
@@ -39,6 +26,16 @@ test("captures the map, its list and the tag sheet", async ({ openApp }) => {
   await capture(page, "sheet");
   await pressButton(page, "History");
   await capture(page, "history", PHONE_VARIANTS);
+  await getButton(page, "Print label").scrollIntoViewIfNeeded();
+  await capture(page, "sheet-end", ["phone", "phone-dark"]);
+  await pressButton(page, "Release");
+  await capture(page, "release", ["phone", "spanish"]);
+  await pressButton(page, "Release tag");
+  await waitForToastEnd(page, "SC-0142 released");
+  await capture(page, "released", ["phone"]);
+  await pressButton(page, "Restore");
+  await capture(page, "restore", ["phone-dark"]);
+  await pressButton(page, "Cancel");
   await pressButton(page, "Close");
 
   await pressButton(page, "Show as a list");
@@ -47,11 +44,23 @@ test("captures the map, its list and the tag sheet", async ({ openApp }) => {
   await page.getByRole("searchbox", { name: "Find a tag" }).fill("SC-9");
   await expect(page.getByText("No tags match")).toBeVisible();
   await capture(page, "no-match", ["phone", "tablet"]);
+  await setControls(page, { storageMode: "failing" });
+  await pressButton(page, /^Due \d/);
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await capture(page, "list-error", ["phone", "phone-dark"]);
 });
 
 test("captures the tag forms", async ({ openApp }) => {
-  const page = await openApp("supervisor");
+  const page = await openApp("supervisor", { controls: { locationPermission: "blocked" } });
   await openSiteMap(page);
+  await pressButton(page, "My location");
+  await waitForText(page, "Location is off for Putlog");
+  await capture(page, "location-denied", ["phone"]);
+  await pressButton(page, "Cancel");
+  await pressButton(page, "Map layer");
+  await capture(page, "layers", ["phone", "phone-dark"]);
+  await chooseOption(page, "Site map");
+
   await dragPin(page, "SC-0150", { x: 10, y: -30 });
   await expect(page.getByRole("button", { name: "Move tag" })).toBeVisible();
   await capture(page, "move-confirmation", ["phone"]);
@@ -68,11 +77,14 @@ test("captures the tag forms", async ({ openApp }) => {
   await capture(page, "create");
   await pressButton(page, "Create tag");
   await capture(page, "create-errors", ["phone"]);
+  await pressButton(page, "Frame");
   await pressButton(page, "Close");
+  await capture(page, "discard-changes", ["phone"]);
+  await pressButton(page, "Discard");
 
   await findTag(page, "SC-0104");
   await pressButton(page, "Edit");
-  await capture(page, "edit", PHONE_VARIANTS);
+  await capture(page, "edit");
   await pressButton(page, "Close");
   await pressButton(page, "Mark failed");
   await capture(page, "mark-failed", PHONE_VARIANTS);
@@ -83,6 +95,7 @@ test("captures site map downloads and the offline map", async ({ openApp }) => {
   await pressButton(page, "Settings");
   await pressButton(page, /site maps/i);
   await pressButton(page, "Remove: Bayside Refinery");
+  await capture(page, "site-maps-remove", ["phone"]);
   await pressButton(page, "Remove map");
   await setControls(page, { mediaMode: "slow" });
   await pressButton(page, "Download: Bayside Refinery");
@@ -103,7 +116,7 @@ test("captures site map downloads and the offline map", async ({ openApp }) => {
 test("captures a stale edit", async ({ openApp }) => {
   const [page, otherPage] = [await openApp("foreman"), await openApp("secondForeman")];
   for (const devicePage of [page, otherPage]) {
-    await openTab(devicePage, "Map");
+    await openSiteMap(devicePage);
     await findTag(devicePage, "SC-0117");
   }
   await setAirplaneMode(page, true);
@@ -114,22 +127,58 @@ test("captures a stale edit", async ({ openApp }) => {
   await setAirplaneMode(page, false);
 
   await expect(page.getByRole("button", { name: "Keep mine" })).toBeVisible();
+  await waitForToastEnd(page, "SC-0117 saved");
   await capture(page, "conflict");
+});
+
+test("captures a refused change", async ({ company, openApp }) => {
+  const page = await openApp("supervisor");
+  await openSiteMap(page);
+  await findTag(page, "SC-0101");
+  await setAirplaneMode(page, true);
+  await pressButton(page, "Release");
+  await pressButton(page, "Release tag");
+  await updateUser(company, "supervisor", { roles: ["foreman"] });
+  await waitForToastEnd(page, "SC-0101 released");
+  await setAirplaneMode(page, false);
+
+  await expect(getButton(page, "Discard my change")).toBeVisible();
+  await capture(page, "refused");
+  await pressButton(page, "Discard my change");
+  await capture(page, "refused-discard", ["phone"]);
+});
+
+test("captures both tabs with an empty site and with no sites", async ({ company, openApp }) => {
+  await deleteTags(company);
+  const page = await openApp("newForeman");
+  const captureTabs = async (name: string, text: string) => {
+    for (const tabName of ["Inspections", "Map"]) {
+      await openTab(page, tabName);
+      await expect(page.getByText(text).last()).toBeVisible();
+      await capture(page, `${name}-${tabName.toLowerCase()}`, ["phone", "spanish", "tablet-dark"]);
+    }
+  };
+  await openSiteMap(page);
+  await captureTabs("empty-site", "No tags on this site yet");
+
+  await updateUser(company, "newForeman", { jobIds: [], siteIds: [] });
+  await restartApp(page);
+  await captureTabs("no-sites", "No sites yet");
 });
 
 test("captures a duplicate number", async ({ openApp }) => {
   const [page, otherPage] = [await openApp("foreman"), await openApp("secondForeman")];
+  await openSiteMap(page);
+  await openTab(otherPage, "Map");
   await setAirplaneMode(page, true);
   for (const devicePage of [page, otherPage]) {
-    await openTab(devicePage, "Map");
     await pressButton(devicePage, "New tag");
     await devicePage.getByLabel("Tag number").fill("SC-0300");
     await pressButton(devicePage, "Frame");
     await devicePage
       .getByLabel("Description")
       .fill(devicePage === page ? "Pump row" : "Pipe rack, north side");
-    await pressButton(devicePage, "Set on map");
-    await pressButton(devicePage, "Use this spot");
+    await expect(getButton(devicePage, "Change location")).toBeVisible();
     await pressButton(devicePage, "Create tag");
     await expect(devicePage.getByText("Tag created")).toBeAttached();
   }
@@ -137,28 +186,36 @@ test("captures a duplicate number", async ({ openApp }) => {
   await setAirplaneMode(page, false);
 
   await expect(page.getByRole("button", { name: "Renumber mine" })).toBeVisible();
-  await capture(page, "duplicate", PHONE_VARIANTS);
+  await waitForToastEnd(page, "SC-0300 created");
+  await capture(page, "duplicate");
+  await pressButton(page, "Renumber mine");
+  await capture(page, "renumber", ["phone"]);
+  await pressButton(page, "Close");
 
   await pressPin(page, "SC-0300");
-  await expect(page.getByText("2 tags here")).toBeVisible();
+  await expect(getButton(page, /^SC-0300, .*Pipe rack/)).toBeVisible();
   await capture(page, "overlapping-pins", PHONE_VARIANTS);
 });
 
 test("captures a tag edit from a timesheet", async ({ openApp }) => {
   const page = await openApp("foreman");
-  await pressButton(page, "New");
+  await openNewSheet(page);
   await openHoursGrid(page);
   await pressButton(page, "Set everyone to 8 hours");
   await pressButton(page, "Next: Extras");
   await pressButton(page, "Edit a tag");
   await expect(page.getByRole("button", { name: /^SC-0101,/ })).toBeVisible();
   await capture(page, "timesheet-search", PHONE_VARIANTS);
-  await pressButton(page, /^SC-0101,/);
+  await page.getByRole("searchbox").fill("SC-0900");
+  await waitForText(page, "No tags match");
+  await capture(page, "timesheet-no-match", ["phone"]);
+  await findTag(page, "SC-0101");
   await editSize(page, "10 × 7 × 33 ft");
-  await expect(page.getByText("Source: timesheet")).toBeAttached();
-  await capture(page, "timesheet-sheet", PHONE_VARIANTS);
+  await waitForToastEnd(page, "SC-0101 saved");
+  await capture(page, "timesheet-sheet");
   await pressButton(page, "Close");
-  await capture(page, "timesheet-tags", PHONE_VARIANTS);
+  await getButton(page, "Edit a tag").scrollIntoViewIfNeeded();
+  await capture(page, "timesheet-tags", ["phone", "phone-dark"]);
 });
 
 test("captures the side panel on a tablet", async ({ openApp }) => {

@@ -7,7 +7,7 @@ import { drawSignature, scanCode } from "./fakeViews";
 import { renderApp } from "./renderApp";
 import { buildChecklistTemplate, buildTag, putTag, TAG_FIELDS } from "./scaffoldBuilders";
 import { openTab, pressButton } from "./screenActions";
-import { createTestDevice } from "./testDevice";
+import { createTestDevice, type TestDevice } from "./testDevice";
 import { createTestServer } from "./testServer";
 
 export const TAG_POINT = { lat: TAG_FIELDS.lat, lng: TAG_FIELDS.lng };
@@ -35,6 +35,22 @@ export const scanTag = async (code = TAG_FIELDS.number) => {
   await pressButton("Scan tag");
   await scanCode(code);
   await waitForChecklist();
+};
+
+export const openForm = async (
+  server = createInspectionServer(),
+  arrangeDevice?: (device: TestDevice) => void,
+) => {
+  const device = arrangeDevice && createTestDevice(server);
+  if (device) arrangeDevice(device);
+  const app = await openInspectionsTab({ server, device });
+  await scanTag();
+  return app;
+};
+
+export const failFirstItem = async (choice = "When I submit") => {
+  fireEvent.press(await screen.findByRole("radio", { name: "Fail: Check 1" }));
+  await pressButton(choice);
 };
 
 export const answerItem = async (answer: "Pass" | "Fail" | "N/A", itemText: string) => {

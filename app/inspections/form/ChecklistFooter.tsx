@@ -7,6 +7,7 @@ import { AppText } from "@/src/components/AppText";
 import { Button } from "@/src/components/Button";
 import { Row } from "@/src/components/Row";
 import { StatusPill } from "@/src/components/StatusPill";
+import { useIsLargeText } from "@/src/theme/useIsLargeText";
 
 import { countAnswers, type FormStore } from "./formStore";
 
@@ -19,6 +20,7 @@ export const ChecklistFooter = ({ store, onContinue }: ChecklistFooterProps): Re
   const { t } = useTranslation("inspections");
   const failedCount = useStore(store, ({ items }) => countAnswers(items, "fail"));
   const blankCount = useStore(store, ({ items }) => countAnswers(items, null));
+  const isLargeText = useIsLargeText();
   return (
     <Row isWrapping style={styles.row}>
       <View style={styles.summary}>
@@ -27,9 +29,18 @@ export const ChecklistFooter = ({ store, onContinue }: ChecklistFooterProps): Re
           {blankCount > 0 ? t("form.blankCount", { count: blankCount }) : t("form.allAnswered")}
         </AppText>
       </View>
-      <Button label={t("form.continue")} trailingIcon="arrow-forward" onPress={onContinue} />
+      <Button
+        label={t("form.continue")}
+        trailingIcon="arrow-forward"
+        onPress={onContinue}
+        style={isLargeText && styles.fullWidth}
+      />
     </Row>
   );
 };
 
-const styles = StyleSheet.create({ row: { alignItems: "center" }, summary: { flexGrow: 1, gap: 2 } });
+const styles = StyleSheet.create({
+  row: { alignItems: "center" },
+  summary: { flexGrow: 1, gap: 2 },
+  fullWidth: { width: "100%" },
+});

@@ -78,7 +78,7 @@ export const ChecklistItemCard = ({
             </AppText>
           )}
         </View>
-        <View style={styles.tools}>
+        <View style={!(isNoteShown && arePhotosShown) && styles.tools}>
           {!isNoteShown && (
             <IconButton
               variant="plain"

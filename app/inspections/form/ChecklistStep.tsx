@@ -112,7 +112,7 @@ export const ChecklistStep = ({
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
         renderItem={renderRow}
-        ListHeaderComponent={<ChecklistNotices draft={draft} onRestart={onRestart} />}
+        ListHeaderComponent={<ChecklistNotices store={store} onRestart={onRestart} />}
         ListFooterComponent={
           <Button variant="text" icon="trash-outline" label={t("form.discard.action")} onPress={onDiscard} />
         }

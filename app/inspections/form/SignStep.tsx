@@ -21,6 +21,7 @@ import { FormHeader } from "./FormHeader";
 import type { FormState, FormStore } from "./formStore";
 import { LocationCard } from "./LocationCard";
 import type { LocationTracker } from "./locationTracker";
+import { RestartNotice } from "./RestartNotice";
 import { SignersSection } from "./SignersSection";
 import { type LocationChoice, useInspectionLocation } from "./useInspectionLocation";
 
@@ -28,6 +29,7 @@ interface SignStepProps {
   store: FormStore;
   tracker: LocationTracker;
   onBack: () => void;
+  onRestart: () => void;
   onSubmitted: () => void;
 }
 
@@ -42,7 +44,7 @@ const getMissingInput = (state: FormState, choice: LocationChoice): MissingInput
   return hasSecondName ? "secondSignature" : "secondName";
 };
 
-export const SignStep = ({ store, tracker, onBack, onSubmitted }: SignStepProps): ReactElement => {
+export const SignStep = ({ store, tracker, onBack, onRestart, onSubmitted }: SignStepProps): ReactElement => {
   const { t } = useTranslation("inspections");
   const account = useAccount();
   const locale = useLocale();
@@ -103,6 +105,7 @@ export const SignStep = ({ store, tracker, onBack, onSubmitted }: SignStepProps)
       }
     >
       <ResultSummary title={t(isFailed ? "sign.willFail" : "sign.willPass")} items={items} />
+      <RestartNotice store={store} onRestart={onRestart} />
       <SectionHeader title={t("location.title")} />
       <LocationCard store={store} choice={choice} onRetry={tracker.retry} />
       {isFailed && (

@@ -14,6 +14,8 @@ interface ScanFrameProps {
 }
 
 const MAX_FRAME_SIZE = 300;
+/** In a lower window, such as a phone in landscape, a caption under the frame would cover it. */
+const MIN_STACKED_HEIGHT = 500;
 const CORNER_WIDTH = 5;
 const CORNER_ROTATIONS = ["0deg", "90deg", "180deg", "270deg"];
 
@@ -31,7 +33,7 @@ export const ScanFrame = ({ hint, warning }: ScanFrameProps): ReactElement => {
           </View>
         ))}
       </View>
-      <View style={styles.caption}>
+      <View style={height < MIN_STACKED_HEIGHT ? styles.sideCaption : styles.caption}>
         {warning ? (
           <Notice tone="warning" {...warning} />
         ) : (
@@ -64,6 +66,7 @@ const styles = StyleSheet.create({
     borderColor: MEDIA_COLORS.foreground,
   },
   caption: { position: "absolute", bottom: spacing.lg, maxWidth: 420, marginHorizontal: spacing.lg },
+  sideCaption: { position: "absolute", right: spacing.lg, width: "34%" },
   hint: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

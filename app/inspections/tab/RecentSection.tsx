@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { PagedRowGroup } from "@/app/tags/PagedRowGroup";
 import { AppText } from "@/src/components/AppText";
-import { Button } from "@/src/components/Button";
-import { RowGroup } from "@/src/components/GroupedRow";
 import { ListRow } from "@/src/components/ListRow";
 import { QueryBoundary } from "@/src/components/QueryBoundary";
 import { SectionHeader } from "@/src/components/SectionHeader";
@@ -53,14 +52,13 @@ export const RecentSection = ({ siteId, now, selectedId, onSelect }: RecentSecti
         {(rows) => (
           <>
             {rows.length === 0 && <AppText variant="secondary">{t("tab.noRecent")}</AppText>}
-            <RowGroup>{rows.slice(0, rowCount).map(renderRow)}</RowGroup>
-            {rows.length > rowCount && (
-              <Button
-                variant="text"
-                label={t("tab.moreInspections")}
-                onPress={() => setRowCount(rowCount + PAGE_SIZE)}
-              />
-            )}
+            <PagedRowGroup
+              items={rows}
+              rowCount={rowCount}
+              renderRow={renderRow}
+              moreLabel={t("tab.moreInspections")}
+              onShowMore={() => setRowCount(rowCount + PAGE_SIZE)}
+            />
           </>
         )}
       </QueryBoundary>

@@ -2,9 +2,8 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { PagedRowGroup } from "@/app/tags/PagedRowGroup";
 import { AppText } from "@/src/components/AppText";
-import { Button } from "@/src/components/Button";
-import { RowGroup } from "@/src/components/GroupedRow";
 import { IconSquare } from "@/src/components/IconSquare";
 import { QueryBoundary } from "@/src/components/QueryBoundary";
 import { Row } from "@/src/components/Row";
@@ -84,18 +83,13 @@ export const TagHistory = ({ tagId }: { tagId: string }): ReactElement => {
         {(events) => (
           <>
             {events.length === 0 && <AppText variant="secondary">{t("history.empty")}</AppText>}
-            <RowGroup>
-              {events.slice(0, rowCount).map((event) => (
-                <EventRow key={event.id} event={event} />
-              ))}
-            </RowGroup>
-            {events.length > rowCount && (
-              <Button
-                variant="text"
-                label={t("history.showMore")}
-                onPress={() => setRowCount(rowCount + PAGE_SIZE)}
-              />
-            )}
+            <PagedRowGroup
+              items={events}
+              rowCount={rowCount}
+              renderRow={(event) => <EventRow key={event.id} event={event} />}
+              moreLabel={t("history.showMore")}
+              onShowMore={() => setRowCount(rowCount + PAGE_SIZE)}
+            />
           </>
         )}
       </QueryBoundary>

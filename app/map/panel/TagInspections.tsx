@@ -2,10 +2,9 @@ import { useQuery } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { PagedRowGroup } from "@/app/tags/PagedRowGroup";
 import { useIsConnected } from "@/app/tags/useIsConnected";
 import { AppText } from "@/src/components/AppText";
-import { Button } from "@/src/components/Button";
-import { RowGroup } from "@/src/components/GroupedRow";
 import { ListRow } from "@/src/components/ListRow";
 import { Notice } from "@/src/components/Notice";
 import { QueryBoundary } from "@/src/components/QueryBoundary";
@@ -18,7 +17,7 @@ import { useAccount } from "@/src/hooks/useAccount";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import { useLocalQueryWith } from "@/src/hooks/useLocalQuery";
 import { useNow } from "@/src/hooks/useNow";
-import { fetchTagInspections, listTagInspections } from "@/src/services/inspections";
+import { fetchTagInspections, type InspectionListItem, listTagInspections } from "@/src/services/inspections";
 
 const PAGE_SIZE = 5;
 
@@ -48,6 +47,27 @@ export const TagInspections = ({ tag, onOpenInspection }: TagInspectionsProps): 
     retry: false,
   });
 
+  const renderRow = ({
+    id,
+    result,
+    submittedAt,
+    inspectorName,
+    isUnsent,
+  }: InspectionListItem): ReactElement => {
+    const time = formatRecentTime(submittedAt, now);
+    const subtitle = isUnsent ? `${inspectorName} · ${t("notSent")}` : inspectorName;
+    return (
+      <ListRow
+        key={id}
+        title={time}
+        subtitle={subtitle}
+        trailing={<StatusPill status={result} />}
+        accessibilityLabel={`${time}, ${t(`common:status.${result}`)}, ${subtitle}`}
+        onPress={() => onOpenInspection(id)}
+      />
+    );
+  };
+
   return (
     <>
       <SectionHeader title={t("inspections.title")} />
@@ -58,29 +78,13 @@ export const TagInspections = ({ tag, onOpenInspection }: TagInspectionsProps): 
               <AppText variant="secondary">{t("inspections.empty")}</AppText>
             )}
             {rows.length === 0 && download.isFetching && <SkeletonRows rowCount={1} />}
-            <RowGroup>
-              {rows.slice(0, rowCount).map(({ id, result, submittedAt, inspectorName, isUnsent }) => {
-                const time = formatRecentTime(submittedAt, now);
-                const subtitle = isUnsent ? `${inspectorName} · ${t("notSent")}` : inspectorName;
-                return (
-                  <ListRow
-                    key={id}
-                    title={time}
-                    subtitle={subtitle}
-                    trailing={<StatusPill status={result} />}
-                    accessibilityLabel={`${time}, ${t(`common:status.${result}`)}, ${subtitle}`}
-                    onPress={() => onOpenInspection(id)}
-                  />
-                );
-              })}
-            </RowGroup>
-            {rows.length > rowCount && (
-              <Button
-                variant="text"
-                label={t("inspections.showMore")}
-                onPress={() => setRowCount(rowCount + PAGE_SIZE)}
-              />
-            )}
+            <PagedRowGroup
+              items={rows}
+              rowCount={rowCount}
+              renderRow={renderRow}
+              moreLabel={t("inspections.showMore")}
+              onShowMore={() => setRowCount(rowCount + PAGE_SIZE)}
+            />
           </>
         )}
       </QueryBoundary>

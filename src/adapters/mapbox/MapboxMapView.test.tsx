@@ -204,6 +204,18 @@ describe("gestures", () => {
     await waitFor(() => expect(onLongPress).toHaveBeenCalledWith({ lat: 29.75, lng: -95.25 }, pinIds));
   });
 
+  test("drops a long press whose pin query fails", async () => {
+    const onLongPress = jest.fn();
+    renderMap({ onLongPress });
+    mockMethods.queryRenderedFeaturesInRect.mockRejectedValueOnce(new Error("The style is not loaded"));
+    setTouchedPinIds(["tag-1"]);
+
+    fireEvent(screen.getByTestId("MapView"), "longPress", TOUCH);
+    fireEvent(screen.getByTestId("MapView"), "longPress", TOUCH);
+
+    await waitFor(() => expect(onLongPress.mock.calls).toEqual([[{ lat: 29.75, lng: -95.25 }, ["tag-1"]]]));
+  });
+
   test("reports the end of a drag", () => {
     const onPinDragEnd = jest.fn();
     renderMap({ draggablePin: PIN, onPinDragEnd });

@@ -94,10 +94,20 @@ export const inspections = {
       message: "This counts as a pass, though nothing was checked. Is that right?",
       cancel: "Check again",
     },
-    oldDraft: {
-      title: "Started {{time}}",
-      message: "A pass counts from when it was started. For a new shift, start again.",
-      restart: "Start again",
+    restart: {
+      action: "Start again",
+      changed: {
+        title: "The tag changed after you started",
+        message: "A pass won't count for the scaffold as it is now.",
+      },
+      newFailure: {
+        title: "Marked failed after you started",
+        message: "Only an inspection that's started now can clear it.",
+      },
+      old: {
+        title: "Started: {{time}}",
+        message: "A pass counts from when it was started. For a new shift, start again.",
+      },
     },
     discard: {
       action: "Discard inspection",

@@ -100,10 +100,20 @@ export const inspections: Translation<typeof source> = {
       message: "Cuenta como que cumple, aunque no se revisó nada. ¿Es correcto?",
       cancel: "Revisar de nuevo",
     },
-    oldDraft: {
-      title: "Iniciada: {{time}}",
-      message: "Una inspección cuenta desde que se inició. Para un turno nuevo, empiece otra.",
-      restart: "Empezar de nuevo",
+    restart: {
+      action: "Empezar de nuevo",
+      changed: {
+        title: "La etiqueta cambió después de que empezó",
+        message: "Esta inspección no contará para el andamio como está ahora.",
+      },
+      newFailure: {
+        title: "Se marcó una falla después de que empezó",
+        message: "Solo una inspección iniciada ahora puede quitarla.",
+      },
+      old: {
+        title: "Iniciada: {{time}}",
+        message: "Una inspección cuenta desde que se inició. Para un turno nuevo, empiece otra.",
+      },
     },
     discard: {
       action: "Descartar la inspección",

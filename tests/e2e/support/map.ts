@@ -2,6 +2,10 @@ import { expect, type Locator, type Page } from "@playwright/test";
 
 import { MAP_TEST_ID, type MapElement, type MapProbe } from "@/dev/browser/map/mapProbe";
 
+import { openTab } from "./appDriver";
+import { chooseOption } from "./inspection";
+import { pressButton } from "./wizard";
+
 type DrawnPin = NonNullable<ReturnType<MapProbe["findPin"]>>;
 
 const LONG_PRESS_DURATION_MS = 900;
@@ -51,4 +55,24 @@ export const dragPin = async (
   await page.mouse.down();
   await page.mouse.move(box.x + box.width / 2 + offset.x, box.y + box.height / 2 + offset.y, { steps: 5 });
   await page.mouse.up();
+};
+
+/** The preview has no satellite imagery. The choice of layer is remembered for every map. */
+export const openSiteMap = async (page: Page): Promise<void> => {
+  await openTab(page, "Map");
+  await pressButton(page, "Map layer");
+  await chooseOption(page, "Site map");
+  await expect.poll(() => getIsSiteImageDrawn(page)).toBe(true);
+};
+
+export const findTag = async (page: Page, tagNumber: string): Promise<void> => {
+  await page.getByRole("searchbox", { name: "Find a tag" }).fill(tagNumber);
+  await pressButton(page, new RegExp(`^${tagNumber},`));
+};
+
+/** Edits the tag whose sheet is open. */
+export const editSize = async (page: Page, size: string): Promise<void> => {
+  await pressButton(page, "Edit");
+  await page.getByLabel("Size", { exact: true }).fill(size);
+  await pressButton(page, "Save");
 };
