@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { formatSplit } from "@/app/timesheets/detail/timesheetText";
+import { useSplitFormatter } from "@/app/timesheets/useSplitFormatter";
 import { AppText } from "@/src/components/AppText";
 import { RowGroup } from "@/src/components/GroupedRow";
 import { IconSquare } from "@/src/components/IconSquare";
@@ -21,8 +21,8 @@ const useSubjectExplanation = (
   timesheet: Timesheet,
 ): ((kind: FlagKind, subject: FlagSubject) => string | null) => {
   const { t } = useTranslation(["approvals", "signing"]);
-  const { t: translateSplit } = useTranslation("timesheets");
   const formatters = useFormatters();
+  const formatSplit = useSplitFormatter();
 
   const getNote = (signerId: string, part: StatementPart): string => {
     const note = timesheet.reportedProblems.find(
@@ -44,8 +44,8 @@ const useSubjectExplanation = (
         return t("flags.dayHours", { hours: formatters.formatHours(dayHours) });
       case "overtimeMismatch":
         return t("flags.split", {
-          actual: formatSplit(translateSplit, formatters, actual),
-          expected: formatSplit(translateSplit, formatters, expected),
+          actual: formatSplit(actual),
+          expected: formatSplit(expected),
         });
       case "orderChanged":
         return t("flags.orders", {

@@ -15,11 +15,13 @@ export const RefusedDecisionNotice = ({ decision }: { decision: UnsentDecision }
   const getReasonText = useReasonText();
   const toast = useToast();
   const dismissal = useCommand(dismissRefusedReview);
+  const date = formatDate(decision.date);
+  const name = decision.foremanName;
   const comment = decision.comment === "" ? "" : `\n${t("yourComment", { comment: decision.comment })}`;
   return (
     <Notice
       tone="danger"
-      title={t("refusedTitle", { date: formatDate(decision.date) })}
+      title={name === null ? t("refusedTitle", { date }) : t("refusedTitleWithName", { date, name })}
       message={getReasonText(decision.refusal) + comment}
       action={{
         label: t("sync:dismiss"),

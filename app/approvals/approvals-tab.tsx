@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -7,6 +6,7 @@ import type { TabScreenProps } from "@/app/navigation/routes";
 import { TabScreen } from "@/app/navigation/TabScreen";
 import { useTabBarInset } from "@/app/navigation/useTabBarInset";
 import { IncompleteListBoundary } from "@/app/timesheets/list/IncompleteListBoundary";
+import { NoSelectionPane } from "@/app/timesheets/list/NoSelectionPane";
 import { PAGE_SIZE, SummaryList } from "@/app/timesheets/list/SummaryList";
 import { useLastSyncText } from "@/app/unsent/useLastSyncText";
 import { EmptyState } from "@/src/components/EmptyState";
@@ -32,14 +32,7 @@ export const ApprovalsTab = ({ navigation }: TabScreenProps<"Approvals">): React
   // The pane never moves to another sheet by itself, so a second tap on Approve cannot land on an unread one.
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [commentsById, setCommentsById] = useState<Record<string, string>>({});
-  // A covered list is not read again after each of the wizard's saves.
-  const isFocused = useIsFocused();
-  const pageQuery = useLocalQueryWith(
-    { keepPreviousData: true, enabled: isFocused },
-    listApprovals,
-    filter,
-    rowLimit,
-  );
+  const pageQuery = useLocalQueryWith({ keepPreviousData: true }, listApprovals, filter, rowLimit);
   const { data: decisions = [] } = useLocalQuery(listUnsentDecisions, null);
   const bulkApproval = useBulkApproval(filter.jobId);
 
@@ -81,12 +74,7 @@ export const ApprovalsTab = ({ navigation }: TabScreenProps<"Approvals">): React
       onDecided={() => setCommentsById((comments) => ({ ...comments, [selectedId]: "" }))}
     />
   ) : (
-    <EmptyState
-      icon="document-text-outline"
-      tone="neutral"
-      title={t("noSelection.title")}
-      message={t("noSelection.message")}
-    />
+    <NoSelectionPane />
   );
 
   return (

@@ -72,6 +72,16 @@ describe("the list", () => {
     expect(server.getData("timesheets", "friday")).toMatchObject({ status: "pending_approval" });
   });
 
+  test("gives every control of the results a role, a label and a 48-point target", async () => {
+    await renderApprovals({ sheet: {} });
+    await pressButton(/^Approve 1 sheet/);
+    await pressButton("Approve");
+
+    await screen.findByText("1 of 1 approved");
+
+    expect(listControlDefects()).toEqual([]);
+  });
+
   test("says that the server is down instead of looking empty", async () => {
     await renderApp({
       user: APPROVER,
@@ -217,6 +227,9 @@ describe("a review", () => {
 
     expect(
       await screen.findByText("Lee Marsh already reviewed this sheet. Their decision stands."),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByText("Your decision on Sam Ortega's Mon, Jan 11 sheet wasn't applied"),
     ).toBeOnTheScreen();
   });
 

@@ -46,9 +46,10 @@ const useNotificationNavigation = (): void => {
 
   const openTimesheet = useEffectEvent((timesheetId: string): void => {
     loadNotifiedTimesheet(account, timesheetId).then((timesheet) => {
-      const canReview = getReviewRefusal(user, company, timesheet) === null;
       const isReviewerView =
-        canReview && (timesheet.status === "pending_approval" || timesheet.foremanId !== user.id);
+        timesheet !== null &&
+        getReviewRefusal(user, company, timesheet) === null &&
+        (timesheet.status === "pending_approval" || timesheet.foremanId !== user.id);
       navigation.navigate(isReviewerView ? "ApprovalDetail" : "TimesheetDetail", { timesheetId });
     }, toast.showError);
   });

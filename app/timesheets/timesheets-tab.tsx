@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -25,6 +24,7 @@ import { capitalize } from "@/src/utils/formatters";
 
 import { TimesheetPane } from "./detail/TimesheetPane";
 import { IncompleteListBoundary } from "./list/IncompleteListBoundary";
+import { NoSelectionPane } from "./list/NoSelectionPane";
 import { PAGE_SIZE, SummaryList } from "./list/SummaryList";
 import { TimesheetListHeader } from "./list/TimesheetListHeader";
 import { TimesheetRow } from "./list/TimesheetRow";
@@ -51,14 +51,7 @@ export const TimesheetsTab = ({ navigation }: TabScreenProps<"Timesheets">): Rea
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const filter = chosenFilter ?? defaultFilter;
-  // A covered list is not read again after each of the wizard's saves.
-  const isFocused = useIsFocused();
-  const pageQuery = useLocalQueryWith(
-    { keepPreviousData: true, enabled: isFocused },
-    listTimesheets,
-    filter,
-    rowLimit,
-  );
+  const pageQuery = useLocalQueryWith({ keepPreviousData: true }, listTimesheets, filter, rowLimit);
   const hasPulled = useSyncState((state) => state.lastPullAt !== null);
   const suggestion = useRepeatSuggestion(now);
   const { data: unsentItems = [] } = useLocalQuery(listUnsentItems);
@@ -88,7 +81,7 @@ export const TimesheetsTab = ({ navigation }: TabScreenProps<"Timesheets">): Rea
     <TimesheetListHeader
       today={today}
       filter={filter}
-      suggestion={canCreate ? suggestion : null}
+      suggestion={canCreate && !isFiltered ? suggestion : null}
       isAwaitingReview={
         filter.owner === "mine" &&
         sheets.some(({ status }) => status === "queued" || status === "pending_approval")
@@ -117,7 +110,7 @@ export const TimesheetsTab = ({ navigation }: TabScreenProps<"Timesheets">): Rea
       />
     </IncompleteListBoundary>
   );
-  const detail = shownId ? <TimesheetPane key={shownId} timesheetId={shownId} /> : null;
+  const detail = shownId ? <TimesheetPane key={shownId} timesheetId={shownId} /> : <NoSelectionPane />;
 
   return (
     <TabScreen

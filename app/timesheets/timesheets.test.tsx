@@ -1,6 +1,9 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 
+import { outbox } from "@/src/database/schema/outbox";
 import { timesheetCopies } from "@/src/database/schema/timesheets";
+import { DAY_MS } from "@/src/domain/dates";
 import type { Timesheet } from "@/src/domain/timesheet";
 import { listTimesheets } from "@/src/services/timesheets";
 import {
@@ -11,12 +14,13 @@ import {
   TEST_TIME,
 } from "@/tests/support/builders";
 import { pickDate } from "@/tests/support/fakeViews";
-import { APPROVER, SUPERVISOR } from "@/tests/support/fixtures";
+import { APPROVER, FOREMAN, SUPERVISOR } from "@/tests/support/fixtures";
 import { renderApp } from "@/tests/support/renderApp";
 import { listControlDefects } from "@/tests/support/screenAudit";
 import { chooseOption, openTab, pressButton } from "@/tests/support/screenActions";
-import { saveDraft, submitSheet } from "@/tests/support/syncSetup";
+import { saveDraft, submitSheet, TIMESHEET_ID } from "@/tests/support/syncSetup";
 import { createTestServer } from "@/tests/support/testServer";
+import { signAndSubmit } from "@/tests/support/wizardFlows";
 
 const APPROVED_SHEET = buildTimesheet({ id: "approved", date: "2027-01-07", status: "approved" });
 
@@ -90,6 +94,45 @@ describe("the list", () => {
 
     await waitFor(() => expect(screen.queryByRole("button", { name: /^Fri, Jan 8/ })).toBeNull());
     expect(await findRow(/^Thu, Jan 7, .*Approved$/)).toBeOnTheScreen();
+  });
+
+  test("pulls on a pull to refresh", async () => {
+    const { server, getAccount } = await renderSheets([APPROVED_SHEET]);
+    await findRow(/Approved$/);
+    await act(() => getAccount().sync.pull());
+    server.putDocument("timesheets", buildTimesheet({ id: "new", status: "sent_back" }));
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
+
+    expect(await findRow(/Sent back$/)).toBeOnTheScreen();
+  });
+
+  test("reads the rows after the first 40 at the end of the list", async () => {
+    await renderSheets(
+      Array.from({ length: 45 }, (_, index) => buildTimesheet({ id: `sheet-${index}`, status: "approved" })),
+    );
+    await screen.findByText("Approved · 45");
+    const getList = () => screen.UNSAFE_root.find((element) => "onEndReached" in element.props);
+
+    fireEvent(getList(), "endReached");
+
+    // The section's header is an item too.
+    await waitFor(() => expect(getList().props.data).toHaveLength(46));
+  });
+
+  test("downloads a picked day from before the device's history", async () => {
+    const server = createTestServer();
+    const oldSheet = buildTimesheet({ id: "old", date: "2026-10-05", status: "approved" });
+    server.putDocument("timesheets", oldSheet, TEST_TIME - 98 * DAY_MS);
+    server.putDocument("timesheets", APPROVED_SHEET);
+    await renderApp({ server });
+    await pressButton("Any date");
+    await chooseOption("Pick a day");
+    await pickDate("2026-10-05");
+
+    await pressButton("Download");
+
+    expect(await findRow(/^Mon, Oct 5, .*Approved$/)).toBeOnTheScreen();
   });
 
   test("shows an approver the foremen's sheets and no New button", async () => {
@@ -208,6 +251,86 @@ describe("the detail", () => {
   });
 });
 
+describe("a failed upload", () => {
+  const renderRefusedSheet = async () => {
+    const server = createTestServer();
+    const app = await renderApp({
+      server,
+      beforeLaunch: async (account, device) => {
+        await submitSheet(account);
+        server.putDocument("users", { ...FOREMAN, jobIds: ["job-2"] });
+        await account.sync.pull();
+        device.faults.nextWrites.push("deny");
+        await account.sync.sendNow();
+      },
+    });
+    await screen.findByText(/^Not sent\. You no longer have access to this job/);
+    return app;
+  };
+
+  test("reopens a refused sheet with the cause in view", async () => {
+    await renderRefusedSheet();
+    await pressButton(/Queued$/);
+
+    await pressButton("Open and fix");
+
+    expect(await screen.findByText(/^You no longer have this job/)).toBeOnTheScreen();
+  });
+
+  test("sends a refused sheet after it is moved to another job and signed again", async () => {
+    const { server } = await renderRefusedSheet();
+    await pressButton(/Queued$/);
+    await pressButton("Open and fix");
+    await pressButton("Change job");
+
+    await pressButton(/^Job: /);
+    await chooseOption(/^Tank 14 Recoat/);
+    await pressButton(/^Change (job|and sign again)$/);
+    await findRow(/^Job: Tank 14 Recoat/);
+    await openTab("Step 3");
+    await pressButton("Set everyone to 8 hours");
+    await pressButton("Next: Extras");
+    await pressButton("Next: Sign");
+    await signAndSubmit();
+
+    await waitFor(() =>
+      expect(server.getData("timesheets", TIMESHEET_ID)).toMatchObject({
+        jobId: "job-2",
+        status: "pending_approval",
+      }),
+    );
+  });
+
+  test("sends on Retry after the attempts ran out", async () => {
+    await renderApp({
+      beforeLaunch: async (account) => {
+        await submitSheet(account);
+        await account.database.write((db) =>
+          db
+            .update(outbox)
+            .set({ state: "failed", attempts: 10, outcome: "unknown", lastError: { code: "unexpected" } }),
+        );
+      },
+    });
+    await pressButton(/Queued$/);
+
+    await pressButton("Retry");
+
+    await waitFor(() => expect(screen.queryByText("Not sent")).toBeNull());
+    expect(await screen.findByText("Waiting for an approver")).toBeOnTheScreen();
+  });
+});
+
+test("offers Retry when a notified sheet cannot be downloaded", async () => {
+  const app = await renderApp();
+  await app.setIsOnline(false);
+
+  await act(async () => app.device.pushService.emitOpen("not-downloaded"));
+
+  expect(await screen.findByText("This sheet isn't on this device yet")).toBeOnTheScreen();
+  expect(await findRow(/^Retry/)).toBeEnabled();
+});
+
 describe("a conflict copy", () => {
   const openCopy = async () => {
     const content = buildContent({ date: "2027-01-07", crewCount: 1 });
@@ -227,6 +350,12 @@ describe("a conflict copy", () => {
     await openCopy();
 
     expect(screen.getByLabelText("Amara Okoye: was 8 reg, now Removed")).toBeOnTheScreen();
+  });
+
+  test("gives every control a role, a label and a 48-point target", async () => {
+    await openCopy();
+
+    expect(listControlDefects()).toEqual([]);
   });
 
   test("becomes a new draft", async () => {

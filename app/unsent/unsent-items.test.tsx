@@ -162,6 +162,6 @@ describe("notification tap", () => {
 
     await act(async () => device.pushService.emitOpen("timesheet-of-another-user"));
 
-    expect(await screen.findByText("That timesheet isn't available to your account.")).toBeOnTheScreen();
+    expect(await screen.findByText("This sheet isn't available")).toBeOnTheScreen();
   });
 });

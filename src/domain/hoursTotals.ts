@@ -11,6 +11,12 @@ export const addHours = (left: HoursSplit, right: HoursSplit): HoursSplit => ({
   doubleTime: left.doubleTime + right.doubleTime,
 });
 
+export const subtractHours = (left: HoursSplit, right: HoursSplit): HoursSplit => ({
+  regular: left.regular - right.regular,
+  overtime: left.overtime - right.overtime,
+  doubleTime: left.doubleTime - right.doubleTime,
+});
+
 export const sumHours = (splits: HoursSplit[]): HoursSplit => splits.reduce(addHours, ZERO_HOURS);
 
 export const areHoursEqual = (left: HoursSplit, right: HoursSplit): boolean =>

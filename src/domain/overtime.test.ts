@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { OVERTIME_RULES } from "./company";
-import { getTotalHours, sumHours } from "./hoursTotals";
+import { getTotalHours, sumHours, ZERO_HOURS } from "./hoursTotals";
 import { NO_KNOWN_HOURS, splitAddedHours, splitColumnHours, splitWeekHours } from "./overtime";
 import type { HoursSplit } from "./timesheet";
 
@@ -62,11 +62,26 @@ describe("splitAddedHours", () => {
     ["federal", "5/0/0"],
     ["california", "2/3/0"],
   ] as const)("splits 5 hours after 6 on another job under %s into %s", (rule, expected) => {
-    expect(formatSplit(splitAddedHours(rule, { ...NO_KNOWN_HOURS, sameDayHours: 6 }, 5))).toBe(expected);
+    expect(
+      formatSplit(splitAddedHours(rule, { ...NO_KNOWN_HOURS, sameDay: { ...ZERO_HOURS, regular: 6 } }, 5)),
+    ).toBe(expected);
+  });
+
+  test.each([
+    ["already holds the day's overtime", { regular: 2, overtime: 3, doubleTime: 0 }, 6, "6/0/0"],
+    [
+      "holds more regular hours than the rule allows",
+      { regular: 10, overtime: 0, doubleTime: 0 },
+      4,
+      "0/2/2",
+    ],
+    ["holds more overtime than the rule gives", { regular: 0, overtime: 5, doubleTime: 0 }, 8, "8/0/0"],
+  ])("completes the day's split when another sheet %s", (_, sameDay, hours, expected) => {
+    expect(formatSplit(splitAddedHours("california", { ...NO_KNOWN_HOURS, sameDay }, hours))).toBe(expected);
   });
 
   test("counts the workweek's earlier days and ignores its later days", () => {
-    const known = { earlierDailyHours: [12, 12, 12], sameDayHours: 0, laterHours: 20 };
+    const known = { earlierDailyHours: [12, 12, 12], sameDay: ZERO_HOURS, laterHours: 20 };
 
     expect(formatSplit(splitAddedHours("federal", known, 10))).toBe("4/6/0");
   });
@@ -82,7 +97,7 @@ describe("splitColumnHours", () => {
   test("returns non-negative parts that sum to each column's input", () => {
     const knownArbitrary = fc.record({
       earlierDailyHours: fc.array(hoursArbitrary, { maxLength: 6 }),
-      sameDayHours: hoursArbitrary,
+      sameDay: fc.record({ regular: hoursArbitrary, overtime: hoursArbitrary, doubleTime: hoursArbitrary }),
       laterHours: hoursArbitrary,
     });
 

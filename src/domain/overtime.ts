@@ -1,5 +1,5 @@
 import type { OvertimeRule } from "./company";
-import { ZERO_HOURS } from "./hoursTotals";
+import { getTotalHours, subtractHours, ZERO_HOURS } from "./hoursTotals";
 import type { HoursSplit } from "./timesheet";
 
 interface Thresholds {
@@ -39,28 +39,32 @@ export const splitWeekHours = (rule: OvertimeRule, dailyHours: number[]): HoursS
 export interface KnownHours {
   /** The daily totals of the workweek's earlier days, in order. */
   earlierDailyHours: number[];
-  sameDayHours: number;
+  sameDay: HoursSplit;
   /** The total of the workweek's later days, which do not affect this day's split. */
   laterHours: number;
 }
 
-export const NO_KNOWN_HOURS: KnownHours = { earlierDailyHours: [], sameDayHours: 0, laterHours: 0 };
+export const NO_KNOWN_HOURS: KnownHours = { earlierDailyHours: [], sameDay: ZERO_HOURS, laterHours: 0 };
 
-export const getKnownWeekHours = (known: KnownHours): number =>
-  known.earlierDailyHours.reduce((sum, hours) => sum + hours, known.sameDayHours + known.laterHours);
+export const getKnownWeekHours = ({ earlierDailyHours, sameDay, laterHours }: KnownHours): number =>
+  earlierDailyHours.reduce((sum, hours) => sum + hours, getTotalHours(sameDay) + laterHours);
 
-/** Splits `addedHours`, which count as worked after the hours that are already known for the day. */
+/** Fills regular hours and then overtime up to `available`. The rest is double time. */
+const allocateHours = (hours: number, available: Omit<HoursSplit, "doubleTime">): HoursSplit => {
+  const regular = Math.min(hours, Math.max(available.regular, 0));
+  // Regular hours recorded beyond the rule's count against the overtime.
+  const overtime = Math.min(hours - regular, Math.max(available.regular + available.overtime - regular, 0));
+  return { regular, overtime, doubleTime: hours - regular - overtime };
+};
+
+/**
+ * Gives `addedHours` the part of the day's split that the day's other sheets do not hold. If a later sheet
+ * already holds the day's overtime, correcting an earlier sheet therefore does not count it twice.
+ */
 export const splitAddedHours = (rule: OvertimeRule, known: KnownHours, addedHours: number): HoursSplit => {
-  const splitDay = (dayHours: number): HoursSplit =>
-    splitWeekHours(rule, [...known.earlierDailyHours, dayHours])[known.earlierDailyHours.length] ??
-    ZERO_HOURS;
-  const before = splitDay(known.sameDayHours);
-  const after = splitDay(known.sameDayHours + addedHours);
-  return {
-    regular: after.regular - before.regular,
-    overtime: after.overtime - before.overtime,
-    doubleTime: after.doubleTime - before.doubleTime,
-  };
+  const { earlierDailyHours, sameDay } = known;
+  const day = splitWeekHours(rule, [...earlierDailyHours, getTotalHours(sameDay) + addedHours]).at(-1);
+  return allocateHours(addedHours, subtractHours(day ?? ZERO_HOURS, sameDay));
 };
 
 /** Splits one person's column totals in order, so overtime falls on the day's last columns. */
@@ -69,10 +73,11 @@ export const splitColumnHours = (
   known: KnownHours,
   columnHours: number[],
 ): HoursSplit[] => {
-  let sameDayHours = known.sameDayHours;
+  const totalHours = columnHours.reduce((sum, hours) => sum + hours, 0);
+  let remaining = splitAddedHours(rule, known, totalHours);
   return columnHours.map((hours) => {
-    const split = splitAddedHours(rule, { ...known, sameDayHours }, hours);
-    sameDayHours += hours;
+    const split = allocateHours(hours, remaining);
+    remaining = subtractHours(remaining, split);
     return split;
   });
 };

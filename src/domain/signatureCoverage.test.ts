@@ -56,6 +56,11 @@ describe("reconcileSignatures", () => {
       [],
     ],
     [
+      "the hours return after the person changed their report",
+      [setHours("column-1", 6), (content) => ({ ...content, reportedProblems: [] }), setHours("column-1", 8)],
+      ["employee-2"],
+    ],
+    [
       "a person with hours is removed",
       [(content) => removeCrewMembers(content, ["employee-1"])],
       ["employee-2"],

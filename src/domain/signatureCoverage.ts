@@ -18,6 +18,12 @@ const isLaborEqual = (before: TimesheetContent, after: TimesheetContent): boolea
   );
 };
 
+const serializeReportedParts = (content: TimesheetContent, signerId: string): string =>
+  content.reportedProblems
+    .filter((problem) => problem.signerId === signerId)
+    .map((problem) => problem.part)
+    .join();
+
 export interface SignatureReconciliation {
   content: TimesheetContent;
   /** The signatures that this change cleared. */
@@ -30,7 +36,8 @@ export interface SignatureReconciliation {
  * person's totals; the foreman's also covers the hours under each cost code.
  *
  * Moving hours between cost codes takes two entries, and the totals differ in between. A crew signature that
- * was cleared for its hours is therefore suspended, and it is restored if the totals return to those signed.
+ * was cleared for its hours is therefore suspended, and it is restored if the totals return to those signed,
+ * unless the person has changed their report since.
  */
 export const reconcileSignatures = (
   before: TimesheetContent,
@@ -57,7 +64,11 @@ export const reconcileSignatures = (
     after.crew.some((member) => member.employeeId === signerId) &&
     !after.signatures.some((signature) => signature.signerRole === "crew" && signature.signerId === signerId);
 
-  const candidates = [...after.signatures, ...suspendedSignatures.filter(isAwaitingSignature)];
+  const isStatementCurrent = ({ signerId }: TimesheetSignature): boolean =>
+    serializeReportedParts(before, signerId) === serializeReportedParts(after, signerId);
+
+  const restorableSignatures = suspendedSignatures.filter(isAwaitingSignature).filter(isStatementCurrent);
+  const candidates = [...after.signatures, ...restorableSignatures];
   const signatures = candidates.filter(isCovering);
   return {
     content: { ...after, signatures },

@@ -13,7 +13,7 @@ import { reconcileSignatures } from "./signatureCoverage";
 import type { TimesheetContent } from "./timesheet";
 import { addColumn, createColumn, linkTask, removeColumn } from "./timesheetColumns";
 import { addCrewMembers, removeCrewMembers } from "./timesheetEditing";
-import { resplitHours, setCellHours, setEveryoneHours, type SplitContext } from "./timesheetHours";
+import { setCellHours, setEveryoneHours, type SplitContext, updateSuggestedSplits } from "./timesheetHours";
 import { validateSubmission } from "./timesheetValidation";
 
 const CALIFORNIA: SplitContext = { rule: "california", knownHoursByEmployeeId: {} };
@@ -64,7 +64,9 @@ describe("setEveryoneHours", () => {
   test("splits each person's total after their own known hours", () => {
     const context = {
       ...CALIFORNIA,
-      knownHoursByEmployeeId: { "employee-2": { ...NO_KNOWN_HOURS, sameDayHours: 6 } },
+      knownHoursByEmployeeId: {
+        "employee-2": { ...NO_KNOWN_HOURS, sameDay: { regular: 6, overtime: 0, doubleTime: 0 } },
+      },
     };
 
     const content = setEveryoneHours(buildContent(), "column-1", 5, context);
@@ -73,7 +75,19 @@ describe("setEveryoneHours", () => {
   });
 });
 
-describe("resplitHours", () => {
+describe("updateSuggestedSplits", () => {
+  test("turns overtime into regular hours when the column that held the regular hours is removed", () => {
+    const eightHours = buildContent({ crewCount: 1, columns: COLUMNS });
+    const before = setEveryoneHours(eightHours, "column-2", 2, CALIFORNIA);
+
+    const content = updateSuggestedSplits(
+      { content: before, context: CALIFORNIA },
+      { content: removeColumn(before, "column-1"), context: CALIFORNIA },
+    );
+
+    expect(formatLines(content)).toEqual(["employee-1 column-2 2/0/0"]);
+  });
+
   test("keeps a split that differs from the previous suggestion", () => {
     const before = setCellHours(
       buildContent({ hours: { regular: 10 } }),
@@ -82,7 +96,10 @@ describe("resplitHours", () => {
       FEDERAL,
     );
 
-    const content = resplitHours(before, CALIFORNIA, FEDERAL);
+    const content = updateSuggestedSplits(
+      { content: before, context: FEDERAL },
+      { content: before, context: CALIFORNIA },
+    );
 
     expect(formatLines(content)).toEqual(["employee-1 column-1 10/0/1", "employee-2 column-1 8/2/0"]);
   });

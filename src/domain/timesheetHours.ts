@@ -1,6 +1,6 @@
 import type { OvertimeRule } from "./company";
-import { areHoursEqual, getTotalHours, ZERO_HOURS } from "./hoursTotals";
-import { type KnownHours, NO_KNOWN_HOURS, splitColumnHours } from "./overtime";
+import { areHoursEqual, getTotalHours, sumHours, ZERO_HOURS } from "./hoursTotals";
+import { type KnownHours, NO_KNOWN_HOURS, splitAddedHours, splitColumnHours } from "./overtime";
 import type { HoursSplit, LaborLine, PayType, TimesheetContent } from "./timesheet";
 import { createLaborLine } from "./timesheetColumns";
 
@@ -98,27 +98,48 @@ const getSuggestedSplits = (
     listColumnHours(content, employeeId).map(getTotalHours),
   );
 
-/** Splits everyone's totals again. With `previousContext`, a split that was changed by hand is kept. */
-export const resplitHours = (
-  content: TimesheetContent,
+/** Returns the rule's split of a person's hours on the sheet, or null if `entered` is that split. */
+export const findSplitCorrection = (
+  entered: HoursSplit,
+  employeeId: string,
   context: SplitContext,
-  previousContext?: SplitContext,
+): HoursSplit | null => {
+  const expected = splitAddedHours(context.rule, getKnownHours(context, employeeId), getTotalHours(entered));
+  return areHoursEqual(entered, expected) ? null : expected;
+};
+
+export const resplitEmployeeHours = (
+  content: TimesheetContent,
+  employeeId: string,
+  context: SplitContext,
 ): TimesheetContent =>
-  content.crew.reduce((result, { employeeId }) => {
-    const isManual =
-      previousContext &&
-      !areSplitsEqual(
-        listColumnHours(result, employeeId),
-        getSuggestedSplits(result, employeeId, previousContext),
-      );
-    return isManual
-      ? result
-      : setEmployeeHours(result, employeeId, getSuggestedSplits(result, employeeId, context));
-  }, content);
+  setEmployeeHours(content, employeeId, getSuggestedSplits(content, employeeId, context));
+
+export const resplitHours = (content: TimesheetContent, context: SplitContext): TimesheetContent =>
+  content.crew.reduce((result, { employeeId }) => resplitEmployeeHours(result, employeeId, context), content);
+
+interface SheetVersion {
+  content: TimesheetContent;
+  context: SplitContext;
+}
+
+const isSplitByRule = ({ content, context }: SheetVersion, employeeId: string): boolean =>
+  findSplitCorrection(sumHours(listEmployeeLines(content, employeeId)), employeeId, context) === null;
+
+/** Splits again the hours that followed the rule `before` a change and do not `after` it. A manual split is kept. */
+export const updateSuggestedSplits = (before: SheetVersion, after: SheetVersion): TimesheetContent =>
+  after.content.crew
+    .filter(({ employeeId }) => isSplitByRule(before, employeeId) && !isSplitByRule(after, employeeId))
+    .reduce(
+      (result, { employeeId }) => resplitEmployeeHours(result, employeeId, after.context),
+      after.content,
+    );
 
 /** Each person's hours on the other sheets of the same date. */
 export const getSameDayHours = (context: SplitContext): Map<string, number> =>
-  new Map(Object.entries(context.knownHoursByEmployeeId).map(([id, known]) => [id, known.sameDayHours]));
+  new Map(
+    Object.entries(context.knownHoursByEmployeeId).map(([id, known]) => [id, getTotalHours(known.sameDay)]),
+  );
 
 export const hasSameDayHours = (context: SplitContext): boolean =>
-  Object.values(context.knownHoursByEmployeeId).some((known) => known.sameDayHours > 0);
+  Object.values(context.knownHoursByEmployeeId).some((known) => getTotalHours(known.sameDay) > 0);

@@ -1,4 +1,4 @@
-import { type Query, QueryClient } from "@tanstack/react-query";
+import { CancelledError, type Query, QueryClient } from "@tanstack/react-query";
 
 import type { Account } from "@/src/sync/account";
 import type { Unsubscribe } from "@/src/types/common";
@@ -21,14 +21,18 @@ export const getServiceRecord = (service: object): ServiceRecord => {
   return record;
 };
 
-/** Returns `account` with a database that adds the identifiers of each read to `record`. */
-export const trackReads = (account: Account, record: ServiceRecord): Account => ({
+/**
+ * Returns `account` with a database that adds the identifiers of each read to `record`. A read that is still
+ * queued when `signal` aborts is skipped, so a burst of commits does not delay the next write.
+ */
+export const trackReads = (account: Account, record: ServiceRecord, signal: AbortSignal): Account => ({
   ...account,
   database: {
     ...account.database,
     read: (work) =>
-      account.database.read(work, (statement) =>
-        statement.match(/\w+/g)?.forEach((identifier) => record.identifiers.add(identifier)),
+      account.database.read(
+        (db) => (signal.aborted ? Promise.reject(new CancelledError()) : work(db)),
+        (statement) => statement.match(/\w+/g)?.forEach((identifier) => record.identifiers.add(identifier)),
       ),
   },
 });

@@ -4,6 +4,7 @@ import type { Account } from "@/src/sync/account";
 
 import { getServiceRecord, trackReads } from "./queryCache";
 import { useAccount } from "./useAccount";
+import { useIsScreenCovered } from "./useIsScreenCovered";
 
 /** A module-level function that only reads. Its arguments are JSON, and it never resolves with undefined. */
 type QueryService<Arguments extends unknown[], Result> = (
@@ -23,16 +24,17 @@ export const useLocalQueryWith = <Arguments extends unknown[], Result>(
   ...serviceArguments: Arguments
 ): UseQueryResult<Result> => {
   const account = useAccount();
+  const isCovered = useIsScreenCovered();
   const record = getServiceRecord(service);
   return useQuery<Result>({
     queryKey: [record.id, ...serviceArguments],
-    queryFn: () => service(trackReads(account, record), ...serviceArguments),
-    enabled: options.enabled,
+    queryFn: ({ signal }) => service(trackReads(account, record, signal), ...serviceArguments),
+    enabled: options.enabled !== false && !isCovered,
     placeholderData: options.keepPreviousData ? keepPreviousData : undefined,
   });
 };
 
-/** Runs `service`, and again after each commit to a table that it has read. */
+/** Runs `service`, and again after each commit to a table that it has read. A covered screen waits until it shows. */
 export const useLocalQuery = <Arguments extends unknown[], Result>(
   service: QueryService<Arguments, Result>,
   ...serviceArguments: Arguments

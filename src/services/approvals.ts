@@ -94,6 +94,8 @@ export const listBulkCandidates = ({ database }: Account, jobId: string | null):
 export interface UnsentDecision {
   timesheetId: string;
   date: string;
+  /** Null if the sheet is no longer on the device. */
+  foremanName: string | null;
   decision: ReviewDecision;
   comment: string;
   /** Why the server refused the decision, or null while it waits to be sent. */
@@ -104,7 +106,16 @@ export const listUnsentDecisions = async (
   { database }: Account,
   timesheetId: string | null,
 ): Promise<UnsentDecision[]> => {
-  const entries = await database.read((db) => listEntries(db, "review", timesheetId ?? undefined));
+  const { entries, sheets } = await database.read(async (db) => {
+    const reviewEntries = await listEntries(db, "review", timesheetId ?? undefined);
+    const ids = reviewEntries.map((entry) => entry.entityId);
+    const columns = { id: timesheets.id, foremanName: timesheets.foremanName };
+    return {
+      entries: reviewEntries,
+      sheets: await db.select(columns).from(timesheets).where(isIn(timesheets.id, ids)),
+    };
+  });
+  const foremanNamesById = new Map(sheets.map(({ id, foremanName }) => [id, foremanName]));
   return entries.flatMap(({ payload, label, outcome, lastError }) => {
     const request = reviewRequestSchema.safeParse(payload).data;
     if (!request) return [];
@@ -113,6 +124,7 @@ export const listUnsentDecisions = async (
       {
         timesheetId: request.timesheetId,
         date: label,
+        foremanName: foremanNamesById.get(request.timesheetId) ?? null,
         decision: request.decision,
         comment: request.comment,
         refusal,

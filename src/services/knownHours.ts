@@ -6,8 +6,9 @@ import { readProfile } from "@/src/database/profile";
 import { jobs } from "@/src/database/schema/reference";
 import { laborLines, timesheets } from "@/src/database/schema/timesheets";
 import { listWorkweekDates } from "@/src/domain/dates";
+import { getTotalHours, ZERO_HOURS } from "@/src/domain/hoursTotals";
 import type { KnownHours } from "@/src/domain/overtime";
-import type { TimesheetContent } from "@/src/domain/timesheet";
+import type { HoursSplit, TimesheetContent } from "@/src/domain/timesheet";
 import type { SplitContext } from "@/src/domain/timesheetHours";
 import type { Account } from "@/src/sync/account";
 
@@ -38,7 +39,9 @@ export const readSplitContext = async (db: Sql, query: SplitContextQuery): Promi
     .select({
       employeeId: laborLines.employeeId,
       date: laborLines.date,
-      hours: sql<number>`sum(${laborLines.regular} + ${laborLines.overtime} + ${laborLines.doubleTime})`,
+      regular: sql<number>`sum(${laborLines.regular})`,
+      overtime: sql<number>`sum(${laborLines.overtime})`,
+      doubleTime: sql<number>`sum(${laborLines.doubleTime})`,
     })
     .from(laborLines)
     .innerJoin(timesheets, eq(timesheets.id, laborLines.timesheetId))
@@ -53,13 +56,14 @@ export const readSplitContext = async (db: Sql, query: SplitContextQuery): Promi
     .groupBy(laborLines.employeeId, laborLines.date);
 
   const hoursByKey = new Map(
-    dayTotals.map(({ employeeId, date, hours }) => [`${employeeId}/${date}`, hours]),
+    dayTotals.map(({ employeeId, date, ...hours }) => [`${employeeId}/${date}`, hours]),
   );
   const createKnownHours = (employeeId: string): KnownHours => {
-    const getDayHours = (date: string): number => hoursByKey.get(`${employeeId}/${date}`) ?? 0;
+    const getDaySplit = (date: string): HoursSplit => hoursByKey.get(`${employeeId}/${date}`) ?? ZERO_HOURS;
+    const getDayHours = (date: string): number => getTotalHours(getDaySplit(date));
     return {
       earlierDailyHours: weekDates.filter((date) => date < query.date).map(getDayHours),
-      sameDayHours: getDayHours(query.date),
+      sameDay: getDaySplit(query.date),
       laterHours: weekDates
         .filter((date) => date > query.date)
         .reduce((sum, date) => sum + getDayHours(date), 0),

@@ -2,10 +2,8 @@ import { z } from "zod";
 
 import { readLocalValue, writeLocalValue } from "@/src/database/localValues";
 import { readTimesheet } from "@/src/database/timesheets";
-import { ReasonError } from "@/src/domain/reason";
 import type { Timesheet } from "@/src/domain/timesheet";
 import type { Account } from "@/src/sync/account";
-import { isServerError } from "@/src/sync/errors";
 import { withTimeout } from "@/src/utils/withTimeout";
 
 import { fetchTimesheet } from "./timesheetHistory";
@@ -19,20 +17,12 @@ export const getIsNotificationPromptDismissed = async ({ database }: Account): P
 export const dismissNotificationPrompt = ({ database }: Account): Promise<void> =>
   database.write((db) => writeLocalValue(db, PROMPT_DISMISSED_KEY, true));
 
-/** Downloads the sheet that a notification names. If the device has it, a slow or failed download is ignored. */
-export const loadNotifiedTimesheet = async (account: Account, timesheetId: string): Promise<Timesheet> => {
-  const readStoredTimesheet = (): Promise<Timesheet | null> =>
-    account.database.read((db) => readTimesheet(db, timesheetId));
-
-  const isStored = (await readStoredTimesheet()) !== null;
-  const download = fetchTimesheet(account, timesheetId);
-  try {
-    await (isStored ? withTimeout(download, REFRESH_TIMEOUT_MS) : download);
-  } catch (error) {
-    if (!isStored && !isServerError(error, ["denied"])) throw error;
-  }
-
-  const timesheet = await readStoredTimesheet();
-  if (!timesheet) throw new ReasonError({ code: "notifiedTimesheetUnavailable" });
-  return timesheet;
+/** Downloads the sheet that a notification names. If that is slow or fails, it returns what the device has. */
+export const loadNotifiedTimesheet = async (
+  account: Account,
+  timesheetId: string,
+): Promise<Timesheet | null> => {
+  // The detail screen downloads a missing sheet again, and shows the error.
+  await withTimeout(fetchTimesheet(account, timesheetId), REFRESH_TIMEOUT_MS).catch(() => undefined);
+  return account.database.read((db) => readTimesheet(db, timesheetId));
 };

@@ -195,7 +195,13 @@ describe("getSplitContext", () => {
 
     expect(context).toEqual({
       rule: "california",
-      knownHoursByEmployeeId: { "employee-1": { earlierDailyHours: [2, 0], sameDayHours: 3, laterHours: 4 } },
+      knownHoursByEmployeeId: {
+        "employee-1": {
+          earlierDailyHours: [2, 0],
+          sameDay: { regular: 3, overtime: 0, doubleTime: 0 },
+          laterHours: 4,
+        },
+      },
     });
   });
 });

@@ -82,6 +82,8 @@ export const getLastCrew = (account: Account, timesheetId: string, jobId: string
 
 export interface RepeatOption extends RepeatDate {
   hasSheetForCrew: boolean;
+  /** The user's draft for that date and job with this crew. A second draft would count its hours as already worked. */
+  draftId: string | null;
 }
 
 export interface RepeatSuggestion {
@@ -94,6 +96,18 @@ export interface RepeatSuggestion {
   options: RepeatOption[];
 }
 
+const findCrewDraftId = async (db: Sql, source: Timesheet, date: string): Promise<string | null> => {
+  const draft = await findLatestTimesheet(
+    db,
+    source.foremanId,
+    eq(timesheets.status, "draft"),
+    eq(timesheets.jobId, source.jobId),
+    eq(timesheets.date, date),
+  );
+  const sourceIds = new Set(source.crew.map((member) => member.employeeId));
+  return draft?.crew.some((member) => sourceIds.has(member.employeeId)) ? draft.id : null;
+};
+
 /** Describes the user's latest submitted sheet that was not rejected. */
 export const getRepeatSuggestion = (account: Account): Promise<RepeatSuggestion | null> =>
   account.database.read(async (db) => {
@@ -104,7 +118,11 @@ export const getRepeatSuggestion = (account: Account): Promise<RepeatSuggestion 
     const options: RepeatOption[] = [];
     for (const option of listRepeatDates(account.dependencies.clock.getTime())) {
       const query = createSplitContextQuery("", { ...source, date: option.date });
-      options.push({ ...option, hasSheetForCrew: hasSameDayHours(await readSplitContext(db, query)) });
+      options.push({
+        ...option,
+        hasSheetForCrew: hasSameDayHours(await readSplitContext(db, query)),
+        draftId: await findCrewDraftId(db, source, option.date),
+      });
     }
     return {
       timesheetId: source.id,

@@ -1,12 +1,14 @@
 import { openTab, setAirplaneMode } from "@/tests/e2e/support/appDriver";
-import { capture, PHONE_VARIANTS, TABLET_VARIANTS } from "@/tests/e2e/support/capture";
+import { capture, DIALOG_VARIANTS, PHONE_VARIANTS, TABLET_VARIANTS } from "@/tests/e2e/support/capture";
+import { updateCompany } from "@/tests/e2e/support/company";
 import { expect, test } from "@/tests/e2e/support/fixtures";
-import { getButton, pressButton } from "@/tests/e2e/support/wizard";
+import { waitForText } from "@/tests/e2e/support/text";
+import { dismissNotificationPrompt, getButton, pressButton } from "@/tests/e2e/support/wizard";
 
 test("captures the lists and a bulk approval", async ({ openApp }) => {
   const page = await openApp("approver");
   await expect(getButton(page, /^Approve \d+ sheets/)).toBeVisible();
-  await pressButton(page, "Not now");
+  await dismissNotificationPrompt(page);
   await capture(page, "pending");
 
   await pressButton(page, "Reviewed");
@@ -16,7 +18,7 @@ test("captures the lists and a bulk approval", async ({ openApp }) => {
   await pressButton(page, /^Pending/);
   await setAirplaneMode(page, true);
   await pressButton(page, /^Approve \d+ sheets/);
-  await capture(page, "bulk-confirmation", PHONE_VARIANTS);
+  await capture(page, "bulk-confirmation", DIALOG_VARIANTS);
   await pressButton(page, "Approve");
   await expect(getButton(page, /Not sent yet$/).first()).toBeVisible();
   await capture(page, "results-unsent", PHONE_VARIANTS);
@@ -41,11 +43,15 @@ test("captures a flagged sheet and a resubmitted sheet", async ({ openApp }) => 
   await page.getByLabel("Comment", { exact: true }).fill("Please check Friday's overtime.");
   await page.getByText("Changed since last time").scrollIntoViewIfNeeded();
   await capture(page, "resubmitted", PHONE_VARIANTS);
+
+  await pressButton(page, "Reject");
+  await waitForText(page, "Reject this sheet?");
+  await capture(page, "reject-confirmation", DIALOG_VARIANTS);
 });
 
 test("captures the split view", async ({ openApp }) => {
   const page = await openApp("approver", { screen: "tablet" });
-  await pressButton(page, "Not now");
+  await dismissNotificationPrompt(page);
   await pressButton(page, /Injury reported/);
   await expect(getButton(page, "Reject")).toBeVisible();
   await capture(page, "split-view", TABLET_VARIANTS);
@@ -54,7 +60,7 @@ test("captures the split view", async ({ openApp }) => {
 test("captures a lost race, the empty list and the list without a connection", async ({ openApp }) => {
   const page = await openApp("approver");
   const otherApprover = await openApp("allRoles");
-  await pressButton(page, "Not now");
+  await dismissNotificationPrompt(page);
   await expect(getButton(page, /^Approve \d+ sheets/)).toBeVisible();
   await setAirplaneMode(page, true);
   await pressButton(page, /^Approve \d+ sheets/);
@@ -73,6 +79,7 @@ test("captures a lost race, the empty list and the list without a connection", a
   await capture(page, "results", PHONE_VARIANTS);
 
   await pressButton(page, "Done");
+  await expect(getButton(page, /Approval not sent yet$/)).toHaveCount(0);
   await capture(page, "refused-decision", PHONE_VARIANTS);
 
   await pressButton(page, "Dismiss");
@@ -84,4 +91,19 @@ test("captures a lost race, the empty list and the list without a connection", a
   await setAirplaneMode(page, true);
   await expect(page.getByText("Can't check for sheets")).toBeVisible();
   await capture(page, "offline", PHONE_VARIANTS);
+});
+
+test("captures the approver's own sheet", async ({ company, openApp }) => {
+  await updateCompany(company, { allowSelfApproval: false });
+  const page = await openApp("allRoles");
+  await openTab(page, "Approvals");
+  await dismissNotificationPrompt(page);
+  await getButton(page, /Another approver has to review it$/).scrollIntoViewIfNeeded();
+  await page.mouse.move(190, 400);
+  await page.mouse.wheel(0, 3000);
+  await capture(page, "own-sheet-row", ["phone", "phone-dark"]);
+
+  await pressButton(page, /Another approver has to review it$/);
+  await waitForText(page, /^You filed this sheet/);
+  await capture(page, "own-sheet", PHONE_VARIANTS);
 });

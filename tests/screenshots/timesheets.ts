@@ -1,19 +1,29 @@
-import { drawSignature, restartApp, setAirplaneMode } from "@/tests/e2e/support/appDriver";
-import { capture, PHONE_VARIANTS, TABLET_VARIANTS } from "@/tests/e2e/support/capture";
+import {
+  drawSignature,
+  openPush,
+  restartApp,
+  setAirplaneMode,
+  setControls,
+} from "@/tests/e2e/support/appDriver";
+import { capture, DIALOG_VARIANTS, PHONE_VARIANTS, TABLET_VARIANTS } from "@/tests/e2e/support/capture";
+import { updateUser } from "@/tests/e2e/support/company";
 import { expect, test } from "@/tests/e2e/support/fixtures";
-import { getButton, pressButton } from "@/tests/e2e/support/wizard";
+import { waitForText, waitForToastEnd } from "@/tests/e2e/support/text";
+import { dismissNotificationPrompt, getButton, pressButton } from "@/tests/e2e/support/wizard";
 
 test("captures the list and its filters", async ({ openApp }) => {
   const page = await openApp("foreman");
   await expect(getButton(page, /Sent back$/)).toBeVisible();
-  await pressButton(page, "Not now");
+  await dismissNotificationPrompt(page);
   await capture(page, "list");
 
   await pressButton(page, /^Delete the draft/);
-  await capture(page, "delete-draft", PHONE_VARIANTS);
+  await capture(page, "delete-draft", DIALOG_VARIANTS);
   await pressButton(page, "Cancel");
 
   await pressButton(page, "Any date");
+  await waitForText(page, "Pick a day");
+  await capture(page, "date-filter", DIALOG_VARIANTS);
   await pressButton(page, "Today");
   await expect(page.getByText("No sheets match")).toBeVisible();
   await capture(page, "no-match");
@@ -27,7 +37,7 @@ test("captures the empty list", async ({ openApp }) => {
 
 test("captures every foreman's sheets", async ({ openApp }) => {
   const page = await openApp("supervisor");
-  await pressButton(page, "Not now");
+  await dismissNotificationPrompt(page);
   await pressButton(page, "My sheets");
   await pressButton(page, "All foremen");
   await expect(getButton(page, /^Sam Ortega.*Sent back$/)).toBeVisible();
@@ -56,7 +66,7 @@ test("captures signing and the queued sheet", async ({ openApp }) => {
   await pressButton(page, /^Repeat last sheet(: Today)?$/);
   await pressButton(page, "Next: Sign");
   await drawSignature(page);
-  await capture(page, "pad");
+  await capture(page, "pad", [...PHONE_VARIANTS, ...TABLET_VARIANTS, "landscape"]);
 
   await pressButton(page, "Report a problem");
   await page.getByRole("checkbox", { name: "I was hurt" }).click();
@@ -83,6 +93,7 @@ test("captures signing and the queued sheet", async ({ openApp }) => {
   await capture(page, "pad-foreman");
 
   await pressButton(page, "Sign and submit");
+  await waitForToastEnd(page, "Timesheet submitted");
   await pressButton(page, /Queued$/);
   await expect(page.getByText("It sends by itself when you have signal.")).toBeVisible();
   await capture(page, "detail-queued", PHONE_VARIANTS);
@@ -90,7 +101,7 @@ test("captures signing and the queued sheet", async ({ openApp }) => {
 
 test("captures the repeat card before noon", async ({ openApp }) => {
   const page = await openApp("foreman");
-  await pressButton(page, "Not now");
+  await dismissNotificationPrompt(page);
   await setAirplaneMode(page, true);
   await page.clock.setFixedTime(await page.evaluate(() => new Date().setHours(6, 45)));
   await restartApp(page);
@@ -115,4 +126,44 @@ test("captures a conflict copy", async ({ openApp }) => {
   await pressButton(page, "Review my copy");
   await expect(getButton(page, "Make a new draft")).toBeVisible();
   await capture(page, "conflict-copy");
+});
+
+test("captures a notified sheet that is loading, offline or missing", async ({ openApp }) => {
+  const page = await openApp("newForeman");
+  await waitForText(page, "No timesheets yet");
+  await setControls(page, { serverMode: "slow" });
+  await openPush(page, "deleted-sheet");
+  await expect(page.getByRole("heading", { name: "Timesheet", exact: true })).toBeVisible();
+  await capture(page, "detail-loading", ["phone"]);
+
+  await waitForText(page, "This sheet isn't available");
+  await capture(page, "detail-missing", PHONE_VARIANTS);
+
+  await setAirplaneMode(page, true);
+  await openPush(page, "other-sheet");
+  await waitForText(page, "This sheet isn't on this device yet");
+  await capture(page, "detail-not-downloaded", PHONE_VARIANTS);
+});
+
+test("captures a refused upload", async ({ company, openApp }) => {
+  const page = await openApp("foreman");
+  await dismissNotificationPrompt(page);
+  await pressButton(page, /Sent back$/);
+  await pressButton(page, "Edit and resubmit");
+  await page.getByRole("tab", { name: "Step 5: Sign" }).click();
+  await setAirplaneMode(page, true);
+  await pressButton(page, "Submit");
+  await waitForToastEnd(page, "Timesheet submitted");
+  await updateUser(company, "foreman", { jobIds: [] });
+  await setAirplaneMode(page, false);
+  await waitForText(page, /^Not sent\./);
+  await capture(page, "list-refused");
+
+  await pressButton(page, /Queued$/);
+  await expect(getButton(page, "Open and fix")).toBeVisible();
+  await capture(page, "detail-refused", PHONE_VARIANTS);
+
+  await pressButton(page, "Open and fix");
+  await waitForText(page, /^You no longer have this job/);
+  await capture(page, "fix-refused", PHONE_VARIANTS);
 });

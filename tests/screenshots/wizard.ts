@@ -1,5 +1,9 @@
-import { capture, PHONE_VARIANTS, TABLET_VARIANTS } from "@/tests/e2e/support/capture";
+import { getJobId } from "@/admin/input/keys";
+import { setAirplaneMode, setControls } from "@/tests/e2e/support/appDriver";
+import { capture, DIALOG_VARIANTS, PHONE_VARIANTS, TABLET_VARIANTS } from "@/tests/e2e/support/capture";
+import { updateUser } from "@/tests/e2e/support/company";
 import { expect, test } from "@/tests/e2e/support/fixtures";
+import { waitForText, waitForToastEnd } from "@/tests/e2e/support/text";
 import {
   getButton,
   linkTask,
@@ -49,10 +53,19 @@ test("captures the hours step", async ({ openApp }) => {
   await pressButton(page, "Close keypad");
   await pressButton(page, /^Tom Nowak, Erect · PO-4471, Regular/);
   await pressKeys(page, "2", "5");
-  await capture(page, "hours-keypad");
+  await capture(page, "hours-keypad", [...PHONE_VARIANTS, ...TABLET_VARIANTS, "landscape"]);
   await pressButton(page, "Close keypad");
   await getButton(page, "Set everyone").scrollIntoViewIfNeeded();
   await capture(page, "hours");
+
+  await pressButton(page, /^Luis Herrera, Erect · PO-4471, Double/);
+  await pressKeys(page, "2", "Close keypad");
+  await expect(getButton(page, /^Use the overtime rule for Luis/)).toBeVisible();
+  await capture(page, "hours-correction");
+
+  await pressButton(page, "Erect · PO-4471, options");
+  await waitForText(page, "Remove from the sheet");
+  await capture(page, "hours-column-menu", DIALOG_VARIANTS);
 });
 
 test("captures a grid wider than a tablet", async ({ openApp }) => {
@@ -91,12 +104,29 @@ test("captures the extras step", async ({ openApp }) => {
   await capture(page, "extras");
 });
 
-test("captures a repeated sheet", async ({ openApp }) => {
+test("captures a repeated sheet and a failed save", async ({ openApp }) => {
   const page = await openApp("foreman");
   await expect(getButton(page, /Pending approval/).first()).toBeVisible();
   await pressButton(page, /^Repeat last sheet(: Today)?$/);
   await expect(getButton(page, "Next: Sign")).toBeVisible();
   await capture(page, "repeat");
+
+  await setControls(page, { storageMode: "full" });
+  await pressButton(page, "Set everyone to 8 hours");
+  await waitForText(page, "Your last changes aren't saved");
+  await capture(page, "save-failed", PHONE_VARIANTS);
+
+  await pressButton(page, "Next: Sign");
+  await expect(getButton(page, "Refused to sign")).toBeVisible();
+  await capture(page, "save-failed-pad", PHONE_VARIANTS);
+
+  await setControls(page, { storageMode: "normal" });
+  await pressButton(page, "Retry");
+  await pressButton(page, "Close");
+  await waitForText(page, "Saved");
+  await pressButton(page, "Close");
+  await expect(getButton(page, "Continue today's draft")).toBeVisible();
+  await capture(page, "repeat-draft", PHONE_VARIANTS);
 });
 
 test("captures a sent-back sheet", async ({ openApp }) => {
@@ -108,5 +138,48 @@ test("captures a sent-back sheet", async ({ openApp }) => {
   await pressButton(page, /^Luis Herrera, .*enter a total/);
   await pressKeys(page, "5");
   await expect(page.getByText("This change clears signatures")).toBeVisible();
-  await capture(page, "clear-signatures", ["phone", "phone-dark", "narrow"]);
+  await capture(page, "clear-signatures", DIALOG_VARIANTS);
+});
+
+test("captures the first job choice", async ({ company, openApp }) => {
+  await updateUser(company, "newForeman", { jobIds: ["J-2207", "J-2214"].map(getJobId) });
+  const page = await openApp("newForeman");
+  await waitForText(page, "No timesheets yet");
+  await pressButton(page, "New");
+  await expect(getButton(page, /^Tank 14 Recoat/)).toBeVisible();
+  await capture(page, "job-choice");
+});
+
+test("captures a sheet that another device submitted or deleted", async ({ openApp }) => {
+  const page = await openApp("foreman");
+  const otherDevice = await openApp("foreman");
+  const pullChanges = async () => {
+    await expect(getButton(otherDevice, /waiting to send|Sending/)).toBeHidden();
+    await setAirplaneMode(page, true);
+    await setAirplaneMode(page, false);
+    await waitForToastEnd(
+      page,
+      "This sheet was changed on another device. Any edit that wasn't sent is kept as a copy.",
+    );
+  };
+
+  for (const device of [page, otherDevice]) {
+    await pressButton(device, /Sent back$/);
+    await pressButton(device, "Edit and resubmit");
+  }
+  await otherDevice.getByRole("tab", { name: "Step 5: Sign" }).click();
+  await pressButton(otherDevice, "Submit");
+  await expect(getButton(otherDevice, /Pending approval$/)).toHaveCount(3);
+  await pullChanges();
+  await capture(page, "locked", PHONE_VARIANTS);
+
+  await pressButton(page, "View the sheet");
+  await pressButton(page, "Back");
+  await pressButton(page, /Draft$/);
+  await expect(getButton(page, "Next: Extras")).toBeVisible();
+  await pressButton(otherDevice, /^Delete the draft/);
+  await pressButton(otherDevice, "Delete");
+  await waitForToastEnd(otherDevice, "Draft deleted");
+  await pullChanges();
+  await capture(page, "missing", PHONE_VARIANTS);
 });

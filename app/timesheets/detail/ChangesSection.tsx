@@ -11,13 +11,14 @@ import type { HoursSplit, TimesheetChange } from "@/src/domain/timesheet";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import { spacing } from "@/src/theme/scales";
 
-import { formatSplit } from "./timesheetText";
+import { useSplitFormatter } from "../useSplitFormatter";
 
 const ChangeRow = ({ change }: { change: TimesheetChange }): ReactElement => {
   const { t } = useTranslation("timesheets");
   const formatters = useFormatters();
+  const formatSplit = useSplitFormatter();
   const formatValue = (value: HoursSplit | string): string => {
-    if (typeof value !== "string") return formatSplit(t, formatters, value);
+    if (typeof value !== "string") return formatSplit(value);
     return change.kind === "date" ? formatters.formatDate(value) : value;
   };
   const name = change.kind === "date" || change.kind === "task" ? t(`changes.${change.kind}`) : change.name;

@@ -13,10 +13,11 @@ import { getTotalHours, sumHours } from "@/src/domain/hoursTotals";
 import type { TimesheetContent } from "@/src/domain/timesheet";
 import { getForemanSigner, listCrewSigners } from "@/src/domain/timesheetSigning";
 import { useFormatters } from "@/src/hooks/useFormatters";
+import { joinParts } from "@/src/utils/joinParts";
 
 import { ProblemNotice } from "../ProblemNotice";
+import { useSplitFormatter } from "../useSplitFormatter";
 import { SignerDetailRow } from "./SignerDetailRow";
-import { formatSplit, joinParts } from "./timesheetText";
 
 interface SectionProps {
   content: TimesheetContent;
@@ -70,7 +71,7 @@ const CrewSection = ({ content }: SectionProps): ReactElement => {
 
 const CostCodesSection = ({ content }: SectionProps): ReactElement => {
   const { t } = useTranslation("timesheets");
-  const formatters = useFormatters();
+  const formatSplit = useSplitFormatter();
   return (
     <>
       <SectionHeader title={t("sections.costCodes")} />
@@ -82,9 +83,7 @@ const CostCodesSection = ({ content }: SectionProps): ReactElement => {
             <ListRow
               key={column.id}
               title={`${column.costCode} ${column.costCodeName}`}
-              subtitle={[formatSplit(t, formatters, hours), orders, column.taskName]
-                .filter(Boolean)
-                .join("\n")}
+              subtitle={[formatSplit(hours), orders, column.taskName].filter(Boolean).join("\n")}
               trailing={<HoursFigure hours={getTotalHours(hours)} />}
             />
           );

@@ -9,9 +9,10 @@ import type { TimesheetContent } from "@/src/domain/timesheet";
 import type { Signer } from "@/src/domain/timesheetSigning";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
+import { joinParts } from "@/src/utils/joinParts";
 
 import { SignerRow } from "../SignerRow";
-import { formatSplit, joinParts } from "./timesheetText";
+import { useSplitFormatter } from "../useSplitFormatter";
 
 interface SignerDetailRowProps {
   content: TimesheetContent;
@@ -23,6 +24,7 @@ export const SignerDetailRow = ({ content, signer }: SignerDetailRowProps): Reac
   const { t } = useTranslation("timesheets");
   const styles = useStyles(getStyles);
   const formatters = useFormatters();
+  const formatSplit = useSplitFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
   const { signature } = signer;
   const member = content.crew.find(({ employeeId }) => employeeId === signer.id);
@@ -34,9 +36,7 @@ export const SignerDetailRow = ({ content, signer }: SignerDetailRowProps): Reac
     }));
   const codeSummary = lines.length > 1 ? t("crew.codes", { count: lines.length }) : lines[0]?.codeName;
   const subtitle =
-    signer.role === "foreman"
-      ? t("crew.foreman")
-      : joinParts([codeSummary, formatSplit(t, formatters, signer.hours)]);
+    signer.role === "foreman" ? t("crew.foreman") : joinParts([codeSummary, formatSplit(signer.hours)]);
   const time = signature && formatters.formatDateTime(signature.signedAt);
 
   return (
@@ -55,7 +55,7 @@ export const SignerDetailRow = ({ content, signer }: SignerDetailRowProps): Reac
           {lines.map((line) => (
             <Row key={line.id} isWrapping style={styles.line}>
               <AppText variant="label">{joinParts([line.codeName, line.poNumber])}</AppText>
-              <AppText variant="secondary">{formatSplit(t, formatters, line)}</AppText>
+              <AppText variant="secondary">{formatSplit(line)}</AppText>
             </Row>
           ))}
           {signature?.statement && !signature.refused ? (

@@ -8,9 +8,9 @@ import { Row } from "@/src/components/Row";
 import { StatusPill } from "@/src/components/StatusPill";
 import { getTotalHours, sumHours } from "@/src/domain/hoursTotals";
 import type { TimesheetContent, TimesheetStatus } from "@/src/domain/timesheet";
+import { joinParts } from "@/src/utils/joinParts";
 
 import { HoursTiles } from "../HoursTiles";
-import { joinParts } from "./timesheetText";
 
 interface TotalsCardProps {
   content: TimesheetContent;

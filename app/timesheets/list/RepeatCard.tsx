@@ -14,7 +14,11 @@ import { useToast } from "@/src/components/useToast";
 import { addCalendarDays } from "@/src/domain/dates";
 import { useCommand } from "@/src/hooks/useCommand";
 import { useFormatters } from "@/src/hooks/useFormatters";
-import { repeatLastTimesheet, type RepeatSuggestion } from "@/src/services/timesheetTemplates";
+import {
+  repeatLastTimesheet,
+  type RepeatOption,
+  type RepeatSuggestion,
+} from "@/src/services/timesheetTemplates";
 
 interface RepeatCardProps {
   suggestion: RepeatSuggestion;
@@ -38,14 +42,40 @@ export const RepeatCard = ({ suggestion, today }: RepeatCardProps): ReactElement
     });
   };
 
-  const repeatSheet = (date: string): void =>
-    repetition.mutate(
-      { timesheetId, date },
-      {
-        onSuccess: (draftId) => navigation.navigate("TimesheetWizard", { timesheetId: draftId }),
-        onError: toast.showError,
-      },
+  const openDraft = (draftId: string): void =>
+    navigation.navigate("TimesheetWizard", { timesheetId: draftId });
+
+  const renderOption = ({ kind, date, draftId }: RepeatOption): ReactElement => {
+    if (draftId !== null) {
+      return (
+        <Button
+          key={kind}
+          variant="tonal"
+          icon="create-outline"
+          label={t(`repeat.continueDraft.${kind}`)}
+          onPress={() => openDraft(draftId)}
+          style={styles.option}
+        />
+      );
+    }
+    const action = t("repeat.action");
+    const day = t(`repeat.options.${kind}`);
+    return (
+      <Button
+        key={kind}
+        variant="tonal"
+        icon={kind === "today" ? "repeat" : "moon-outline"}
+        label={hasChoice ? day : action}
+        accessibilityLabel={hasChoice ? `${action}: ${day}` : action}
+        isLoading={repetition.isPending && repetition.variables.date === date}
+        isDisabled={repetition.isPending && repetition.variables.date !== date}
+        onPress={() =>
+          repetition.mutate({ timesheetId, date }, { onSuccess: openDraft, onError: toast.showError })
+        }
+        style={styles.option}
+      />
     );
+  };
 
   return (
     <Card>
@@ -56,8 +86,9 @@ export const RepeatCard = ({ suggestion, today }: RepeatCardProps): ReactElement
         subtitle={`${suggestion.jobName} · ${t("common:units.people", { count: suggestion.crewCount })}`}
       />
       {options.map(
-        ({ kind, hasSheetForCrew }) =>
-          hasSheetForCrew && (
+        ({ kind, hasSheetForCrew, draftId }) =>
+          hasSheetForCrew &&
+          draftId === null && (
             <Pill key={kind} icon="information-circle" tone="neutral" label={t(`repeat.hasSheet.${kind}`)} />
           ),
       )}
@@ -66,23 +97,7 @@ export const RepeatCard = ({ suggestion, today }: RepeatCardProps): ReactElement
           {t("repeat.prompt")}
         </AppText>
       )}
-      <Row isWrapping>
-        {options.map(({ kind, date }) => (
-          <Button
-            key={kind}
-            variant="tonal"
-            icon={kind === "today" ? "repeat" : "moon-outline"}
-            label={hasChoice ? t(`repeat.options.${kind}`) : t("repeat.action")}
-            accessibilityLabel={
-              hasChoice ? `${t("repeat.action")}: ${t(`repeat.options.${kind}`)}` : t("repeat.action")
-            }
-            isLoading={repetition.isPending && repetition.variables.date === date}
-            isDisabled={repetition.isPending && repetition.variables.date !== date}
-            onPress={() => repeatSheet(date)}
-            style={styles.option}
-          />
-        ))}
-      </Row>
+      <Row isWrapping>{options.map(renderOption)}</Row>
     </Card>
   );
 };

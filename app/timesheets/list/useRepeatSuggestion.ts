@@ -1,5 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
-
 import { listRepeatDates } from "@/src/domain/timesheetRepeat";
 import { useLocalQueryWith } from "@/src/hooks/useLocalQuery";
 import { getRepeatSuggestion, type RepeatSuggestion } from "@/src/services/timesheetTemplates";
@@ -11,9 +9,5 @@ const getSuggestionForDates = (account: Account, _dates: string[]): Promise<Repe
 
 export const useRepeatSuggestion = (now: number): RepeatSuggestion | null => {
   const dates = listRepeatDates(now).map(({ date }) => date);
-  const isFocused = useIsFocused();
-  return (
-    useLocalQueryWith({ keepPreviousData: true, enabled: isFocused }, getSuggestionForDates, dates).data ??
-    null
-  );
+  return useLocalQueryWith({ keepPreviousData: true }, getSuggestionForDates, dates).data ?? null;
 };

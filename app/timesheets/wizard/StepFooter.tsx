@@ -11,7 +11,7 @@ import { useIsNarrowLayout } from "./useIsNarrowLayout";
 import { useStepNavigation } from "./useStepNavigation";
 
 interface StepFooterProps {
-  next: Pick<ButtonProps, "label" | "onPress" | "isDisabled">;
+  next: Pick<ButtonProps, "label" | "onPress" | "isDisabled" | "isLoading">;
   /** The step's total, and why `next` is disabled. */
   summary?: ReactNode;
   /** Further buttons, which only a wide layout has room for. */

@@ -3,33 +3,15 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppText } from "@/src/components/AppText";
-import { Notice } from "@/src/components/Notice";
 import { Touchable } from "@/src/components/Touchable";
 import { hasJob } from "@/src/domain/timesheetEditing";
 import { WIZARD_STEPS } from "@/src/domain/wizardState";
-import { useReasonText } from "@/src/hooks/useReasonText";
 import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
 
 import { useStepNavigation } from "./useStepNavigation";
-import { useWizard, useWizardSession } from "./wizardContext";
+import { useWizard } from "./wizardContext";
 
-const SaveFailureNotice = (): ReactElement | null => {
-  const { t } = useTranslation(["wizard", "common"]);
-  const getReasonText = useReasonText();
-  const { autosaver } = useWizardSession();
-  const saveError = useWizard((wizard) => wizard.saveError);
-  if (saveError === null) return null;
-  return (
-    <Notice
-      tone="danger"
-      title={t("saveFailed.title")}
-      message={getReasonText(saveError)}
-      action={{ label: t("common:actions.retry"), onPress: autosaver.save }}
-    />
-  );
-};
-
-/** The five steps, each of which can be opened, and below them the notice of a failed save. */
+/** The five steps, each of which can be opened. */
 export const StepIndicator = (): ReactElement => {
   const styles = useStyles(getStyles);
   const { t } = useTranslation("wizard");
@@ -38,32 +20,29 @@ export const StepIndicator = (): ReactElement => {
   const isJobChosen = useWizard((wizard) => hasJob(wizard.content));
 
   return (
-    <>
-      <View role="tablist" style={styles.steps}>
-        {WIZARD_STEPS.map((step, index) => (
-          <Touchable
-            key={step}
-            role="tab"
-            aria-label={t("stepLabel", { number: index + 1, name: t(`steps.${step}`) })}
-            aria-selected={index === currentIndex}
-            disabled={!isJobChosen}
-            onPress={() => openStep(step)}
-            style={styles.step}
+    <View role="tablist" style={styles.steps}>
+      {WIZARD_STEPS.map((step, index) => (
+        <Touchable
+          key={step}
+          role="tab"
+          aria-label={t("stepLabel", { number: index + 1, name: t(`steps.${step}`) })}
+          aria-selected={index === currentIndex}
+          disabled={!isJobChosen}
+          onPress={() => openStep(step)}
+          style={styles.step}
+        >
+          <View style={[styles.bar, index <= currentIndex && styles.reachedBar]} />
+          <AppText
+            variant="caption"
+            color={index === currentIndex ? "primary" : "textSecondary"}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.15}
           >
-            <View style={[styles.bar, index <= currentIndex && styles.reachedBar]} />
-            <AppText
-              variant="caption"
-              color={index === currentIndex ? "primary" : "textSecondary"}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
-            >
-              {t(`steps.${step}`)}
-            </AppText>
-          </Touchable>
-        ))}
-      </View>
-      <SaveFailureNotice />
-    </>
+            {t(`steps.${step}`)}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
   );
 };
 

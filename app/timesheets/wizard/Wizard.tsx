@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useIsFocused, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -13,7 +13,7 @@ import { CrewStep } from "./crew/CrewStep";
 import { ExtrasStep } from "./extras/ExtrasStep";
 import { HoursStep } from "./hours/HoursStep";
 import { JobStep } from "./job/JobStep";
-import { SubmissionStep } from "./SubmissionStep";
+import { SignaturesStep } from "./signatures/SignaturesStep";
 import { useStepNavigation } from "./useStepNavigation";
 import { useWizard, useWizardSession, WizardContext, type WizardSession } from "./wizardContext";
 import { createWizardStore } from "./wizardStore";
@@ -23,10 +23,11 @@ const STEP_COMPONENTS: Record<WizardStep, () => ReactElement> = {
   crew: CrewStep,
   hours: HoursStep,
   extras: ExtrasStep,
-  signatures: SubmissionStep,
+  signatures: SignaturesStep,
 };
 
-const CurrentStep = (): ReactElement => {
+/** Renders before the step, so that the back handler of a step's sheet or pad is the later one and wins. */
+const BackNavigationHandler = (): null => {
   const { t } = useTranslation(["wizard", "common"]);
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -36,10 +37,10 @@ const CurrentStep = (): ReactElement => {
   const hasSaveFailed = useWizard((wizard) => wizard.saveError !== null);
 
   useHardwareBack(() => {
-    if (step === "job" || !navigation.isFocused()) navigation.goBack();
+    if (step === "job") navigation.goBack();
     else if (store.getState().keypadTarget) store.setState({ keypadTarget: null });
     else openPreviousStep();
-  });
+  }, useIsFocused());
 
   usePreventRemove(hasSaveFailed, async ({ data }) => {
     const isConfirmed = await confirm({
@@ -52,7 +53,11 @@ const CurrentStep = (): ReactElement => {
     if (isConfirmed) navigation.dispatch(data.action);
   });
 
-  const Step = STEP_COMPONENTS[step];
+  return null;
+};
+
+const CurrentStep = (): ReactElement => {
+  const Step = STEP_COMPONENTS[useWizard((wizard) => wizard.state.step)];
   return <Step />;
 };
 
@@ -73,6 +78,7 @@ export const Wizard = ({ sheet, onSuperseded }: WizardProps): ReactElement => {
 
   return (
     <WizardContext value={session}>
+      <BackNavigationHandler />
       <CurrentStep />
     </WizardContext>
   );

@@ -8,13 +8,15 @@ import { WIZARD_STEPS } from "@/src/domain/wizardState";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import { capitalize } from "@/src/utils/formatters";
 
+import { SaveFailureNotice } from "./SaveFailureNotice";
 import { StepIndicator } from "./StepIndicator";
 import { useIsNarrowLayout } from "./useIsNarrowLayout";
 import { useWizard } from "./wizardContext";
 
-export const WizardSaveIndicator = (): ReactElement | null => {
+const WizardSaveIndicator = (): ReactElement | null => {
   const saveState = useWizard((wizard) => wizard.saveState);
-  return saveState && <SavedIndicator state={saveState} />;
+  const isNarrow = useIsNarrowLayout();
+  return saveState && <SavedIndicator state={saveState} isCompact={isNarrow} />;
 };
 
 export const WizardHeader = (): ReactElement => {
@@ -40,6 +42,7 @@ export const WizardHeader = (): ReactElement => {
         trailing={<WizardSaveIndicator />}
       />
       <StepIndicator />
+      <SaveFailureNotice />
     </>
   );
 };

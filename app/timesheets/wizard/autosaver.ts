@@ -28,6 +28,7 @@ export interface Autosaver {
 export const createAutosaver = (account: Account, store: WizardStore): Autosaver => {
   const initial = store.getState();
   let baseContent = initial.isStored ? initial.content : null;
+  let baseState = initial.state;
   let activeWrite: Promise<unknown> | null = null;
   let submission: Promise<boolean> | null = null;
   let isClosed = false;
@@ -38,8 +39,12 @@ export const createAutosaver = (account: Account, store: WizardStore): Autosaver
     return { timesheetId, baseContent, content, state };
   };
 
+  const hasUnsavedChanges = (): boolean =>
+    store.getState().content !== baseContent || store.getState().state !== baseState;
+
   const applyOutcome = (edit: TimesheetEdit, outcome: EditOutcome): void => {
     baseContent = edit.content;
+    baseState = edit.state;
     if (outcome === "stored") return;
     isClosed = true;
     notifySuperseded?.();
@@ -47,16 +52,14 @@ export const createAutosaver = (account: Account, store: WizardStore): Autosaver
 
   /** Changes made during a write go into the next one, so at most one write is waiting. */
   const saveUntilCurrent = async (): Promise<void> => {
-    const timer = setTimeout(() => store.setState({ saveState: "saving" }), SAVING_INDICATOR_DELAY_MS);
+    const timer = setTimeout(() => {
+      if (hasUnsavedChanges()) store.setState({ saveState: "saving" });
+    }, SAVING_INDICATOR_DELAY_MS);
     try {
-      let edit: TimesheetEdit;
       do {
-        edit = getEdit();
+        const edit = getEdit();
         applyOutcome(edit, await saveTimesheet(account, edit));
-      } while (
-        !isClosed &&
-        (edit.content !== store.getState().content || edit.state !== store.getState().state)
-      );
+      } while (!isClosed && hasUnsavedChanges());
       store.setState({ saveState: "saved", saveError: null, isStored: true });
     } catch (error) {
       account.dependencies.logger.reportError(`Saving timesheet ${initial.timesheetId} failed`, error);

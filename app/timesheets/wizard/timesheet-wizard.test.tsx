@@ -1,20 +1,10 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { timesheetDocuments, timesheetEditors } from "@/src/database/schema/timesheets";
-import type { Timesheet } from "@/src/domain/timesheet";
-import { linkTask } from "@/src/domain/timesheetColumns";
-import {
-  buildColumn,
-  buildContent,
-  buildLaborLine,
-  buildTask,
-  buildTimesheet,
-} from "@/tests/support/builders";
+import { timesheetEditors } from "@/src/database/schema/timesheets";
+import { buildContent, buildTask, buildTimesheet } from "@/tests/support/builders";
 import { pickDate } from "@/tests/support/fakeViews";
-import { renderApp } from "@/tests/support/renderApp";
 import { chooseOption, enterText, openTab, pressButton } from "@/tests/support/screenActions";
 import { listControlDefects } from "@/tests/support/screenAudit";
-import { createTestServer } from "@/tests/support/testServer";
 import {
   buildLastTimesheet,
   countTaps,
@@ -23,52 +13,16 @@ import {
   repeatAndSubmit,
   signAndSubmit,
 } from "@/tests/support/wizardFlows";
-
-import { useEmployeeHours } from "./hours/useEmployeeHours";
-
-// Each row calls this hook once a render, so its calls count the rows' renders.
-jest.mock("./hours/useEmployeeHours", () => ({
-  useEmployeeHours: jest.fn(jest.requireActual("./hours/useEmployeeHours").useEmployeeHours),
-}));
-
-type App = Awaited<ReturnType<typeof renderApp>>;
-
-interface LaunchOptions {
-  timesheets?: Timesheet[];
-  isTablet?: boolean;
-  startTime?: number;
-}
-
-const launchApp = ({ timesheets = [buildLastTimesheet(2)], isTablet, startTime }: LaunchOptions = {}) => {
-  const server = createTestServer({ startTime });
-  timesheets.forEach((timesheet) => server.putDocument("timesheets", timesheet));
-  return renderApp({ server, isTablet });
-};
-
-const launchAtHoursGrid = async (options?: LaunchOptions) => {
-  const app = await launchApp(options);
-  await pressButton("New");
-  await openHoursGrid();
-  return app;
-};
-
-/** The sheets on the device, apart from the one that each test starts with. */
-const listNewSheets = async (app: App) => {
-  const rows = await app.getAccount().database.read(async (db) => db.select().from(timesheetDocuments));
-  return rows.map((row) => row.document).filter((sheet) => sheet.id !== "last-sheet");
-};
-
-const waitForSheet = (app: App, expected: object) =>
-  waitFor(async () => expect(await listNewSheets(app)).toMatchObject([expected]));
-
-const pressKeys = async (...keys: string[]) => {
-  for (const key of keys) await pressButton(key);
-};
-
-const findButton = (name: string | RegExp) => screen.findByRole("button", { name });
-
-const LUIS_REGULAR_CELL = /^Luis Herrera, .*Regular/;
-const DRAFT_CARD = /Draft/;
+import {
+  DRAFT_CARD,
+  findButton,
+  launchApp,
+  launchAtHoursGrid,
+  listNewSheets,
+  LUIS_REGULAR_CELL,
+  pressKeys,
+  waitForSheet,
+} from "@/tests/support/wizardScenario";
 
 describe("acceptance checks", () => {
   test("acceptance 1: a sheet submitted offline is queued, and pending approval after reconnecting", async () => {
@@ -125,6 +79,18 @@ describe("tap counts", () => {
 
     expect(await countTaps(enterNewSheet)).toBe(8);
   });
+});
+
+test("continues the day's draft instead of repeating the sheet a second time", async () => {
+  const app = await launchApp();
+  await pressButton(/^Repeat last sheet(: Today)?$/);
+  await findButton("Next: Sign");
+  await pressButton("Close");
+
+  await pressButton("Continue today's draft");
+
+  await findButton("Next: Sign");
+  expect(await listNewSheets(app)).toHaveLength(1);
 });
 
 describe("saving", () => {
@@ -192,6 +158,20 @@ describe("saving", () => {
     await pressButton("Close");
 
     expect(await screen.findByText("Leave without saving?")).toBeOnTheScreen();
+  });
+
+  test("says that the sheet is gone when another device deletes it", async () => {
+    const app = await launchApp({ timesheets: [buildTimesheet({ status: "draft" })] });
+    await pressButton(DRAFT_CARD);
+    await findButton("Next: Extras");
+
+    app.server.putDocument(
+      "timesheets",
+      buildTimesheet({ status: "draft", isDeleted: true, version: 4, mutationId: "other" }),
+    );
+    await app.synchronize();
+
+    expect(await screen.findByText("This sheet is gone")).toBeOnTheScreen();
   });
 
   test("locks the wizard when a pull changes the sheet's status", async () => {
@@ -274,6 +254,17 @@ describe("dates", () => {
 });
 
 describe("crew", () => {
+  test("hides the header's cards during a search", async () => {
+    await launchApp();
+    await pressButton("New");
+    await pressButton("Next: Crew");
+    await findButton(/^Copy the last crew/);
+
+    await enterText("Search the roster", "luis");
+
+    await waitFor(() => expect(screen.queryByRole("button", { name: /^Copy the last crew/ })).toBeNull());
+  });
+
   test("adds an employee who is not on the roster", async () => {
     const app = await launchApp();
     await pressButton("New");
@@ -294,94 +285,6 @@ describe("crew", () => {
     await pressButton("Select all");
 
     expect(await screen.findByText("10 people")).toBeOnTheScreen();
-  });
-});
-
-describe("hours", () => {
-  test("splits one person's total and warns above 16 hours", async () => {
-    const app = await launchAtHoursGrid();
-
-    await pressButton(/^Luis Herrera, .*enter a total/);
-    await pressKeys("1", "6", ".5");
-
-    expect(await screen.findByText("More than 16 hours this day")).toBeOnTheScreen();
-    await waitForSheet(app, { laborLines: [{ regular: 8, overtime: 4, doubleTime: 4.5 }] });
-  });
-
-  test("applies a typed total to everyone", async () => {
-    const app = await launchAtHoursGrid();
-
-    await pressButton("Set everyone");
-    await enterText("Hours", "9:30");
-    await pressButton("Set all to this total");
-
-    await waitForSheet(app, {
-      laborLines: [
-        { regular: 8, overtime: 1.5 },
-        { regular: 8, overtime: 1.5 },
-      ],
-    });
-  });
-
-  test("moves to the next person's cell", async () => {
-    const app = await launchAtHoursGrid();
-    await pressButton(LUIS_REGULAR_CELL);
-
-    await pressKeys("Next person", "6");
-
-    await waitForSheet(app, { laborLines: [{ employeeId: "employee-2", regular: 6 }] });
-  });
-
-  test("disables Next when another sheet takes a day above 24 hours", async () => {
-    const longSheet = buildTimesheet({
-      id: "last-sheet",
-      status: "approved",
-      crewCount: 1,
-      hours: { regular: 17 },
-    });
-    await launchAtHoursGrid({ timesheets: [longSheet] });
-
-    await pressButton("Set everyone to 8 hours");
-
-    expect(await screen.findByText("A day can't have more than 24 hours")).toBeOnTheScreen();
-    expect(await findButton("Next: Extras")).toBeDisabled();
-  });
-
-  test("stays on the hours step when signing is requested with an invalid entry", async () => {
-    await launchAtHoursGrid();
-    await pressButton(LUIS_REGULAR_CELL);
-    await enterText("Hours", "-1");
-    await screen.findByText("Hours can't be negative");
-
-    await openTab("Step 5");
-
-    expect(await screen.findByText("Fix the hours marked in red first.")).toBeOnTheScreen();
-    expect(screen.getByRole("tab", { name: "Step 3: Hours" })).toBeSelected();
-  });
-
-  test("renders only the edited row of a 60 by 10 grid", async () => {
-    const columns = Array.from({ length: 10 }, (_, index) =>
-      buildColumn({ id: `column-${index}`, costCodeId: `code-${index}`, costCodeName: `Code ${index}` }),
-    );
-    const laborLines = Array.from({ length: 600 }, (_, index) =>
-      buildLaborLine({
-        employeeId: `employee-${Math.floor(index / 10) + 1}`,
-        columnId: `column-${index % 10}`,
-        regular: 1,
-      }),
-    );
-    const draft = buildTimesheet({ status: "draft", crewCount: 60, columns, laborLines, signatures: [] });
-    const app = await launchApp({ timesheets: [draft], isTablet: true });
-    await pressButton("Continue");
-    fireEvent.press(await screen.findByLabelText("Amara Okoye, Code 3, Regular: 1"));
-    const hoursField = await screen.findByLabelText("Hours");
-    jest.mocked(useEmployeeHours).mockClear();
-
-    fireEvent.changeText(hoursField, "2");
-    await screen.findByLabelText("601 hours");
-    await app.synchronize();
-
-    expect(jest.mocked(useEmployeeHours).mock.calls).toEqual([["employee-2"]]);
   });
 });
 
@@ -417,50 +320,4 @@ test("gives every control of the first four steps a role, a label and a 48-point
   }
 
   expect(defects).toEqual([]);
-});
-
-describe("a sent-back sheet", () => {
-  const editLuisHours = async () => {
-    const comment = "Luis left at noon.";
-    const event = {
-      status: "sent_back" as const,
-      at: 0,
-      actorId: "approver-1",
-      actorName: "Dana Whitlock",
-      comment,
-      reasons: [],
-    };
-    const app = await launchApp({
-      timesheets: [buildTimesheet({ status: "sent_back", statusHistory: [event] })],
-    });
-    await pressButton(/Sent back/);
-    await pressButton("Edit and resubmit");
-    await pressButton(LUIS_REGULAR_CELL);
-    await pressKeys("5");
-    await screen.findByText("Luis Herrera will have to sign again. Your own signature will be cleared.");
-    return app;
-  };
-
-  test("keeps the hours and shows the comment when the signature warning is cancelled", async () => {
-    await editLuisHours();
-
-    await pressButton("Cancel");
-
-    expect(await findButton("Luis Herrera, Erect, Regular: 8")).toBeOnTheScreen();
-    await waitFor(() => expect(screen.getByLabelText("Hours")).toHaveDisplayValue("8"));
-    expect(screen.getByText("Luis left at noon.")).toBeOnTheScreen();
-  });
-
-  test("resubmits after only the affected person and the foreman sign again", async () => {
-    const app = await editLuisHours();
-    await pressButton("Change and sign again");
-    await findButton("Luis Herrera, Erect, Regular: 5");
-    await pressButton("Next: Extras");
-    await pressButton("Next: Sign");
-
-    const padCount = await countTaps(signAndSubmit);
-
-    expect(padCount).toBe(2);
-    await waitForSheet(app, { status: "pending_approval", laborLines: [{ regular: 8 }, { regular: 5 }] });
-  });
 });

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useOptionPicker } from "@/src/components/useOptionPicker";
 import type { JobTask } from "@/src/domain/company";
+import { joinParts } from "@/src/utils/joinParts";
 
 /** Resolves to the chosen task, to null for "No task", and to undefined if the user cancels. */
 type PickTask = (tasks: JobTask[], selectedTaskId: string | null) => Promise<JobTask | null | undefined>;
@@ -15,7 +16,7 @@ export const useTaskPicker = (): PickTask => {
       options: [
         ...tasks
           .filter((task) => task.active)
-          .map((task) => ({ label: [task.name, task.poNumber].filter(Boolean).join(" · "), value: task })),
+          .map((task) => ({ label: joinParts([task.name, task.poNumber]), value: task })),
         { label: t("task.none"), value: null },
       ],
       selectedValue: tasks.find((task) => task.id === selectedTaskId) ?? null,

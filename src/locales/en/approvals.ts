@@ -16,7 +16,6 @@ export const approvals = {
     },
     filteredMessage: "That's for this job only. Other jobs may have sheets.",
   },
-  noSelection: { title: "Pick a sheet", message: "Its hours, flags and signatures open here." },
   ownSheet: "Another approver has to review it",
   changesTitle: "Changed since last time",
   flags: {
@@ -79,6 +78,7 @@ export const approvals = {
     message: "It's saved on this device. The sheet stays pending until it's sent.",
   },
   refusedTitle: "Your decision on the {{date}} sheet wasn't applied",
+  refusedTitleWithName: "Your decision on {{name}}'s {{date}} sheet wasn't applied",
   yourComment: "Your comment: “{{comment}}”",
   bulk: {
     include: "Include {{sheet}}",

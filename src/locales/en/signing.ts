@@ -12,7 +12,6 @@ export const signing = {
   },
   states: { signed: "Signed", unsigned: "Not signed" },
   list: {
-    subtitle: "{{date}} · Step 5 of 5",
     crew: "Crew · {{doneCount}} of {{total}} done",
     tapToSign: "Tap to sign",
     tapToChange: "Tap to change",

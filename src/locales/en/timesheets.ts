@@ -6,6 +6,7 @@ export const timesheets = {
     message: "Start one for today's crew.\nYou don't need signal.",
     approverMessage: "Sheets that foremen submit on your jobs will show here.",
   },
+  noSelection: { title: "Pick a sheet", message: "Its hours and signatures open here." },
   noMatch: { title: "No sheets match", message: "Try another job or date." },
   incomplete: {
     title: "Can't check for sheets",
@@ -39,6 +40,7 @@ export const timesheets = {
     action: "Repeat last sheet",
     prompt: "Repeat last sheet for",
     options: { today: "Today", lastNight: "Last night" },
+    continueDraft: { today: "Continue today's draft", lastNight: "Continue yesterday's draft" },
     hasSheet: { today: "This crew has a sheet for today", lastNight: "This crew has a sheet for yesterday" },
   },
   deletion: {

@@ -22,7 +22,6 @@ export const approvals: Translation<typeof source> = {
     },
     filteredMessage: "Esto es solo de este trabajo. Otros trabajos pueden tener hojas.",
   },
-  noSelection: { title: "Elija una hoja", message: "Aquí verá sus horas, alertas y firmas." },
   ownSheet: "Debe revisarla otro aprobador",
   changesTitle: "Cambios desde el último envío",
   flags: {
@@ -84,6 +83,7 @@ export const approvals: Translation<typeof source> = {
     message: "Se guardó en este dispositivo. La hoja sigue pendiente hasta que se envíe.",
   },
   refusedTitle: "No se aplicó su decisión sobre la hoja del {{date}}",
+  refusedTitleWithName: "No se aplicó su decisión sobre la hoja de {{name}} del {{date}}",
   yourComment: "Su comentario: “{{comment}}”",
   bulk: {
     include: "Incluir {{sheet}}",

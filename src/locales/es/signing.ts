@@ -15,7 +15,6 @@ export const signing: Translation<typeof source> = {
   },
   states: { signed: "Firmó", unsigned: "Sin firmar" },
   list: {
-    subtitle: "{{date}} · Paso 5 de 5",
     crew: "Cuadrilla · {{doneCount}} de {{total}} listos",
     tapToSign: "Toque para firmar",
     tapToChange: "Toque para cambiar",

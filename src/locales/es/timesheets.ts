@@ -9,6 +9,7 @@ export const timesheets: Translation<typeof source> = {
     message: "Empiece una para la cuadrilla de hoy.\nNo necesita señal.",
     approverMessage: "Aquí aparecerán las hojas que envíen los capataces de sus trabajos.",
   },
+  noSelection: { title: "Elija una hoja", message: "Sus horas y firmas se abren aquí." },
   noMatch: { title: "Ninguna hoja coincide", message: "Pruebe con otro trabajo u otra fecha." },
   incomplete: {
     title: "No se pueden buscar hojas",
@@ -42,6 +43,7 @@ export const timesheets: Translation<typeof source> = {
     action: "Repetir la última hoja",
     prompt: "Repetir la última hoja para",
     options: { today: "Hoy", lastNight: "Anoche" },
+    continueDraft: { today: "Seguir el borrador de hoy", lastNight: "Seguir el borrador de ayer" },
     hasSheet: {
       today: "Esta cuadrilla ya tiene hoja de hoy",
       lastNight: "Esta cuadrilla ya tiene hoja de ayer",

@@ -24,6 +24,7 @@ const VARIANTS = {
   spanish: { size: { width: 360, height: 780 }, colorScheme: "light", languageTag: "es-US" },
   tablet: { size: SCREEN_SIZES.tablet, colorScheme: "light", languageTag: "en-US" },
   "tablet-dark": { size: SCREEN_SIZES.tablet, colorScheme: "dark", languageTag: "en-US" },
+  landscape: { size: { width: 844, height: 390 }, colorScheme: "light", languageTag: "en-US" },
 } satisfies Record<string, Variant>;
 
 type VariantName = keyof typeof VARIANTS;
@@ -31,6 +32,8 @@ type VariantName = keyof typeof VARIANTS;
 const VARIANT_NAMES = Object.keys(VARIANTS) as VariantName[];
 
 export const PHONE_VARIANTS: VariantName[] = ["phone", "phone-dark", "narrow", "spanish"];
+/** An open dialog or picker keeps the language in which it was opened. */
+export const DIALOG_VARIANTS: VariantName[] = ["phone", "phone-dark", "narrow"];
 export const TABLET_VARIANTS: VariantName[] = ["tablet", "tablet-dark"];
 
 const getSelectedVariantNames = () => {
@@ -70,7 +73,11 @@ const takeSettledScreenshot = async (page: Page) => {
  * Writes `screenshots/<scenario file>/<name>.<variant>.png` for each variant. It switches the size, theme
  * and language in place, and then restores them.
  */
-export const capture = async (page: Page, name: string, variantNames = VARIANT_NAMES) => {
+export const capture = async (
+  page: Page,
+  name: string,
+  variantNames = [...PHONE_VARIANTS, ...TABLET_VARIANTS],
+) => {
   const directory = path.join(OUTPUT_DIRECTORY, path.basename(test.info().file, ".ts"));
   const originalSize = page.viewportSize() ?? SCREEN_SIZES.phone;
   const selectedNames = getSelectedVariantNames();

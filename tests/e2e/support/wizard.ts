@@ -29,3 +29,8 @@ export const openHoursGrid = async (page: Page) => {
   await pressButton(page, "Next: Hours");
   await pressButton(page, /^Erect, /);
 };
+
+export const dismissNotificationPrompt = async (page: Page) => {
+  await pressButton(page, "Not now");
+  await getButton(page, "Not now").waitFor({ state: "hidden" });
+};

@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { AppText } from "@/src/components/AppText";
 import { Avatar } from "@/src/components/Avatar";
@@ -19,8 +20,9 @@ import { type CrewCandidate, type CrewScope, listCrewCandidates } from "@/src/do
 import { useLocalQuery } from "@/src/hooks/useLocalQuery";
 import { listEmployees, listJobs } from "@/src/services/reference";
 import { spacing } from "@/src/theme/scales";
+import { joinParts } from "@/src/utils/joinParts";
 
-import { SentBackNotice } from "../SentBackNotice";
+import { SheetNotices } from "../SheetNotices";
 import { StepFooter } from "../StepFooter";
 import { useStepNavigation } from "../useStepNavigation";
 import { useWizard } from "../wizardContext";
@@ -51,6 +53,9 @@ export const CrewStep = (): ReactElement => {
   const crew = useWizard((wizard) => wizard.content.crew);
   const [scope, setScope] = useState<CrewScope>("roster");
   const [searchText, setSearchText] = useState("");
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  // The header shrinks during a search, or the keyboard would cover every match.
+  const isSearching = isKeyboardVisible || searchText !== "";
   const employeesQuery = useLocalQuery(listEmployees);
   const jobsQuery = useLocalQuery(listJobs);
   const rosterIds = jobsQuery.data?.find((job) => job.id === jobId)?.employeeIds ?? [];
@@ -65,11 +70,15 @@ export const CrewStep = (): ReactElement => {
 
   const header = (
     <View style={styles.header}>
-      <SentBackNotice />
-      <AppText role="heading" variant="heading">
-        {t("crew.heading")}
-      </AppText>
-      <CopyCrewCard />
+      {!isSearching && (
+        <>
+          <SheetNotices />
+          <AppText role="heading" variant="heading">
+            {t("crew.heading")}
+          </AppText>
+          <CopyCrewCard />
+        </>
+      )}
       <Row isWrapping>
         <Chip label={t("crew.roster")} isSelected={scope === "roster"} onPress={() => setScope("roster")} />
         <Chip
@@ -80,7 +89,7 @@ export const CrewStep = (): ReactElement => {
         />
       </Row>
       <SearchField label={t(`crew.search.${scope}`)} value={searchText} onChangeText={setSearchText} />
-      {candidates.length > 0 && (
+      {candidates.length > 0 && !isKeyboardVisible && (
         <SectionHeader
           title={t(`crew.section.${scope}`)}
           count={candidates.length}
@@ -115,9 +124,7 @@ export const CrewStep = (): ReactElement => {
         <ListRow
           leading={<Avatar name={member.name} />}
           title={member.name}
-          subtitle={[member.trade, note ? t(`crew.notes.${note}`) : member.employeeNumber]
-            .filter(Boolean)
-            .join(" · ")}
+          subtitle={joinParts([member.trade, note ? t(`crew.notes.${note}`) : member.employeeNumber])}
           trailing={<CheckboxMark isChecked={isSelected} />}
           isChecked={isSelected}
           onPress={() => (isSelected ? removeMembers([member]) : addMembers([member]))}

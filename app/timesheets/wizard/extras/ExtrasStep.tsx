@@ -20,7 +20,7 @@ import { listJobs } from "@/src/services/reference";
 import type { IconName } from "@/src/theme/icons";
 
 import { getColumnLabel } from "../columnLabels";
-import { SentBackNotice } from "../SentBackNotice";
+import { SheetNotices } from "../SheetNotices";
 import { StepFooter } from "../StepFooter";
 import { useEditContent } from "../useEditContent";
 import { useStepNavigation } from "../useStepNavigation";
@@ -115,7 +115,7 @@ export const ExtrasStep = (): ReactElement => {
       header={<WizardHeader />}
       footer={<StepFooter next={{ label: t("next.signatures"), onPress: startSigning }} />}
     >
-      <SentBackNotice />
+      <SheetNotices />
       <AppText role="heading" variant="heading">
         {t("extras.heading")}
       </AppText>

@@ -11,6 +11,7 @@ import { useFormatters } from "@/src/hooks/useFormatters";
 import { radius } from "@/src/theme/scales";
 
 import { getColumnLabel, getShortColumnLabel } from "../columnLabels";
+import { useIsNarrowLayout } from "../useIsNarrowLayout";
 import { useWizard, useWizardSession } from "../wizardContext";
 import { getSelectedColumn } from "../wizardStore";
 import { useColumnEditing } from "./useColumnEditing";
@@ -27,19 +28,21 @@ const ColumnChip = ({ column, columns }: { column: LaborColumn; columns: LaborCo
   const hours = useWizard(({ content }) =>
     getTotalHours(sumHours(content.laborLines.filter((line) => line.columnId === column.id))),
   );
+  const isNarrow = useIsNarrowLayout();
   const name = getColumnLabel(column);
+  const shortName = getShortColumnLabel(column, columns);
 
   return isSelected ? (
     <Chip
       isSelected
       isDropdown
-      label={name}
+      label={isNarrow && columns.length > 1 ? shortName : name}
       accessibilityLabel={t("columns.menuLabel", { name })}
       onPress={() => openColumnMenu(column)}
     />
   ) : (
     <Chip
-      label={`${getShortColumnLabel(column, columns)} · ${formatHours(hours)}`}
+      label={`${shortName} · ${formatHours(hours)}`}
       trailingIcon={hasError ? "alert-circle" : undefined}
       onPress={() => store.setState({ selectedColumnId: column.id, keypadTarget: null })}
     />

@@ -18,6 +18,7 @@ import type { LaborColumn } from "@/src/domain/timesheet";
 import { findColumn } from "@/src/domain/timesheetColumns";
 import { useLocalQuery } from "@/src/hooks/useLocalQuery";
 import { listCostCodes, listTasks } from "@/src/services/reference";
+import { joinParts } from "@/src/utils/joinParts";
 
 import { useTaskPicker } from "../useTaskPicker";
 
@@ -79,9 +80,7 @@ export const ColumnChooser = ({
             <ListRow
               leading={<IconSquare icon="link" tone={task ? "info" : "neutral"} />}
               title={taskName}
-              subtitle={
-                task ? [task.poNumber, task.workOrder].filter(Boolean).join(" · ") : t("task.linkHint")
-              }
+              subtitle={task ? joinParts([task.poNumber, task.workOrder]) : t("task.linkHint")}
               accessibilityLabel={t("columns.taskLabel", { name: taskName })}
               chevron="down"
               onPress={changeTask}

@@ -6,7 +6,8 @@ import { hasSameDayHours, type SplitContext } from "@/src/domain/timesheetHours"
 import { useFormatters } from "@/src/hooks/useFormatters";
 import { capitalize } from "@/src/utils/formatters";
 
-import { SentBackNotice } from "../SentBackNotice";
+import { SheetNotices } from "../SheetNotices";
+import { useIsNarrowLayout } from "../useIsNarrowLayout";
 import { useStepNavigation } from "../useStepNavigation";
 import { useWizard } from "../wizardContext";
 
@@ -14,19 +15,20 @@ export const HoursNotices = ({ splitContext }: { splitContext: SplitContext }): 
   const { t } = useTranslation("wizard");
   const { formatDate } = useFormatters();
   const { openStep } = useStepNavigation();
+  const isNarrow = useIsNarrowLayout();
   const repeat = useWizard((wizard) => wizard.state.repeat);
   const date = useWizard((wizard) => wizard.content.date);
 
   return (
     <>
-      <SentBackNotice />
+      <SheetNotices />
       {repeat && (
         <Notice
           tone="info"
           icon="repeat"
           title={capitalize(formatDate(date, "long"))}
           message={t("repeat.source", { date: formatDate(repeat.sourceDate) })}
-          action={{ label: t("repeat.changeDate"), onPress: () => openStep("job") }}
+          action={isNarrow ? undefined : { label: t("repeat.changeDate"), onPress: () => openStep("job") }}
         />
       )}
       {repeat && hasSameDayHours(splitContext) && (

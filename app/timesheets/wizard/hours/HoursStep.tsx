@@ -12,7 +12,7 @@ import { getSplitContext } from "@/src/services/knownHours";
 import { spacing } from "@/src/theme/scales";
 import { useIsWideLayout } from "@/src/theme/useIsWideLayout";
 
-import { SentBackNotice } from "../SentBackNotice";
+import { SheetNotices } from "../SheetNotices";
 import { StepFooter } from "../StepFooter";
 import { useStepNavigation } from "../useStepNavigation";
 import { useWizard } from "../wizardContext";
@@ -55,7 +55,7 @@ const FirstColumnScreen = (): ReactElement => {
   );
   return (
     <Screen header={<WizardHeader />} footer={footer}>
-      <SentBackNotice />
+      <SheetNotices />
       <AppText role="heading" variant="heading">
         {t("columns.heading")}
       </AppText>

@@ -9,6 +9,7 @@ import { TextField } from "@/src/components/TextField";
 import type { SplitContext } from "@/src/domain/timesheetHours";
 import { useReasonText } from "@/src/hooks/useReasonText";
 import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
+import { joinParts } from "@/src/utils/joinParts";
 
 import { getShortColumnLabel } from "../columnLabels";
 import { useWizard, useWizardSession } from "../wizardContext";
@@ -72,7 +73,7 @@ const KeypadEntry = ({ target, splitContext }: KeypadEntryProps): ReactElement =
             {crew[rowIndex]?.name ?? t("hours.everyone")}
           </AppText>
           <AppText variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {[fieldName, column && getShortColumnLabel(column, columns)].filter(Boolean).join(" · ")}
+            {joinParts([fieldName, column && getShortColumnLabel(column, columns)])}
           </AppText>
         </View>
         {/* The field takes a hardware keyboard and pasted text. The keys below replace the soft keyboard. */}

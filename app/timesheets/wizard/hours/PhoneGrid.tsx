@@ -1,12 +1,11 @@
 import { FlashList } from "@shopify/flash-list";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { type NativeScrollEvent, type NativeSyntheticEvent, View } from "react-native";
 
 import { AppText } from "@/src/components/AppText";
 import { GroupedRow } from "@/src/components/GroupedRow";
 import { getTotalHours, sumHours } from "@/src/domain/hoursTotals";
-import type { KnownHours } from "@/src/domain/overtime";
 import type { CrewMember, LaborColumn } from "@/src/domain/timesheet";
 import { getColumnHours, getKnownHours, type SplitContext } from "@/src/domain/timesheetHours";
 import { useIsLargeText } from "@/src/theme/useIsLargeText";
@@ -28,16 +27,18 @@ import { useEmployeeHours } from "./useEmployeeHours";
 interface PhoneRowProps {
   member: CrewMember;
   column: LaborColumn;
-  known: KnownHours;
+  splitContext: SplitContext;
   cellWidth: number;
   isLast: boolean;
 }
 
-const PhoneRow = ({ member, column, known, cellWidth, isLast }: PhoneRowProps): ReactElement => {
+const PhoneRow = ({ member, column, splitContext, cellWidth, isLast }: PhoneRowProps): ReactElement => {
   const styles = useStyles(getStyles);
   const isStacked = useIsLargeText();
   const { lines, invalidEntries, activeCell } = useEmployeeHours(member.employeeId);
-  const sheetHours = getTotalHours(sumHours(lines));
+  const hours = sumHours(lines);
+  const sheetHours = getTotalHours(hours);
+  const known = getKnownHours(splitContext, member.employeeId);
   return (
     <GroupedRow isFirst={false} isLast={isLast} style={styles.row}>
       <View style={styles.rowContent}>
@@ -53,32 +54,53 @@ const PhoneRow = ({ member, column, known, cellWidth, isLast }: PhoneRowProps): 
           cellWidth={cellWidth}
         />
       </View>
-      <RowProblems invalidEntries={invalidEntries} sheetHours={sheetHours} otherHours={known.sameDayHours} />
+      <RowProblems
+        member={member}
+        hours={hours}
+        invalidEntries={invalidEntries}
+        splitContext={splitContext}
+      />
     </GroupedRow>
   );
 };
 
-/** Shows one column at a time. */
+const LABELS_HEIGHT = 34;
+
+const GridLabels = ({ cellWidth }: { cellWidth: number }): ReactElement => {
+  const styles = useStyles(getStyles);
+  const { t } = useTranslation("wizard");
+  return (
+    <GroupedRow isFirst isLast={false} style={[styles.row, styles.labels]}>
+      <AppText variant="section" numberOfLines={1} maxFontSizeMultiplier={1.15} style={styles.name}>
+        {t("steps.crew")}
+      </AppText>
+      <PayTypeLabels cellWidth={cellWidth} />
+    </GroupedRow>
+  );
+};
+
+/** Shows one column at a time. The pay type labels stay in view while the rows scroll. */
 export const PhoneGrid = ({ splitContext }: { splitContext: SplitContext }): ReactElement | null => {
   const styles = useStyles(getStyles);
   const { t } = useTranslation("wizard");
   const cellWidth = useIsNarrowLayout() ? NARROW_CELL_WIDTH : CELL_WIDTH;
-  const { listRef, handleListLayout } = useActiveRowScroll();
+  const { listRef, handleListLayout } = useActiveRowScroll(LABELS_HEIGHT);
+  const [areLabelsPinned, setAreLabelsPinned] = useState(false);
   const crew = useWizard((wizard) => wizard.content.crew);
   const column = useWizard(getSelectedColumn);
   if (!column) return null;
+
+  const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
+    const firstRowOffset = listRef.current?.getFirstItemOffset() ?? Infinity;
+    setAreLabelsPinned(nativeEvent.contentOffset.y > firstRowOffset - LABELS_HEIGHT);
+  };
 
   const header = (
     <View style={styles.header}>
       <HoursNotices splitContext={splitContext} />
       <ColumnChips />
       <EveryoneCard columnId={column.id} splitContext={splitContext} />
-      <GroupedRow isFirst isLast={false} style={[styles.row, styles.labels]}>
-        <AppText variant="section" numberOfLines={1} maxFontSizeMultiplier={1.15} style={styles.name}>
-          {t("steps.crew")}
-        </AppText>
-        <PayTypeLabels cellWidth={cellWidth} />
-      </GroupedRow>
+      <GridLabels cellWidth={cellWidth} />
     </View>
   );
 
@@ -92,7 +114,7 @@ export const PhoneGrid = ({ splitContext }: { splitContext: SplitContext }): Rea
           <PhoneRow
             member={item}
             column={column}
-            known={getKnownHours(splitContext, item.employeeId)}
+            splitContext={splitContext}
             cellWidth={cellWidth}
             isLast={index === crew.length - 1}
           />
@@ -103,10 +125,16 @@ export const PhoneGrid = ({ splitContext }: { splitContext: SplitContext }): Rea
             {t(`hours.splitHint.${splitContext.rule}`)}
           </AppText>
         }
+        onScroll={handleScroll}
         keyboardShouldPersistTaps="always"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />
+      {areLabelsPinned && (
+        <View aria-hidden style={styles.pinnedLabels}>
+          <GridLabels cellWidth={cellWidth} />
+        </View>
+      )}
     </View>
   );
 };
@@ -116,7 +144,20 @@ const getStyles = createStyleFactory(({ colors, spacing }) => ({
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
   header: { gap: spacing.md },
   row: { paddingLeft: 14, paddingRight: 10, paddingVertical: spacing.sm },
-  labels: { flexDirection: "row", alignItems: "center", backgroundColor: colors.surfaceInset },
+  pinnedLabels: {
+    position: "absolute",
+    top: 0,
+    left: spacing.lg,
+    right: spacing.lg,
+    backgroundColor: colors.background,
+  },
+  labels: {
+    height: LABELS_HEIGHT,
+    paddingVertical: 0,
+    flexDirection: "row",
+    alignItems: "center",
+    backgroundColor: colors.surfaceInset,
+  },
   rowContent: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/src/components/AppText";
 import { Touchable } from "@/src/components/Touchable";
+import { getTotalHours } from "@/src/domain/hoursTotals";
 import { getKnownWeekHours, type KnownHours } from "@/src/domain/overtime";
 import type { CrewMember } from "@/src/domain/timesheet";
 import { useFormatters } from "@/src/hooks/useFormatters";
@@ -23,7 +24,7 @@ export const RowName = ({ member, sheetHours, known }: RowNameProps): ReactEleme
   const { formatNumber } = useFormatters();
   const { store } = useWizardSession();
   const totals = t("hours.totals", {
-    day: formatNumber(sheetHours + known.sameDayHours),
+    day: formatNumber(sheetHours + getTotalHours(known.sameDay)),
     week: formatNumber(sheetHours + getKnownWeekHours(known)),
   });
 

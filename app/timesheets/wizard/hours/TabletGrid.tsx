@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { type StyleProp, View, type ViewStyle } from "react-native";
+import { ScrollView, type StyleProp, View, type ViewStyle } from "react-native";
 import Animated, {
   type SharedValue,
   useAnimatedScrollHandler,
@@ -13,7 +13,6 @@ import { AppText } from "@/src/components/AppText";
 import { Avatar } from "@/src/components/Avatar";
 import { Touchable } from "@/src/components/Touchable";
 import { getTotalHours, sumHours } from "@/src/domain/hoursTotals";
-import type { KnownHours } from "@/src/domain/overtime";
 import type { CrewMember, LaborColumn } from "@/src/domain/timesheet";
 import { getColumnHours, getKnownHours, type SplitContext } from "@/src/domain/timesheetHours";
 import { useFormatters } from "@/src/hooks/useFormatters";
@@ -49,15 +48,17 @@ const Pinned = ({ scrollX, style, children }: PinnedProps): ReactElement => {
 interface TabletRowProps {
   member: CrewMember;
   columns: LaborColumn[];
-  known: KnownHours;
+  splitContext: SplitContext;
   scrollX: SharedValue<number>;
 }
 
-const TabletRow = ({ member, columns, known, scrollX }: TabletRowProps): ReactElement => {
+const TabletRow = ({ member, columns, splitContext, scrollX }: TabletRowProps): ReactElement => {
   const styles = useStyles(getStyles);
   const { formatNumber } = useFormatters();
   const { lines, invalidEntries, activeCell } = useEmployeeHours(member.employeeId);
-  const sheetHours = getTotalHours(sumHours(lines));
+  const hours = sumHours(lines);
+  const sheetHours = getTotalHours(hours);
+  const known = getKnownHours(splitContext, member.employeeId);
   return (
     <View style={styles.row}>
       <View style={styles.rowContent}>
@@ -78,14 +79,15 @@ const TabletRow = ({ member, columns, known, scrollX }: TabletRowProps): ReactEl
           </View>
         ))}
         <AppText aria-hidden variant="heading" align="center" isTabular style={styles.dayTotal}>
-          {formatNumber(sheetHours + known.sameDayHours)}
+          {formatNumber(sheetHours + getTotalHours(known.sameDay))}
         </AppText>
       </View>
       <Pinned scrollX={scrollX} style={styles.problems}>
         <RowProblems
+          member={member}
+          hours={hours}
           invalidEntries={invalidEntries}
-          sheetHours={sheetHours}
-          otherHours={known.sameDayHours}
+          splitContext={splitContext}
         />
       </Pinned>
     </View>
@@ -137,7 +139,11 @@ export const TabletGrid = ({ splitContext }: { splitContext: SplitContext }): Re
 
   return (
     <View style={styles.page}>
-      <HoursNotices splitContext={splitContext} />
+      <ScrollView style={styles.notices} contentContainerStyle={styles.noticesContent}>
+        <HoursNotices splitContext={splitContext} />
+        {/* Adds a gap after the last notice, and none if there is no notice. */}
+        <View />
+      </ScrollView>
       <Animated.ScrollView
         ref={scrollRef}
         horizontal
@@ -163,12 +169,7 @@ export const TabletGrid = ({ splitContext }: { splitContext: SplitContext }): Re
                 </Pinned>
               }
               renderItem={({ item }) => (
-                <TabletRow
-                  member={item}
-                  columns={columns}
-                  known={getKnownHours(splitContext, item.employeeId)}
-                  scrollX={scrollX}
-                />
+                <TabletRow member={item} columns={columns} splitContext={splitContext} scrollX={scrollX} />
               )}
               keyboardShouldPersistTaps="always"
               maintainVisibleContentPosition={{ disabled: true }}
@@ -181,7 +182,10 @@ export const TabletGrid = ({ splitContext }: { splitContext: SplitContext }): Re
 };
 
 const getStyles = createStyleFactory(({ colors, spacing, radius }) => ({
-  page: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  // A long comment, or a phone on its side, must leave room for the rows.
+  notices: { flexGrow: 0, maxHeight: "35%" },
+  noticesContent: { gap: spacing.md },
+  page: { flex: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   card: {
     flex: 1,
     borderWidth: 1,

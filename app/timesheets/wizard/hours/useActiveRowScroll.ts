@@ -16,7 +16,7 @@ interface ActiveRowScroll {
 }
 
 /** Keeps the keypad's row in view. It subscribes outside rendering, so moving to a cell does not render the list. */
-export const useActiveRowScroll = (): ActiveRowScroll => {
+export const useActiveRowScroll = (topInset = 0): ActiveRowScroll => {
   const { store } = useWizardSession();
   const listRef = useRef<FlashListRef<CrewMember>>(null);
   const heightRef = useRef(0);
@@ -30,7 +30,7 @@ export const useActiveRowScroll = (): ActiveRowScroll => {
     const rowTop = list.getFirstItemOffset() + rowLayout.y;
     const minOffset = rowTop + rowLayout.height + MESSAGE_HEIGHT - heightRef.current;
     const currentOffset = list.getAbsoluteLastScrollOffset();
-    const offset = Math.min(Math.max(currentOffset, minOffset), rowTop);
+    const offset = Math.min(Math.max(currentOffset, minOffset), rowTop - topInset);
     if (offset !== currentOffset) list.scrollToOffset({ offset, animated: true });
   };
 

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useOptionPicker } from "@/src/components/useOptionPicker";
+import { useToast } from "@/src/components/useToast";
 import type { CostCode, JobTask } from "@/src/domain/company";
 import type { LaborColumn } from "@/src/domain/timesheet";
 import {
@@ -11,9 +12,11 @@ import {
   replaceColumn,
 } from "@/src/domain/timesheetColumns";
 import { useAccount } from "@/src/hooks/useAccount";
+import { joinParts } from "@/src/utils/joinParts";
 
 import { getColumnLabel } from "../columnLabels";
 import { useEditContent } from "../useEditContent";
+import { useResplit } from "../useResplit";
 import { useWizardSession } from "../wizardContext";
 
 interface ColumnEditing {
@@ -29,7 +32,9 @@ export const useColumnEditing = (): ColumnEditing => {
   const account = useAccount();
   const pickOption = useOptionPicker();
   const { store } = useWizardSession();
+  const toast = useToast();
   const editContent = useEditContent();
+  const resplit = useResplit();
 
   const openColumnSheet = (columnId: string | null): void =>
     store.setState({ columnSheet: { columnId }, keypadTarget: null });
@@ -46,15 +51,16 @@ export const useColumnEditing = (): ColumnEditing => {
   };
 
   const confirmAndRemove = async (column: LaborColumn): Promise<void> => {
-    const { laborLines, extras } = store.getState().content;
-    const isInUse = [...laborLines, ...extras].some((item) => item.columnId === column.id);
+    const { content } = store.getState();
+    const isInUse = [...content.laborLines, ...content.extras].some((item) => item.columnId === column.id);
     const confirmation = {
       title: t("columns.removeTitle", { name: getColumnLabel(column) }),
       message: t("columns.removeMessage"),
       confirmLabel: t("common:actions.remove"),
       isDestructive: true,
     };
-    await editContent((content) => removeColumn(content, column.id), {
+    const changedContent = await resplit(removeColumn(content, column.id));
+    await editContent(() => changedContent, {
       confirmation: isInUse ? confirmation : undefined,
     });
   };
@@ -63,16 +69,14 @@ export const useColumnEditing = (): ColumnEditing => {
     store.setState({ keypadTarget: null });
     const action = await pickOption<"change" | "remove">({
       title: column.costCodeName,
-      message: [column.costCode, column.taskName, column.poNumber, column.workOrder]
-        .filter(Boolean)
-        .join(" · "),
+      message: joinParts([column.costCode, column.taskName, column.poNumber, column.workOrder]),
       options: [
         { label: t("columns.change"), value: "change", icon: "swap-horizontal" },
         { label: t("columns.remove"), value: "remove", icon: "trash-outline", isDestructive: true },
       ],
     });
     if (action === "change") openColumnSheet(column.id);
-    if (action === "remove") await confirmAndRemove(column);
+    if (action === "remove") await confirmAndRemove(column).catch(toast.showError);
   };
 
   return { openColumnSheet, chooseColumn, openColumnMenu };

@@ -11,8 +11,8 @@ import { useFormatters } from "@/src/hooks/useFormatters";
 import { useNow } from "@/src/hooks/useNow";
 
 import { useEditContent } from "../useEditContent";
+import { useResplit } from "../useResplit";
 import { useWizard } from "../wizardContext";
-import { useResplit } from "./useResplit";
 
 export const DateField = (): ReactElement => {
   const { t } = useTranslation(["wizard", "common"]);

@@ -16,10 +16,11 @@ import { hasJob } from "@/src/domain/timesheetEditing";
 import { useAccount } from "@/src/hooks/useAccount";
 import { useLocalQuery } from "@/src/hooks/useLocalQuery";
 import { listCostCodes, listJobs, listSites } from "@/src/services/reference";
+import { joinParts } from "@/src/utils/joinParts";
 
 import { useEditContent } from "../useEditContent";
+import { useResplit } from "../useResplit";
 import { useWizard } from "../wizardContext";
-import { useResplit } from "./useResplit";
 
 export const JobField = (): ReactElement => {
   const { t } = useTranslation("wizard");
@@ -36,7 +37,7 @@ export const JobField = (): ReactElement => {
   const activeJobs = jobs.filter((job) => job.active);
 
   const getSubtitle = (code: string, siteId?: string): string =>
-    [code, sites.find((site) => site.id === siteId)?.name].filter(Boolean).join(" · ");
+    joinParts([code, sites.find((site) => site.id === siteId)?.name]);
 
   const selectJob = async (job: Job): Promise<void> => {
     if (job.id === content.jobId) return;

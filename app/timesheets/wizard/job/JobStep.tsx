@@ -7,7 +7,7 @@ import { Screen } from "@/src/components/Screen";
 import { SectionHeader } from "@/src/components/SectionHeader";
 import { hasJob } from "@/src/domain/timesheetEditing";
 
-import { SentBackNotice } from "../SentBackNotice";
+import { SheetNotices } from "../SheetNotices";
 import { useStepNavigation } from "../useStepNavigation";
 import { useWizard } from "../wizardContext";
 import { WizardHeader } from "../WizardHeader";
@@ -38,7 +38,7 @@ export const JobStep = (): ReactElement => {
 
   return (
     <Screen header={<WizardHeader />} footer={footer}>
-      <SentBackNotice />
+      <SheetNotices />
       <AppText role="heading" variant="heading">
         {t("job.heading")}
       </AppText>

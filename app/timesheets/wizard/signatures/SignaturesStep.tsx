@@ -13,15 +13,21 @@ import {
 import { useProfile } from "@/src/hooks/useProfile";
 import { useDependencies } from "@/src/hooks/useRuntime";
 
-import type { SignaturesStepProps } from "../signaturesStepProps";
+import { useEditContent } from "../useEditContent";
+import { useWizard } from "../wizardContext";
+import type { ProblemInput } from "./ProblemSheet";
 import { SignerLanguageProvider } from "./SignerLanguageProvider";
 import { SignerList } from "./SignerList";
 import { SignerPad } from "./SignerPad";
+import { useSubmission } from "./useSubmission";
 
 const getSignerKey = (signer: Signer): string => `${signer.role}/${signer.id}`;
 
-export const SignaturesStep = (props: SignaturesStepProps): ReactElement => {
-  const { content, startsAtFirstPad, isSubmitting, onChange, onSubmit } = props;
+export const SignaturesStep = (): ReactElement => {
+  const content = useWizard((wizard) => wizard.content);
+  const startsAtFirstPad = useWizard((wizard) => wizard.startsAtFirstPad);
+  const editContent = useEditContent();
+  const submission = useSubmission();
   const { user } = useProfile();
   const { clock, system } = useDependencies();
   const crew = listCrewSigners(content);
@@ -39,7 +45,7 @@ export const SignaturesStep = (props: SignaturesStepProps): ReactElement => {
   if (!activeSigner) {
     return (
       <SignerList
-        {...props}
+        submission={submission}
         crew={crew}
         crewWithoutHours={crewWithoutHours}
         foreman={foreman}
@@ -51,12 +57,18 @@ export const SignaturesStep = (props: SignaturesStepProps): ReactElement => {
 
   const nextSigner = findNextSigner(crew, activeSigner) ?? foreman;
   const completePad = (input: SigningInput): void => {
-    const change = recordSignature(content, activeSigner, input, clock.getTime());
-    if (activeSigner.role === "foreman") return onSubmit(change);
+    // A signature needs no confirmation, so the edit is applied at once.
+    void editContent((current) => ({
+      ...current,
+      ...recordSignature(current, activeSigner, input, clock.getTime()),
+    }));
+    if (activeSigner.role === "foreman") return submission.submitSheet();
     system.playHaptic("selection");
-    onChange(change);
     openPad(nextSigner);
   };
+
+  const changeProblems = (problems: ProblemInput[]): Promise<boolean> =>
+    editContent((current) => ({ ...current, ...recordProblems(current, activeSigner, problems) }));
 
   return (
     <SignerLanguageProvider key={activeKey}>
@@ -65,9 +77,9 @@ export const SignaturesStep = (props: SignaturesStepProps): ReactElement => {
         signer={activeSigner}
         signers={signers}
         nextSigner={nextSigner}
-        isSubmitting={isSubmitting}
+        isSubmitting={submission.isSubmitting}
         onComplete={completePad}
-        onProblemsChange={(problems) => onChange(recordProblems(content, activeSigner, problems))}
+        onProblemsChange={changeProblems}
         onClose={() => setActiveKey(null)}
       />
     </SignerLanguageProvider>

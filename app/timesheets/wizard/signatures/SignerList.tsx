@@ -1,24 +1,23 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { SignerRow } from "@/app/timesheets/SignerRow";
-import { Button } from "@/src/components/Button";
 import { useConfirm } from "@/src/components/ConfirmProvider";
 import { RowGroup } from "@/src/components/GroupedRow";
-import { IconButton } from "@/src/components/IconButton";
 import { Notice } from "@/src/components/Notice";
-import { Row } from "@/src/components/Row";
 import { Screen } from "@/src/components/Screen";
-import { ScreenHeader } from "@/src/components/ScreenHeader";
 import { SectionHeader } from "@/src/components/SectionHeader";
+import { removeCrewMembers } from "@/src/domain/timesheetEditing";
 import type { Signer } from "@/src/domain/timesheetSigning";
-import { useFormatters } from "@/src/hooks/useFormatters";
 
-import type { SignaturesStepProps } from "../signaturesStepProps";
+import { StepFooter } from "../StepFooter";
+import { useEditContent } from "../useEditContent";
+import { WizardHeader } from "../WizardHeader";
 import { getShortName } from "./signingText";
+import type { Submission } from "./useSubmission";
 
-interface SignerListProps extends SignaturesStepProps {
+interface SignerListProps {
+  submission: Submission;
   crew: Signer[];
   crewWithoutHours: Signer[];
   foreman: Signer;
@@ -28,9 +27,9 @@ interface SignerListProps extends SignaturesStepProps {
 }
 
 export const SignerList = (props: SignerListProps): ReactElement => {
-  const { content, crew, crewWithoutHours, foreman, firstSigner, onOpenPad } = props;
+  const { submission, crew, crewWithoutHours, foreman, firstSigner, onOpenPad } = props;
   const { t } = useTranslation(["signing", "common"]);
-  const { formatDate } = useFormatters();
+  const editContent = useEditContent();
   const confirm = useConfirm();
   const doneCount = crew.filter((signer) => signer.signature).length;
   const isCrewDone = doneCount === crew.length;
@@ -52,51 +51,18 @@ export const SignerList = (props: SignerListProps): ReactElement => {
     return t(signature.refused ? "list.tapToChange" : "states.signed");
   };
 
-  const header = (
-    <>
-      <ScreenHeader
-        title={content.jobName}
-        subtitle={t("list.subtitle", { date: formatDate(content.date) })}
-        onClose={props.onClose}
-        trailing={props.saveIndicator}
-      />
-      {props.stepIndicator}
-    </>
-  );
-  const footer = (
-    <Row>
-      <IconButton
-        variant="outline"
-        size="large"
-        icon="arrow-back"
-        label={t("common:actions.back")}
-        onPress={props.onBack}
-      />
-      {firstSigner ? (
-        <Button
-          label={
-            firstSigner.role === "foreman"
-              ? t("list.signAsForeman")
-              : t("list.passTo", { name: getShortName(firstSigner.name) })
-          }
-          trailingIcon="arrow-forward"
-          onPress={() => onOpenPad(firstSigner)}
-          style={styles.mainAction}
-        />
-      ) : (
-        <Button
-          label={t("list.submit")}
-          icon="paper-plane"
-          isLoading={props.isSubmitting}
-          onPress={() => props.onSubmit()}
-          style={styles.mainAction}
-        />
-      )}
-    </Row>
-  );
+  const mainAction = firstSigner
+    ? {
+        label:
+          firstSigner.role === "foreman"
+            ? t("list.signAsForeman")
+            : t("list.passTo", { name: getShortName(firstSigner.name) }),
+        onPress: () => onOpenPad(firstSigner),
+      }
+    : { label: t("list.submit"), isLoading: submission.isSubmitting, onPress: submission.submitSheet };
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={<WizardHeader />} footer={<StepFooter next={mainAction} />}>
       {crewWithoutHours.map(({ id, name }) => (
         <Notice
           key={id}
@@ -104,7 +70,7 @@ export const SignerList = (props: SignerListProps): ReactElement => {
           message={t("list.noHours", { name })}
           action={{
             label: t("list.remove", { name: getShortName(name) }),
-            onPress: () => props.onRemoveCrewMember(id),
+            onPress: () => editContent((content) => removeCrewMembers(content, [id])),
           }}
         />
       ))}
@@ -130,5 +96,3 @@ export const SignerList = (props: SignerListProps): ReactElement => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({ mainAction: { flex: 1 } });

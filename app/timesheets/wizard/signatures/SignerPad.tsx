@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
@@ -15,10 +16,12 @@ import { ScreenHeader } from "@/src/components/ScreenHeader";
 import { useOptionPicker } from "@/src/components/useOptionPicker";
 import type { TimesheetContent } from "@/src/domain/timesheet";
 import type { RefusalReason, Signer, SigningInput } from "@/src/domain/timesheetSigning";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useHardwareBack } from "@/src/hooks/useHardwareBack";
 import { useLocale } from "@/src/hooks/useLocale";
 import { spacing } from "@/src/theme/scales";
 
+import { SaveFailureNotice } from "../SaveFailureNotice";
 import { type ProblemInput, ProblemSheet } from "./ProblemSheet";
 import { SignerSummary } from "./SignerSummary";
 import { getShortName, getStatement } from "./signingText";
@@ -75,7 +78,8 @@ export const SignerPad = (props: SignerPadProps): ReactElement => {
       }));
     if (isConfirmed) onClose();
   };
-  useHardwareBack(closePad);
+  useHardwareBack(closePad, useIsFocused());
+  useAnnouncement(`${signer.name}, ${progress}`);
 
   const recordRefusal = async (): Promise<void> => {
     const refusalReason = await pickOption<RefusalReason>({
@@ -104,6 +108,7 @@ export const SignerPad = (props: SignerPadProps): ReactElement => {
         }
       />
       <ProgressBar label={progress} value={position} max={signers.length} isSegmented />
+      <SaveFailureNotice />
     </>
   );
   const footer = (

@@ -1,8 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { formatSplit } from "@/app/timesheets/detail/timesheetText";
 import { HoursTiles } from "@/app/timesheets/HoursTiles";
 import { AppText } from "@/src/components/AppText";
 import { Avatar } from "@/src/components/Avatar";
@@ -14,6 +12,8 @@ import type { Signer } from "@/src/domain/timesheetSigning";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import { spacing } from "@/src/theme/scales";
 
+import { useSplitFormatter } from "../../useSplitFormatter";
+
 interface SignerSummaryProps {
   content: TimesheetContent;
   signer: Signer;
@@ -23,8 +23,8 @@ interface SignerSummaryProps {
 
 /** Shows what a signature covers: the date, the job and the signer's totals. */
 export const SignerSummary = ({ content, signer, isCompact }: SignerSummaryProps): ReactElement => {
-  const { t } = useTranslation("timesheets");
   const formatters = useFormatters();
+  const formatSplit = useSplitFormatter();
   return (
     <Card style={isCompact && styles.compactCard}>
       <View style={styles.identity}>
@@ -33,7 +33,7 @@ export const SignerSummary = ({ content, signer, isCompact }: SignerSummaryProps
           <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
             {signer.name}
           </AppText>
-          {isCompact && <AppText variant="label">{formatSplit(t, formatters, signer.hours)}</AppText>}
+          {isCompact && <AppText variant="label">{formatSplit(signer.hours)}</AppText>}
         </View>
         <HoursFigure hours={getTotalHours(signer.hours)} variant="title" />
       </View>

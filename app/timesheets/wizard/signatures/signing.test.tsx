@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
+import { AccessibilityInfo, Dimensions } from "react-native";
 
 import { writeEditor } from "@/src/database/timesheetEditors";
 import { createWizardState } from "@/src/domain/wizardState";
@@ -102,6 +102,37 @@ describe("the pad", () => {
 });
 
 describe("signing", () => {
+  test("shows a failed save on the next person's pad", async () => {
+    const app = await openFirstPad();
+    await drawSignature();
+    app.device.disk.setIsFull(true);
+
+    await pressButton(NEXT_BUTTON);
+
+    expect(await screen.findByText("Your last changes aren't saved")).toBeOnTheScreen();
+    expect(screen.getByRole("heading", { name: "Amara Okoye" })).toBeOnTheScreen();
+  });
+
+  test("announces whose pad is open", async () => {
+    await openFirstPad();
+    await drawSignature();
+
+    await pressButton(NEXT_BUTTON);
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        "Amara Okoye, 2 of 3 · pass the phone",
+      ),
+    );
+  });
+
+  test("gives every control of the list a role, a label and a 48-point target", async () => {
+    await openSignerList();
+    await screen.findByRole("button", { name: "Pass to Luis" });
+
+    expect(listControlDefects()).toEqual([]);
+  });
+
   test("accepts the crew in any order", async () => {
     await openSignerList();
 

@@ -12,5 +12,4 @@ export const syncReasons = {
   noCompany: "This account doesn't belong to a company yet. Ask your company's office.",
   databaseTooNew: "The work on this device was saved by a newer Putlog. Update the app to open it.",
   unreadableEntry: "This version of Putlog can't send this item. Update the app and try again.",
-  notifiedTimesheetUnavailable: "That timesheet isn't available to your account.",
 };

@@ -17,5 +17,4 @@ export const syncReasons: Translation<typeof source> = {
     "El trabajo de este dispositivo se guardó con un Putlog más nuevo. Actualice la aplicación para abrirlo.",
   unreadableEntry:
     "Esta versión de Putlog no puede enviar este registro. Actualice la aplicación e intente de nuevo.",
-  notifiedTimesheetUnavailable: "Esa hoja de horas no está disponible para su cuenta.",
 };
