@@ -1,7 +1,7 @@
-import { deleteDatabaseAsync } from "expo-sqlite";
+import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
 import { createId } from "@/src/adapters/expo/runtime";
-import { openSqliteDatabase } from "@/src/adapters/expo/sqliteDriver";
+import { createSqliteDriver } from "@/src/adapters/expo/sqliteDriver";
 import type { SqlDriver } from "@/src/types/storage";
 
 import { controlsStore } from "./controls";
@@ -40,8 +40,8 @@ export const openBrowserDatabase = async (fileName: string): Promise<SqlDriver> 
 
   for (const { storedName } of entries.splice(MAX_DATABASE_COUNT)) await deleteDatabaseAsync(storedName);
   localStorage.setItem(STORAGE_KEY, JSON.stringify(entries));
-  const driver = await openSqliteDatabase(entry.storedName);
-  // Without shared memory, WAL needs an exclusive lock. The rollback journal makes a save take about 500 ms.
-  await driver.executeScript("PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL;");
-  return applyStorageMode(driver);
+  const database = await openDatabaseAsync(entry.storedName);
+  // Without shared memory, WAL needs an exclusive lock before the first read. Without WAL, a save takes 500 ms.
+  await database.execAsync("PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL;");
+  return applyStorageMode(createSqliteDriver(database));
 };

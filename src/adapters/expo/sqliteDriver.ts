@@ -1,15 +1,11 @@
-import { openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from "expo-sqlite";
 
 import type { SqlDriver, SqlValue } from "@/src/types/storage";
 
 const STATEMENT_CACHE_SIZE = 64;
 
 /** Prepared statements are cached, so a repeated write takes one native call instead of three. */
-export const openSqliteDatabase = async (fileName: string): Promise<SqlDriver> => {
-  const database = await openDatabaseAsync(fileName);
-  // With synchronous = NORMAL, a power loss can undo a commit that the user saw as saved.
-  await database.execAsync("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;");
-
+export const createSqliteDriver = (database: SQLiteDatabase): SqlDriver => {
   /** In order of use, least recent first. */
   const statements = new Map<string, SQLiteStatement>();
 
@@ -47,4 +43,11 @@ export const openSqliteDatabase = async (fileName: string): Promise<SqlDriver> =
       await database.closeAsync();
     },
   };
+};
+
+export const openSqliteDatabase = async (fileName: string): Promise<SqlDriver> => {
+  const database = await openDatabaseAsync(fileName);
+  // With synchronous = NORMAL, a power loss can undo a commit that the user saw as saved.
+  await database.execAsync("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;");
+  return createSqliteDriver(database);
 };
