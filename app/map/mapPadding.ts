@@ -9,7 +9,7 @@ export const SITE_BAR_HEIGHT = sizes.target + spacing.sm;
 const DRAG_PROMPT_HEIGHT = 160;
 const ESTIMATED_SHEET_HEIGHT = 400;
 /** The share of the window that the collapsed tag sheet may cover. */
-const MAX_SHEET_RATIO = 0.62;
+const MAX_SHEET_RATIO = 0.66;
 /** A camera cannot fit a target when its padding leaves no area, as on a phone in landscape. */
 const MIN_VISIBLE_HEIGHT = 80;
 

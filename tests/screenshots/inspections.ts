@@ -97,6 +97,7 @@ test("captures the scanner", async ({ openApp }) => {
   await waitForText(page, "The camera is off for Putlog");
   await capture(page, "scan-blocked", PHONE_VARIANTS);
   await pressButton(page, "Type the number");
+  await expect(page.getByLabel("Tag number")).toBeFocused();
   await pressButton(page, "Start inspection");
   await capture(page, "scan-type", ["phone"]);
 });

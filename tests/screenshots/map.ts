@@ -19,7 +19,7 @@ test("captures the map, its list and the tag sheet", async ({ openApp }) => {
   const page = await openApp("supervisor");
   await openSiteMap(page);
   await waitForPin(page, "SC-0142");
-  await capture(page, "map");
+  await capture(page, "map", PHONE_VARIANTS);
 
   await pressPin(page, "SC-0142");
   await expect(page.getByRole("button", { name: "Start inspection" })).toBeInViewport();
@@ -29,7 +29,7 @@ test("captures the map, its list and the tag sheet", async ({ openApp }) => {
   await getButton(page, "Print label").scrollIntoViewIfNeeded();
   await capture(page, "sheet-end", ["phone", "phone-dark"]);
   await pressButton(page, "Release");
-  await capture(page, "release", ["phone", "spanish"]);
+  await capture(page, "release", ["phone"]);
   await pressButton(page, "Release tag");
   await waitForToastEnd(page, "SC-0142 released");
   await capture(page, "released", ["phone"]);
@@ -58,7 +58,7 @@ test("captures the tag forms", async ({ openApp }) => {
   await capture(page, "location-denied", ["phone"]);
   await pressButton(page, "Cancel");
   await pressButton(page, "Map layer");
-  await capture(page, "layers", ["phone", "phone-dark"]);
+  await capture(page, "layers", ["phone"]);
   await chooseOption(page, "Site map");
 
   await dragPin(page, "SC-0150", { x: 10, y: -30 });

@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type Ref, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 
 import { Button } from "@/src/components/Button";
 import { Sheet } from "@/src/components/Sheet";
@@ -14,7 +15,11 @@ interface TypeNumberSheetProps {
   onClose: () => void;
 }
 
-const NumberForm = ({ onSubmit }: Pick<TypeNumberSheetProps, "onSubmit">): ReactElement => {
+interface NumberFormProps extends Pick<TypeNumberSheetProps, "onSubmit"> {
+  inputRef: Ref<TextInput>;
+}
+
+const NumberForm = ({ inputRef, onSubmit }: NumberFormProps): ReactElement => {
   const { t } = useTranslation(["inspections", "map"]);
   const getReasonText = useReasonText();
   const [text, setText] = useState("");
@@ -36,7 +41,7 @@ const NumberForm = ({ onSubmit }: Pick<TypeNumberSheetProps, "onSubmit">): React
       <TextField
         label={t("map:fields.number")}
         placeholder={t("map:form.numberPlaceholder")}
-        autoFocus
+        ref={inputRef}
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="go"
@@ -52,9 +57,10 @@ const NumberForm = ({ onSubmit }: Pick<TypeNumberSheetProps, "onSubmit">): React
 
 export const TypeNumberSheet = ({ onSubmit, onClose }: TypeNumberSheetProps): ReactElement => {
   const { t } = useTranslation("inspections");
+  const inputRef = useRef<TextInput>(null);
   return (
-    <Sheet title={t("scan.typeNumber")} onClose={onClose}>
-      <NumberForm onSubmit={onSubmit} />
+    <Sheet title={t("scan.typeNumber")} onOpen={() => inputRef.current?.focus()} onClose={onClose}>
+      <NumberForm inputRef={inputRef} onSubmit={onSubmit} />
     </Sheet>
   );
 };

@@ -10,6 +10,7 @@ import { setControls } from "./appDriver";
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../../screenshots");
 /** A spinner never settles, so the wait for two equal frames is bounded. */
 const MAX_FRAME_COUNT = 6;
+const SKELETON_TIMEOUT_MS = 10_000;
 
 interface Variant {
   size: { width: number; height: number };
@@ -55,11 +56,21 @@ const applyVariant = async (page: Page, { size, colorScheme, languageTag }: Vari
   if ((currentTags?.[0] ?? "en-US") !== languageTag) await setControls(page, { languageTags: [languageTag] });
 };
 
-const takeSettledScreenshot = async (page: Page) => {
+/** A change of size can mount a pane that then loads. A skeleton that stays is left for the picture to show. */
+const waitForSkeletonsToEnd = (page: Page) =>
+  page
+    .locator("[role=progressbar][aria-busy=true]")
+    .filter({ visible: true })
+    .first()
+    .waitFor({ state: "hidden", timeout: SKELETON_TIMEOUT_MS })
+    .catch(() => undefined);
+
+const takeSettledScreenshot = async (page: Page, isLoadingState: boolean) => {
   // The safe-area insets change through a CSS transition, and the layout follows its end.
   await page.waitForFunction(() =>
     document.getAnimations().every((animation) => !(animation instanceof CSSTransition)),
   );
+  if (!isLoadingState) await waitForSkeletonsToEnd(page);
   let image = await page.screenshot();
   for (let frameCount = 1; frameCount < MAX_FRAME_COUNT; frameCount += 1) {
     const previousImage = image;
@@ -86,7 +97,8 @@ export const capture = async (
 
   for (const variantName of variantNames.filter((candidate) => selectedNames.includes(candidate))) {
     await applyVariant(page, VARIANTS[variantName]);
-    await writeFile(path.join(directory, `${name}.${variantName}.png`), await takeSettledScreenshot(page));
+    const image = await takeSettledScreenshot(page, name.includes("loading"));
+    await writeFile(path.join(directory, `${name}.${variantName}.png`), image);
   }
   await applyVariant(page, { ...VARIANTS.phone, size: originalSize });
 };
