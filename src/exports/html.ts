@@ -14,7 +14,7 @@ const serializeValue = (value: HtmlValue): string => {
   return typeof value === "object" ? value.markup : escapeText(String(value));
 };
 
-/** A template tag that escapes every inserted value, except the result of another `html` template. */
-export const html = (parts: TemplateStringsArray, ...values: HtmlValue[]): Html => ({
+/** A template tag that escapes every inserted value, except the result of another `renderHtml` call. */
+export const renderHtml = (parts: TemplateStringsArray, ...values: HtmlValue[]): Html => ({
   markup: parts.map((part, index) => part + serializeValue(values[index])).join(""),
 });

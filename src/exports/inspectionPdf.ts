@@ -1,10 +1,10 @@
 import { getInspectionResult, type Inspection, type InspectionItem } from "@/src/domain/inspection";
 import { formatCoordinates } from "@/src/domain/tagChanges";
 import { getFormatters } from "@/src/utils/formatters";
+import { joinParts } from "@/src/utils/joinParts";
 
-import { html, type Html } from "./html";
+import { type Html, renderHtml } from "./html";
 import {
-  joinTexts,
   type PrintContext,
   renderFacts,
   renderMultilineText,
@@ -48,7 +48,7 @@ const renderParticulars = (context: PrintContext, { inspection, siteName }: Insp
     [t("inspection.finishedAt"), formatDateTime(inspection.submittedAt, context.timeZone)],
     [
       t("inspection.inspector"),
-      joinTexts([inspection.inspectorName, t(`common:roles.${inspection.inspectorPosition}`)]),
+      joinParts([inspection.inspectorName, t(`common:roles.${inspection.inspectorPosition}`)]),
     ],
   ]);
 };
@@ -58,10 +58,10 @@ const renderFindings = ({ i18n, locale }: PrintContext, inspection: Inspection):
   const risks = inspection.items
     .filter((item) => item.answer === "fail")
     .map((item) =>
-      renderNotice("danger", joinTexts([t("inspection.failedItem", { text: item.text }), item.note])),
+      renderNotice("danger", joinParts([t("inspection.failedItem", { text: item.text }), item.note])),
     );
-  return html`<h2>${t("inspection.risks")}</h2>
-    ${risks.length > 0 ? risks : html`<p>${t("inspection.noRisks")}</p>`}
+  return renderHtml`<h2>${t("inspection.risks")}</h2>
+    ${risks.length > 0 ? risks : renderHtml`<p>${t("inspection.noRisks")}</p>`}
     <h2>${t("inspection.actionTaken")}</h2>
     ${renderMultilineText(inspection.actionTaken || t("inspection.noneRecorded"))}
     <h2>${t("inspection.furtherAction")}</h2>
@@ -76,20 +76,20 @@ const renderChecklist = (
   const renderPhoto = (photoId: string): Html => {
     const photo = photosById.get(photoId) ?? { absence: "unavailable" };
     return "dataUrl" in photo
-      ? html`<img class="photo" alt="" src="${photo.dataUrl}" />`
-      : html`<span class="photo muted">${t(`inspection.photoAbsence.${photo.absence}`)}</span>`;
+      ? renderHtml`<img class="photo" alt="" src="${photo.dataUrl}" />`
+      : renderHtml`<span class="photo muted">${t(`inspection.photoAbsence.${photo.absence}`)}</span>`;
   };
   const renderItem = (item: InspectionItem, index: number): Html =>
-    html`${
-        item.section !== inspection.items[index - 1]?.section &&
-        html`<tr class="section">
+    renderHtml`${
+      item.section !== inspection.items[index - 1]?.section &&
+      renderHtml`<tr class="section">
           <td colspan="2">${item.section}</td>
         </tr>`
-      }
+    }
       <tr>
         <td>
           <p>${item.text} <span class="muted">${item.hint}</span></p>
-          ${item.note && html`<i>${renderMultilineText(item.note)}</i>`} ${item.photoIds.map(renderPhoto)}
+          ${item.note && renderHtml`<i>${renderMultilineText(item.note)}</i>`} ${item.photoIds.map(renderPhoto)}
         </td>
         <td>
           <span class="pill ${ANSWER_TONES[item.answer]}">${t(`inspection.answers.${item.answer}`)}</span>
@@ -97,12 +97,12 @@ const renderChecklist = (
         </td>
       </tr>`;
   const columns = [
-    { label: joinTexts([t("inspection.item"), inspection.tagNumber]) },
+    { label: joinParts([t("inspection.item"), inspection.tagNumber]) },
     { label: t("inspection.answer"), widthPt: 90 },
   ];
   const hasBulkPass = inspection.items.some((item) => item.isBulkPass);
-  return html`${renderTable(t("inspection.checklist"), columns, inspection.items.map(renderItem))}
-  ${hasBulkPass && html`<p class="muted">* ${t("inspection.bulkPass")}</p>`}`;
+  return renderHtml`${renderTable(t("inspection.checklist"), columns, inspection.items.map(renderItem))}
+  ${hasBulkPass && renderHtml`<p class="muted">* ${t("inspection.bulkPass")}</p>`}`;
 };
 
 const renderSignatures = (context: PrintContext, inspection: Inspection): Html => {
@@ -111,15 +111,15 @@ const renderSignatures = (context: PrintContext, inspection: Inspection): Html =
   const rows = inspection.signatures.map(({ signerName, signerRole, signedAt, imageRef }) => {
     const role = t(signerRole === "inspector" ? "inspection.inspector" : "inspection.secondSigner");
     const time = getFormatters(context.locale).formatDateTime(signedAt, context.timeZone);
-    return html`<tr>
+    return renderHtml`<tr>
       <td>
         <b>${signerName}</b>
-        <p class="muted">${joinTexts([role, time])}</p>
+        <p class="muted">${joinParts([role, time])}</p>
       </td>
       <td>${renderSignature(context, imageRef)}</td>
     </tr>`;
   });
-  return html`<div class="unbroken">${renderTable(t("signatures"), columns, rows)}</div>`;
+  return renderHtml`<div class="unbroken">${renderTable(t("signatures"), columns, rows)}</div>`;
 };
 
 export const renderInspectionPdf = (context: PrintContext, record: InspectionRecord): string => {
@@ -128,10 +128,10 @@ export const renderInspectionPdf = (context: PrintContext, record: InspectionRec
   const result = getInspectionResult(inspection.items);
   return renderRecordPage(context, {
     title: t("inspection.title"),
-    subtitle: joinTexts([inspection.tagNumber, record.siteName]),
+    subtitle: joinParts([inspection.tagNumber, record.siteName]),
     status: { label: t(`common:status.${result}`), tone: ANSWER_TONES[result] },
     recordId: inspection.id,
-    body: html`${record.isUnsent && renderNotice("warning", t("inspection.unsent"))}
+    body: renderHtml`${record.isUnsent && renderNotice("warning", t("inspection.unsent"))}
     ${renderParticulars(context, record)} ${renderFindings(context, inspection)}
     ${renderChecklist(context, record)} ${renderSignatures(context, inspection)}`,
   });

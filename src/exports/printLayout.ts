@@ -5,7 +5,7 @@ import { isSignaturePath, SIGNATURE_VIEW_BOX } from "@/src/domain/signaturePath"
 import { PALETTES } from "@/src/theme/palette";
 import { getFormatters } from "@/src/utils/formatters";
 
-import { html, type Html } from "./html";
+import { type Html, renderHtml } from "./html";
 
 export interface PrintContext {
   i18n: i18n;
@@ -70,7 +70,7 @@ const RECORD_STYLE = `
 `;
 
 export const renderDocument = (locale: Locale, title: string, style: string, body: Html): string =>
-  html`<!doctype html>
+  renderHtml`<!doctype html>
     <html lang="${locale}">
       <head>
         <meta charset="utf-8" />
@@ -86,7 +86,7 @@ export const renderRecordPage = (context: PrintContext, page: RecordPage): strin
   const t = context.i18n.getFixedT(context.locale, "exports");
   const timeZone = context.timeZone ?? new Intl.DateTimeFormat().resolvedOptions().timeZone;
   const printedAtText = getFormatters(context.locale).formatDateTime(context.printedAt, context.timeZone);
-  const body = html`<header>
+  const body = renderHtml`<header>
       <div>
         <p class="company">${context.companyName}</p>
         <h1>${page.title}</h1>
@@ -100,27 +100,27 @@ export const renderRecordPage = (context: PrintContext, page: RecordPage): strin
 };
 
 export const renderNotice = (tone: PrintTone, text: string): Html =>
-  html`<p class="notice ${tone}">${text}</p>`;
+  renderHtml`<p class="notice ${tone}">${text}</p>`;
 
 /** Omits a fact that has no value. */
 export const renderFacts = (facts: [label: string, value: string | null][]): Html =>
-  html`<div class="facts">
+  renderHtml`<div class="facts">
     ${facts.map(
       ([label, value]) =>
         value &&
-        html`<div>
+        renderHtml`<div>
           <p class="muted">${label}</p>
           <b>${value}</b>
         </div>`,
     )}
   </div>`;
 
-export const renderMultilineText = (text: string): Html => html`<p class="multiline">${text}</p>`;
+export const renderMultilineText = (text: string): Html => renderHtml`<p class="multiline">${text}</p>`;
 
 export const renderSignature = (context: PrintContext, path: string): Html =>
   isSignaturePath(path)
-    ? html`<svg class="signature" viewBox="${SIGNATURE_VIEW_BOX}"><path d="${path}" /></svg>`
-    : html`<span class="muted"
+    ? renderHtml`<svg class="signature" viewBox="${SIGNATURE_VIEW_BOX}"><path d="${path}" /></svg>`
+    : renderHtml`<span class="muted"
         >${context.i18n.getFixedT(context.locale, "exports")("unreadableSignature")}</span
       >`;
 
@@ -132,12 +132,12 @@ interface TableColumn {
 
 /** Browsers repeat the header row on each page. */
 export const renderTable = (title: string, columns: TableColumn[], rows: Html[]): Html => {
-  if (rows.length === 0) return html``;
+  if (rows.length === 0) return renderHtml``;
   const headerCells = columns.map(
     ({ label, isNumeric, widthPt }) =>
-      html`<th class="${isNumeric && "number"}" style="${widthPt && `width: ${widthPt}pt`}">${label}</th>`,
+      renderHtml`<th class="${isNumeric && "number"}" style="${widthPt && `width: ${widthPt}pt`}">${label}</th>`,
   );
-  return html`<h2>${title}</h2>
+  return renderHtml`<h2>${title}</h2>
     <table>
       <thead>
         <tr>
@@ -149,5 +149,3 @@ export const renderTable = (title: string, columns: TableColumn[], rows: Html[])
       </tbody>
     </table>`;
 };
-
-export const joinTexts = (texts: (string | false | null)[]): string => texts.filter(Boolean).join(" · ");

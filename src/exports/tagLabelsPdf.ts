@@ -2,7 +2,7 @@ import QRCode from "qrcode";
 
 import type { Tag } from "@/src/domain/tag";
 
-import { html, type Html } from "./html";
+import { type Html, renderHtml } from "./html";
 import { PRINT_COLORS, type PrintContext, renderDocument } from "./printLayout";
 
 export const LABELS_PER_PAGE_COUNT = 8;
@@ -35,7 +35,7 @@ const renderLabel = async (context: PrintContext, siteName: string, tag: Labeled
     errorCorrectionLevel: "H",
     margin: 4,
   });
-  return html`<div class="label">
+  return renderHtml`<div class="label">
     ${{ markup }}
     <div>
       <p class="company">${context.companyName}</p>
@@ -55,8 +55,8 @@ export const renderTagLabelsPdf = async (
   const labels = await Promise.all(tags.map((tag) => renderLabel(context, siteName, tag)));
   const pages = Array.from({ length: Math.ceil(labels.length / LABELS_PER_PAGE_COUNT) }, (_, pageIndex) => {
     const startIndex = pageIndex * LABELS_PER_PAGE_COUNT;
-    return html`<div class="page">${labels.slice(startIndex, startIndex + LABELS_PER_PAGE_COUNT)}</div>`;
+    return renderHtml`<div class="page">${labels.slice(startIndex, startIndex + LABELS_PER_PAGE_COUNT)}</div>`;
   });
   const title = context.i18n.getFixedT(context.locale, "exports")("labels.title");
-  return renderDocument(context.locale, title, LABEL_STYLE, html`${pages}`);
+  return renderDocument(context.locale, title, LABEL_STYLE, renderHtml`${pages}`);
 };

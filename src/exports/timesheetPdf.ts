@@ -2,11 +2,11 @@ import { getTotalHours, sumHours } from "@/src/domain/hoursTotals";
 import type { HoursSplit, LaborColumn, Timesheet, TimesheetStatus } from "@/src/domain/timesheet";
 import { getForemanSigner, listCrewSigners, type Signer } from "@/src/domain/timesheetSigning";
 import { getFormatters } from "@/src/utils/formatters";
+import { joinParts } from "@/src/utils/joinParts";
 import { getReasonText } from "@/src/utils/reasonText";
 
-import { html, type Html } from "./html";
+import { type Html, renderHtml } from "./html";
 import {
-  joinTexts,
   type PrintContext,
   type PrintTone,
   renderFacts,
@@ -27,7 +27,7 @@ const STATUS_TONES: Record<TimesheetStatus, PrintTone> = {
 };
 
 const formatColumn = (column: LaborColumn | undefined): string =>
-  column ? joinTexts([`${column.costCode} ${column.costCodeName}`, column.poNumber, column.workOrder]) : "";
+  column ? joinParts([`${column.costCode} ${column.costCodeName}`, column.poNumber, column.workOrder]) : "";
 
 const renderHours = ({ i18n, locale }: PrintContext, timesheet: Timesheet): Html => {
   const t = i18n.getFixedT(locale, ["exports", "common"]);
@@ -35,7 +35,7 @@ const renderHours = ({ i18n, locale }: PrintContext, timesheet: Timesheet): Html
   const membersById = new Map(timesheet.crew.map((member) => [member.employeeId, member]));
   const renderCells = (hours: HoursSplit): Html[] =>
     [hours.regular, hours.overtime, hours.doubleTime, getTotalHours(hours)].map(
-      (value) => html`<td class="number">${formatNumber(value)}</td>`,
+      (value) => renderHtml`<td class="number">${formatNumber(value)}</td>`,
     );
 
   const rows = timesheet.columns.flatMap((column) => {
@@ -43,20 +43,20 @@ const renderHours = ({ i18n, locale }: PrintContext, timesheet: Timesheet): Html
     if (lines.length === 0) return [];
     const lineRows = lines.map((line) => {
       const member = membersById.get(line.employeeId);
-      return html`<tr>
+      return renderHtml`<tr>
         <td>${member?.name}</td>
         <td>${member?.employeeNumber}</td>
         <td>${member?.trade}</td>
         ${renderCells(line)}
       </tr>`;
     });
-    const sectionRow = html`<tr class="section">
+    const sectionRow = renderHtml`<tr class="section">
       <td colspan="3">${formatColumn(column)} <span class="muted">${column.taskName}</span></td>
       ${renderCells(sumHours(lines))}
     </tr>`;
     return [sectionRow, ...lineRows];
   });
-  const totalRow = html`<tr class="total">
+  const totalRow = renderHtml`<tr class="total">
     <td colspan="3">${t("timesheet.total")}</td>
     ${renderCells(sumHours(timesheet.laborLines))}
   </tr>`;
@@ -84,7 +84,7 @@ const renderExtras = ({ i18n, locale }: PrintContext, timesheet: Timesheet): Htm
   ];
   const rows = timesheet.extras.map(
     (extra) =>
-      html`<tr>
+      renderHtml`<tr>
         <td>${t(`extraKinds.${extra.kind}`)}</td>
         <td>${renderMultilineText(extra.description)}</td>
         <td>${formatColumn(timesheet.columns.find((column) => column.id === extra.columnId))}</td>
@@ -103,20 +103,20 @@ const renderSignerRow = (context: PrintContext, { name, role, hours, signature, 
   const mark =
     signature && !signature.refused
       ? renderSignature(context, signature.imageRef)
-      : html`<b>${absenceText}</b>`;
-  const details = joinTexts([
+      : renderHtml`<b>${absenceText}</b>`;
+  const details = joinParts([
     role === "foreman" && t("common:roles.foreman"),
     formatHours(getTotalHours(hours)),
     signature && formatDateTime(signature.signedAt, context.timeZone),
   ]);
-  return html`<tr>
+  return renderHtml`<tr>
     <td>
       <b>${name}</b>
       <p class="muted">${details}</p>
     </td>
     <td>
       <p>${signature?.statement}</p>
-      ${problems.map(({ part, note }) => renderNotice("danger", joinTexts([t(`problems.labels.${part}`), note])))}
+      ${problems.map(({ part, note }) => renderNotice("danger", joinParts([t(`problems.labels.${part}`), note])))}
     </td>
     <td>${mark}</td>
   </tr>`;
@@ -129,7 +129,7 @@ const renderSignatures = (context: PrintContext, timesheet: Timesheet): Html => 
     { label: t("name"), widthPt: 180 },
     // The header repeats, so a page of signatures names its sheet.
     {
-      label: joinTexts([
+      label: joinParts([
         t("timesheet.statement"),
         timesheet.jobCode,
         getFormatters(context.locale).formatDate(timesheet.date, "withYear"),
@@ -157,7 +157,7 @@ const renderTimeline = ({ i18n, locale, timeZone }: PrintContext, timesheet: Tim
   const rows = [...statusHistory, ...unsentEvents].map((event) => {
     const comments = [event.comment, ...event.reasons.map((reason) => getReasonText(i18n, locale, reason))];
     const label = t(`common:status.${event.status === "queued" ? "submitted" : event.status}`);
-    return html`<tr>
+    return renderHtml`<tr>
       <td>${getFormatters(locale).formatDateTime(event.at, timeZone)}</td>
       <td><b>${label}</b>${event.actorName && ` · ${event.actorName}`}</td>
       <td>${comments.map((comment) => comment && renderMultilineText(comment))}</td>
@@ -171,7 +171,7 @@ export const renderTimesheetPdf = (context: PrintContext, timesheet: Timesheet):
   const { formatDate, formatHours } = getFormatters(context.locale);
   const { status } = timesheet;
   const tone = STATUS_TONES[status];
-  const body = html`${status !== "approved" && renderNotice(tone, t(`timesheet.notices.${status}`))}
+  const body = renderHtml`${status !== "approved" && renderNotice(tone, t(`timesheet.notices.${status}`))}
   ${renderFacts([
     [t("common:roles.foreman"), timesheet.foremanName],
     [t("timesheet.crew"), t("common:units.people", { count: timesheet.crew.length })],
@@ -186,8 +186,8 @@ export const renderTimesheetPdf = (context: PrintContext, timesheet: Timesheet):
   ${renderSignatures(context, timesheet)} ${renderTimeline(context, timesheet)}`;
 
   return renderRecordPage(context, {
-    title: joinTexts([t("timesheet.title"), formatDate(timesheet.date, "withYear")]),
-    subtitle: joinTexts([timesheet.jobCode, timesheet.jobName]),
+    title: joinParts([t("timesheet.title"), formatDate(timesheet.date, "withYear")]),
+    subtitle: joinParts([timesheet.jobCode, timesheet.jobName]),
     status: { label: t(`common:status.${status}`), tone },
     recordId: timesheet.id,
     body,

@@ -2,6 +2,7 @@ import path from "node:path";
 
 import type { Page } from "@playwright/test";
 
+import { renderTagLabelsPdf } from "@/src/exports/tagLabelsPdf";
 import { renderTimesheetPdf } from "@/src/exports/timesheetPdf";
 import { openTab, waitForExport } from "@/tests/e2e/support/appDriver";
 import { test } from "@/tests/e2e/support/fixtures";
@@ -55,4 +56,14 @@ test("prints an inspection", async ({ openApp, page }) => {
     .click();
   await pressButton(appPage, "Share as PDF");
   await printExport(appPage, page, "inspection");
+});
+
+test("prints labels", async ({ page }) => {
+  const tags = Array.from({ length: 7 }, (_, index) => ({
+    number: `SC-010${index}`,
+    description: "Crude unit, south face",
+  }));
+  tags.push({ number: "TURNAROUND-27-0042", description: "Vacuum tower, north side, ".repeat(8) });
+  const content = await renderTagLabelsPdf(buildPrintContext(), "Bayside Refinery", tags);
+  await printDocument(page, content, OUTPUT_DIRECTORY, "labels");
 });
