@@ -29,6 +29,7 @@ export const HomeTabs = (): ReactElement => {
   return (
     <Tab.Navigator
       initialRouteName={isApprover(user) && !isFieldUser(user) ? "Approvals" : "Timesheets"}
+      backBehavior="initialRoute"
       screenOptions={{ headerShown: false, tabBarPosition: isWideLayout ? "left" : "bottom" }}
       tabBar={(props) => <TabBar {...props} />}
     >

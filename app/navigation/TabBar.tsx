@@ -20,6 +20,8 @@ import { getTabBarOffset, TAB_BAR_HEIGHT } from "./useTabBarInset";
 
 const RAIL_WIDTH = 96;
 const FULL_LABEL_MIN_WIDTH = 76;
+/** In a lower window, as on a phone in landscape, the logo would push the fifth tab off the rail. */
+const LOGO_MIN_WINDOW_HEIGHT = 500;
 
 /** A floating bar on a phone and a side rail in the wide layout. */
 export const TabBar = ({
@@ -31,7 +33,8 @@ export const TabBar = ({
   const styles = useStyles(getStyles);
   const { spacing } = useTheme();
   const isWideLayout = useIsWideLayout();
-  const isCompact = useWindowDimensions().width / state.routes.length < FULL_LABEL_MIN_WIDTH;
+  const { width, height } = useWindowDimensions();
+  const isCompact = width / state.routes.length < FULL_LABEL_MIN_WIDTH;
 
   const items = state.routes.map((route, index) => {
     const isSelected = index === state.index;
@@ -61,7 +64,7 @@ export const TabBar = ({
         ]}
       >
         <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.railContent}>
-          <Logo size={44} />
+          {height >= LOGO_MIN_WINDOW_HEIGHT && <Logo size={44} />}
           <View role="tablist" style={styles.railItems}>
             {items}
           </View>

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
 
 import { useToast } from "@/src/components/useToast";
@@ -50,7 +50,12 @@ const useNotificationNavigation = (): void => {
         timesheet !== null &&
         getReviewRefusal(user, company, timesheet) === null &&
         (timesheet.status === "pending_approval" || timesheet.foremanId !== user.id);
-      navigation.navigate(isReviewerView ? "ApprovalDetail" : "TimesheetDetail", { timesheetId });
+      const name = isReviewerView ? "ApprovalDetail" : "TimesheetDetail";
+      const route = navigation.getState()?.routes.at(-1);
+      const params: { timesheetId?: string } | undefined = route?.params;
+      const isOpen = route?.name === name && params?.timesheetId === timesheetId;
+      // `navigate` would reuse a detail screen that shows another sheet, along with its typed comment.
+      if (!isOpen) navigation.dispatch(StackActions.push(name, { timesheetId }));
     }, toast.showError);
   });
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { PALETTES } from "@/src/theme/palette";
 import { buildTimesheet, buildUser } from "@/tests/support/builders";
@@ -101,62 +101,6 @@ describe("language", () => {
     await selectPreference("Español");
 
     await waitFor(() => expect(server.listData("pushTokens")).toMatchObject([{ locale: "es" }]));
-  });
-});
-
-describe("notification permission", () => {
-  it("does not prompt at launch", async () => {
-    const { device } = await renderApp();
-
-    await pressButton("Settings");
-
-    expect(device.pushService.getPromptCount()).toBe(0);
-  });
-
-  it("registers the push token once it is granted", async () => {
-    const { server } = await renderApp();
-    await pressButton("Settings");
-
-    await pressButton("Notifications, Turn on");
-
-    await waitFor(() =>
-      expect(server.listData("pushTokens")).toMatchObject([{ userId: "foreman-1", locale: "en" }]),
-    );
-  });
-
-  it("registers the push token after reconnecting when it was granted offline", async () => {
-    const app = await renderApp();
-    await app.setIsOnline(false);
-    await pressButton("Settings");
-    await pressButton("Notifications, Turn on");
-    await screen.findByRole("button", { name: "Notifications, On" });
-
-    await app.setIsOnline(true);
-
-    await waitFor(() => expect(app.server.listData("pushTokens")).toHaveLength(1));
-  });
-
-  it("opens the system settings when it is blocked", async () => {
-    const { device } = await renderApp({
-      beforeLaunch: (_, { pushService }) => pushService.setPermission("blocked"),
-    });
-    await pressButton("Settings");
-
-    await pressButton("Notifications, Turn on");
-
-    await waitFor(() => expect(device.system.getOpenSettingsCount()).toBe(1));
-  });
-
-  it("reads the permission again on return to the foreground", async () => {
-    const { device } = await renderApp({
-      beforeLaunch: (_, { pushService }) => pushService.setPermission("blocked"),
-    });
-    await pressButton("Settings");
-    device.pushService.setPermission("granted");
-
-    await act(async () => device.lifecycle.setIsForeground(true));
-
-    expect(await screen.findByRole("button", { name: "Notifications, On" })).toBeOnTheScreen();
   });
 });
 

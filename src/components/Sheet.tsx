@@ -9,6 +9,7 @@ import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useHardwareBack } from "@/src/hooks/useHardwareBack";
+import { useIsScreenCovered } from "@/src/hooks/useIsScreenCovered";
 import { useTheme } from "@/src/theme/ThemeProvider";
 import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
 
@@ -21,6 +22,8 @@ interface SheetProps {
   subtitle?: string;
   /** Asks the parent to unmount the sheet. */
   onClose: () => void;
+  /** Runs when the sheet has come to rest. Focus a field here, because `autoFocus` acts while it is off screen. */
+  onOpen?: () => void;
   /** Turn off while the sheet holds unsaved input: only the close and back buttons then call `onClose`. */
   isDismissible?: boolean;
   /** Fixes the height, for content that changes length, such as search results. */
@@ -31,11 +34,18 @@ interface SheetProps {
 
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
 
-/** A modal bottom sheet that is open while it is mounted. */
+/** Replaces the library's handle, which screen readers announce in English and cannot operate. */
+const SheetHandle = (): ReactElement => <View style={useStyles(getStyles).handle} />;
+
+/**
+ * A modal bottom sheet that is open while it is mounted. If another screen covers its owner, as after a tap on a
+ * notification, it is hidden until the user returns.
+ */
 export const Sheet = ({
   title,
   subtitle,
   onClose,
+  onOpen,
   isDismissible = true,
   isFullHeight = false,
   children,
@@ -46,11 +56,12 @@ export const Sheet = ({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
-  useHardwareBack(onClose);
-  // A keyboard that the screen opened would cover the sheet.
+  const isCovered = useIsScreenCovered();
+  useHardwareBack(onClose, !isCovered);
+  // The screen's keyboard would cover the sheet, and the sheet's keyboard would cover the next screen.
   useLayoutEffect(() => {
     Keyboard.dismiss();
-  }, []);
+  }, [isCovered]);
 
   // If the parent keeps the sheet mounted after a swipe, it reopens: closed, it would still block the screen.
   const handleSwipeClose = (): void => {
@@ -71,7 +82,7 @@ export const Sheet = ({
   );
 
   return (
-    <SheetPortal>
+    <SheetPortal isHidden={isCovered}>
       <BottomSheet
         ref={sheetRef}
         accessible={false}
@@ -84,14 +95,16 @@ export const Sheet = ({
         topInset={insets.top + spacing.sm}
         backdropComponent={renderBackdrop}
         backgroundStyle={styles.background}
-        handleIndicatorStyle={styles.handle}
+        handleComponent={SheetHandle}
         style={{ marginHorizontal: Math.max(0, (width - sizes.readableWidth) / 2) }}
+        onChange={(index) => index === 0 && onOpen?.()}
         onClose={handleSwipeClose}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
             role="dialog"
             aria-label={title}
+            onAccessibilityEscape={onClose}
             style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
           >
             <View style={styles.header}>
@@ -119,7 +132,14 @@ const getStyles = createStyleFactory(({ colors, spacing, radius }) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  handle: { width: 40, height: 5, backgroundColor: colors.controlBorder },
+  handle: {
+    width: 40,
+    height: 5,
+    alignSelf: "center",
+    marginVertical: 10,
+    borderRadius: radius.round,
+    backgroundColor: colors.controlBorder,
+  },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   headerText: { flex: 1 },

@@ -1,3 +1,4 @@
+import { NavigationContext } from "@react-navigation/native";
 import {
   createContext,
   useContext,
@@ -11,26 +12,33 @@ import {
 } from "react";
 import { StyleSheet, View } from "react-native";
 
-/** Sheet contents by portal id, in the order in which they opened. */
-type SheetLayers = ReadonlyMap<string, ReactNode>;
+interface SheetLayer {
+  content: ReactNode;
+  isHidden: boolean;
+}
+
+/** Layers by portal id, in the order in which they opened. */
+type SheetLayers = ReadonlyMap<string, SheetLayer>;
 
 const SetLayersContext = createContext<Dispatch<SetStateAction<SheetLayers>> | null>(null);
 
 /** Draws open sheets over the navigators, and hides everything under the top sheet from screen readers. */
 export const SheetProvider = ({ children }: { children: ReactNode }): ReactElement => {
   const [layers, setLayers] = useState<SheetLayers>(new Map());
+  const topLayerId = [...layers].filter(([, layer]) => !layer.isHidden).at(-1)?.[0];
   return (
     <SetLayersContext value={setLayers}>
       <View style={styles.fill}>
-        <View aria-hidden={layers.size > 0} collapsable={false} style={styles.fill}>
+        <View aria-hidden={topLayerId !== undefined} collapsable={false} style={styles.fill}>
           {children}
         </View>
-        {[...layers].map(([id, content], index) => (
+        {[...layers].map(([id, { content, isHidden }]) => (
           <View
             key={id}
-            aria-hidden={index < layers.size - 1}
+            aria-hidden={id !== topLayerId}
             collapsable={false}
-            style={StyleSheet.absoluteFill}
+            pointerEvents={isHidden ? "none" : "auto"}
+            style={[StyleSheet.absoluteFill, isHidden && styles.hidden]}
           >
             {content}
           </View>
@@ -40,13 +48,24 @@ export const SheetProvider = ({ children }: { children: ReactNode }): ReactEleme
   );
 };
 
+interface SheetPortalProps {
+  /** Keeps the content mounted, with its state, but out of sight and reach. */
+  isHidden: boolean;
+  children: ReactNode;
+}
+
 /** Unlike the library's modal sheet, the content never outlives its owner, even during the opening animation. */
-export const SheetPortal = ({ children }: { children: ReactNode }): null => {
+export const SheetPortal = ({ isHidden, children }: SheetPortalProps): null => {
   const id = useId();
+  const navigation = useContext(NavigationContext);
   const setLayers = useContext(SetLayersContext);
   if (!setLayers) throw new Error("SheetPortal requires a SheetProvider ancestor");
 
-  useLayoutEffect(() => setLayers((layers) => new Map(layers).set(id, children)), [id, children, setLayers]);
+  useLayoutEffect(() => {
+    // The owner's navigation lets a nested sheet see that the owner's screen is covered.
+    const content = <NavigationContext value={navigation}>{children}</NavigationContext>;
+    setLayers((layers) => new Map(layers).set(id, { content, isHidden }));
+  }, [id, children, isHidden, navigation, setLayers]);
   useLayoutEffect(
     () => () => setLayers((layers) => new Map([...layers].filter(([layerId]) => layerId !== id))),
     [id, setLayers],
@@ -54,4 +73,4 @@ export const SheetPortal = ({ children }: { children: ReactNode }): null => {
   return null;
 };
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { opacity: 0 } });

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Switch, View } from "react-native";
 
+import { PALETTES } from "@/src/theme/palette";
 import { useTheme } from "@/src/theme/ThemeProvider";
 
 import { ListRow } from "./ListRow";
@@ -21,6 +22,7 @@ export const SwitchRow = ({ title, subtitle, isOn, onChange, isPadded }: SwitchR
     <Touchable
       role="switch"
       aria-label={title}
+      accessibilityHint={subtitle}
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
       style={styles.row}
@@ -34,7 +36,7 @@ export const SwitchRow = ({ title, subtitle, isOn, onChange, isPadded }: SwitchR
             <Switch
               value={isOn}
               trackColor={{ false: colors.controlBorder, true: colors.primary }}
-              thumbColor={colors.surfaceInset}
+              thumbColor={isOn ? colors.surfaceInset : PALETTES.light.surfaceInset}
               ios_backgroundColor={colors.controlBorder}
             />
           </View>

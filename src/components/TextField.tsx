@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from "react-native";
 
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import type { IconName } from "@/src/theme/icons";
 import { useTheme } from "@/src/theme/ThemeProvider";
 import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
@@ -43,6 +44,7 @@ export const TextField = ({
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const sheetKeyboardTarget = useSheetKeyboardTarget();
+  useAnnouncement(error || null);
 
   return (
     <View style={[styles.container, style]}>
@@ -90,7 +92,6 @@ export const TextField = ({
           {error ? <Icon name="alert-circle" size={18} color="danger" /> : null}
           <AppText
             role={error ? "alert" : undefined}
-            aria-live="polite"
             variant={error ? "label" : "secondary"}
             color={error ? "danger" : "textSecondary"}
             style={styles.message}

@@ -10,6 +10,7 @@ import { chooseOption } from "@/tests/support/screenActions";
 
 import { Button } from "./Button";
 import { useConfirm } from "./ConfirmProvider";
+import { ErrorBoundary } from "./ErrorBoundary";
 import { OverlayProvider } from "./OverlayProvider";
 import { Sheet } from "./Sheet";
 import { SheetProvider } from "./SheetProvider";
@@ -133,5 +134,41 @@ describe("useToast", () => {
     pressButton("Fail");
 
     expect(screen.getByText("The server didn't answer in time. Try again.")).toBeOnTheScreen();
+  });
+});
+
+describe("ErrorBoundary", () => {
+  const renderError = new Error("Render failed");
+
+  const renderCrashedContent = () => {
+    // React logs each error that a boundary catches.
+    const consoleSpy = jest.spyOn(console, "error").mockImplementation();
+    const onError = jest.fn();
+    const Content = jest.fn((): ReactNode => {
+      throw renderError;
+    });
+    render(
+      <ErrorBoundary onError={onError}>
+        <Content />
+      </ErrorBoundary>,
+      { wrapper: Providers },
+    );
+    consoleSpy.mockRestore();
+    return { onError, Content };
+  };
+
+  it("reports an error thrown while rendering", () => {
+    const { onError } = renderCrashedContent();
+
+    expect(onError.mock.calls).toEqual([[renderError]]);
+  });
+
+  it("renders its children again on Retry", () => {
+    const { Content } = renderCrashedContent();
+    Content.mockReturnValue(<Button label="Recovered" onPress={jest.fn()} />);
+
+    pressButton("Retry");
+
+    expect(screen.getByRole("button", { name: "Recovered" })).toBeOnTheScreen();
   });
 });
