@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/src/components/Button";
 import { Notice } from "@/src/components/Notice";
 import { Sheet } from "@/src/components/Sheet";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useReasonText } from "@/src/hooks/useReasonText";
 import { useRuntime } from "@/src/hooks/useRuntime";
 
@@ -27,6 +28,8 @@ const PasswordResetForm = ({ initialEmail, onClose }: PasswordResetProps): React
     defaultValues: { email: initialEmail },
   });
   const { errors, isSubmitting } = useFormState({ control });
+  const refusalText = errors.root?.message ?? null;
+  useAnnouncement(refusalText);
 
   const sendLink = handleSubmit(({ email }) =>
     session.sendPasswordReset(email).then(
@@ -63,7 +66,7 @@ const PasswordResetForm = ({ initialEmail, onClose }: PasswordResetProps): React
           />
         )}
       />
-      {errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null}
+      {refusalText !== null && <Notice tone="danger" message={refusalText} />}
       <Button label={t("reset.send")} isLoading={isSubmitting} onPress={() => sendLink()} />
     </>
   );

@@ -8,6 +8,7 @@ import { Button } from "@/src/components/Button";
 import { IconButton } from "@/src/components/IconButton";
 import { Notice } from "@/src/components/Notice";
 import { TextField } from "@/src/components/TextField";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useReasonText } from "@/src/hooks/useReasonText";
 import { useRuntime } from "@/src/hooks/useRuntime";
 import { CONNECTION_ERROR_KINDS, isServerError } from "@/src/sync/errors";
@@ -35,6 +36,8 @@ export const SignInForm = ({ accountEmail, onSignedIn }: SignInFormProps): React
     defaultValues: { email: accountEmail ?? "", password: "" },
   });
   const { errors, isSubmitting } = useFormState({ control });
+  const refusalText = errors.root?.message ?? null;
+  useAnnouncement(refusalText);
 
   const signIn = async ({ email, password }: Credentials): Promise<void> => {
     try {
@@ -95,7 +98,7 @@ export const SignInForm = ({ accountEmail, onSignedIn }: SignInFormProps): React
           />
         )}
       />
-      {errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null}
+      {refusalText !== null && <Notice tone="danger" message={refusalText} />}
       <Button label={t("signIn")} isLoading={isSubmitting} onPress={submit} style={styles.submitButton} />
       <Button
         variant="text"

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { storeDraft } from "@/src/sync/timesheets/commands";
 import type { Account } from "@/src/sync/account";
@@ -7,6 +8,7 @@ import { buildContent, buildTimesheet, buildUser } from "@/tests/support/builder
 import { APPROVER, FOREMAN, TEST_PASSWORD } from "@/tests/support/fixtures";
 import { renderApp } from "@/tests/support/renderApp";
 import { enterText, pressButton } from "@/tests/support/screenActions";
+import { listControlDefects } from "@/tests/support/screenAudit";
 
 const signIn = async (email: string, password: string) => {
   await enterText("Company email", email);
@@ -18,6 +20,15 @@ const findTimesheetsTab = () => screen.findByRole("tab", { name: "Timesheets" })
 
 const storeUnsentDraft = (account: Account) =>
   account.database.write((db) => storeDraft(account, db, "sheet-1", buildContent()));
+
+const renderStoppedDownload = async () => {
+  const { device } = await renderApp({ user: null });
+  jest
+    .spyOn(device.dependencies.server, "queryDocuments")
+    .mockRejectedValueOnce(new ServerError("unreachable", "Dropped"));
+  await signIn(FOREMAN.email, TEST_PASSWORD);
+  await screen.findByText("The download stopped");
+};
 
 describe("sign-in", () => {
   it("opens Home after the first download", async () => {
@@ -66,13 +77,40 @@ describe("sign-in", () => {
     expect(server.passwordResetEmails).toEqual([FOREMAN.email]);
   });
 
+  it("announces a refusal to screen readers", async () => {
+    await renderApp({ user: null });
+
+    await signIn(FOREMAN.email, "wrong-password");
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+        expect.stringMatching(/^Wrong email or password/),
+      ),
+    );
+  });
+
+  it("gives each control a role, a label and a 48-point target", async () => {
+    await renderApp({ user: null });
+
+    expect(listControlDefects()).toEqual([]);
+  });
+
+  it("gives each control of the password reset a role, a label and a 48-point target", async () => {
+    await renderApp({ user: null });
+
+    await pressButton("Forgot password?");
+
+    expect(listControlDefects()).toEqual([]);
+  });
+
+  it("gives each control of a stopped download a role, a label and a 48-point target", async () => {
+    await renderStoppedDownload();
+
+    expect(listControlDefects()).toEqual([]);
+  });
+
   it("resumes an interrupted first download on Retry", async () => {
-    const { device } = await renderApp({ user: null });
-    jest
-      .spyOn(device.dependencies.server, "queryDocuments")
-      .mockRejectedValueOnce(new ServerError("unreachable", "Dropped"));
-    await signIn(FOREMAN.email, TEST_PASSWORD);
-    await screen.findByText("The download stopped");
+    await renderStoppedDownload();
 
     await pressButton("Retry");
 
@@ -105,13 +143,37 @@ describe("stored session", () => {
     app.server.expireSession(FOREMAN.id);
     await act(() => storeUnsentDraft(app.getAccount()));
     await pressButton("Sign in again · 1 item waiting to send");
-    await pressButton("Sign in again");
 
     await enterText("Password", TEST_PASSWORD);
     await pressButton("Sign in");
 
     expect(await screen.findByText("Everything is sent")).toBeOnTheScreen();
     expect(app.server.getData("timesheets", "sheet-1")).toMatchObject({ status: "draft" });
+  });
+
+  it("still reports a disabled account after a relaunch without a Firebase user", async () => {
+    const app = await renderApp();
+    app.server.putDocument("users", buildUser({ active: false }));
+    await app.synchronize();
+    app.server.expireSession(FOREMAN.id);
+
+    await app.relaunch();
+
+    expect(await screen.findByRole("button", { name: "Account turned off" })).toBeOnTheScreen();
+  });
+
+  it("reports a disabled account once the renewal of its session is refused", async () => {
+    const app = await renderApp();
+    app.server.expireSession(FOREMAN.id);
+    app.server.putDocument("users", buildUser({ active: false }));
+    await app.synchronize();
+    await pressButton("Sign in again");
+
+    await enterText("Password", TEST_PASSWORD);
+    await pressButton("Sign in");
+    await pressButton("Close");
+
+    expect(await screen.findByText("Account turned off")).toBeOnTheScreen();
   });
 
   it("explains a disabled account and lists its unsent work", async () => {

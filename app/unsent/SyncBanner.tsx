@@ -11,6 +11,7 @@ import type { StatusAppearance } from "@/src/theme/statusAppearance";
 import { TONE_COLORS } from "@/src/theme/theme";
 import { useTheme } from "@/src/theme/ThemeProvider";
 import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
+import { joinParts } from "@/src/utils/joinParts";
 
 import { isAuthProblem, SYNC_PROBLEM_APPEARANCES, useSyncProblem, type SyncProblem } from "./useSyncProblem";
 
@@ -31,13 +32,11 @@ export const SyncBanner = (): ReactElement | null => {
 
   const waitingCount = items.filter((item) => item.state === "pending").length;
   const blockedCount = items.length - waitingCount + copies.length;
-  const text = [
+  const text = joinParts([
     problem && t(`problems.${problem}.title`),
     blockedCount > 0 && t("banner.blocked", { count: blockedCount }),
     waitingCount > 0 && t("banner.waiting", { count: waitingCount }),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  ]);
   if (text === "") return null;
 
   const { tone, icon } = getAppearance(problem, blockedCount);

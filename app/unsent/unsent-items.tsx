@@ -43,7 +43,7 @@ export const UnsentItemsScreen = ({ navigation }: RootScreenProps<"UnsentItems">
   const lastSyncText = useLastSyncText();
   const itemsQuery = useLocalQuery(listUnsentItems);
   const copiesQuery = useLocalQuery(listUnsentCopies);
-  const [isRenewingSession, setIsRenewingSession] = useState(false);
+  const [isRenewingSession, setIsRenewingSession] = useState(problem === "sessionExpired");
 
   const syncNow = useMutation({
     mutationFn: () => Promise.all([sync.sendNow(), sync.pull()]),

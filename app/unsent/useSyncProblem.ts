@@ -1,4 +1,5 @@
 import { useSyncState } from "@/src/hooks/useAccount";
+import { useProfile } from "@/src/hooks/useProfile";
 import type { SyncState } from "@/src/stores/syncStore";
 import type { StatusAppearance } from "@/src/theme/statusAppearance";
 
@@ -25,7 +26,12 @@ const selectSyncProblem = ({
 };
 
 /** The most important obstacle to syncing, or null if there is none. */
-export const useSyncProblem = (): SyncProblem | null => useSyncState(selectSyncProblem);
+export const useSyncProblem = (): SyncProblem | null => {
+  const problem = useSyncState(selectSyncProblem);
+  const { user } = useProfile();
+  // After a relaunch, only the stored profile knows that the account is disabled.
+  return problem !== null && !user.active ? "accountDisabled" : problem;
+};
 
 export const isAuthProblem = (problem: SyncProblem | null): boolean =>
   problem === "accountDisabled" || problem === "sessionExpired";

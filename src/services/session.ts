@@ -2,6 +2,7 @@ import type { Database } from "@/src/database/database";
 import { ReasonError } from "@/src/domain/reason";
 import type { SessionStore } from "@/src/stores/sessionStore";
 import { type Account, createAccount, openAccountDatabase } from "@/src/sync/account";
+import { isServerError } from "@/src/sync/errors";
 import { fetchProfile } from "@/src/sync/pull/pullProfile";
 import { startScheduler } from "@/src/sync/scheduler";
 import type { Unsubscribe } from "@/src/types/common";
@@ -85,9 +86,21 @@ export const createSessionService = (
     }
   });
 
+  /** Firebase signs a disabled user out at launch with no cause, so a refused renewal is the first proof of it. */
+  const recordDisabledAccount = (email: string): void => {
+    const state = store.getState();
+    if (state.status !== "signedIn" || state.email !== email) return;
+    state.account.sync.store.setState({ authProblem: "accountDisabled" });
+    // The pull fails, and then removes what the account may no longer read.
+    void state.account.sync.pull();
+  };
+
   const signIn = async (typedEmail: string, password: string): Promise<void> => {
     const email = typedEmail.trim();
-    const { userId, companyId } = await withTimeout(auth.signIn(email, password));
+    const { userId, companyId } = await withTimeout(auth.signIn(email, password)).catch((error: unknown) => {
+      if (isServerError(error, ["accountDisabled"])) recordDisabledAccount(email);
+      throw error;
+    });
     try {
       if (companyId === null) throw new ReasonError({ code: "noCompany" });
       const session = { userId, companyId, email };
