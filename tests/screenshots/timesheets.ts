@@ -23,7 +23,15 @@ test("captures the list and its filters", async ({ openApp }) => {
 
   await pressButton(page, "Any date");
   await waitForText(page, "Pick a day");
-  await capture(page, "date-filter", DIALOG_VARIANTS);
+  await capture(page, "date-filter", ["phone", "narrow"]);
+
+  // A picker keeps the theme in which it was opened.
+  await pressButton(page, "Cancel");
+  await expect(getButton(page, "Cancel")).toBeHidden();
+  await page.emulateMedia({ colorScheme: "dark" });
+  await pressButton(page, "Any date");
+  await waitForText(page, "Pick a day");
+  await capture(page, "date-filter", ["phone-dark"]);
   await pressButton(page, "Today");
   await expect(page.getByText("No sheets match")).toBeVisible();
   await capture(page, "no-match");

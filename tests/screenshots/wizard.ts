@@ -65,7 +65,7 @@ test("captures the hours step", async ({ openApp }) => {
 
   await pressButton(page, "Erect · PO-4471, options");
   await waitForText(page, "Remove from the sheet");
-  await capture(page, "hours-column-menu", DIALOG_VARIANTS);
+  await capture(page, "hours-column-menu", ["phone", "narrow"]);
 });
 
 test("captures a grid wider than a tablet", async ({ openApp }) => {
@@ -120,10 +120,16 @@ test("captures a repeated sheet and a failed save", async ({ openApp }) => {
   await expect(getButton(page, "Refused to sign")).toBeVisible();
   await capture(page, "save-failed-pad", PHONE_VARIANTS);
 
+  await pressButton(page, "Close");
+  await expect(getButton(page, "Pass to Luis")).toBeVisible();
+  await pressButton(page, "Close");
+  await waitForText(page, "Leave without saving?");
+  await capture(page, "save-failed-leave", DIALOG_VARIANTS);
+
+  await pressButton(page, "Keep editing");
   await setControls(page, { storageMode: "normal" });
   await pressButton(page, "Retry");
-  await pressButton(page, "Close");
-  await waitForText(page, "Saved");
+  await waitForText(page, /^Saved$/);
   await pressButton(page, "Close");
   await expect(getButton(page, "Continue today's draft")).toBeVisible();
   await capture(page, "repeat-draft", PHONE_VARIANTS);

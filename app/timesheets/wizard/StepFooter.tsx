@@ -41,7 +41,7 @@ export const StepFooter = ({ next, summary, actions }: StepFooterProps): ReactEl
       <Button
         {...next}
         trailingIcon={isNarrow && summary ? undefined : "arrow-forward"}
-        style={styles.next}
+        style={[styles.next, !summary && !isWide && styles.soleNext]}
       />
     </View>
   );
@@ -52,5 +52,6 @@ const styles = StyleSheet.create({
   // The summary takes the spare width. The button grows only when it is alone or wraps onto its own line.
   summary: { flexGrow: 1000, flexBasis: 56 },
   wideSummary: { alignItems: "flex-end", paddingRight: spacing.sm },
+  soleNext: { flexBasis: 0 },
   next: { flexGrow: 1, maxWidth: "100%" },
 });

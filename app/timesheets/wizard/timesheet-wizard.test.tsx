@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { timesheetEditors } from "@/src/database/schema/timesheets";
+import { linkTask } from "@/src/domain/timesheetColumns";
 import { buildContent, buildTask, buildTimesheet } from "@/tests/support/builders";
 import { pickDate } from "@/tests/support/fakeViews";
 import { chooseOption, enterText, openTab, pressButton } from "@/tests/support/screenActions";

@@ -71,6 +71,11 @@ const takeSettledScreenshot = async (page: Page, isLoadingState: boolean) => {
     document.getAnimations().every((animation) => !(animation instanceof CSSTransition)),
   );
   if (!isLoadingState) await waitForSkeletonsToEnd(page);
+  await page
+    .getByText(/^(Saving|Guardando)$/)
+    .filter({ visible: true })
+    .first()
+    .waitFor({ state: "hidden" });
   let image = await page.screenshot();
   for (let frameCount = 1; frameCount < MAX_FRAME_COUNT; frameCount += 1) {
     const previousImage = image;

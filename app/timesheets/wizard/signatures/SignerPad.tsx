@@ -108,7 +108,6 @@ export const SignerPad = (props: SignerPadProps): ReactElement => {
         }
       />
       <ProgressBar label={progress} value={position} max={signers.length} isSegmented />
-      <SaveFailureNotice />
     </>
   );
   const footer = (
@@ -151,6 +150,7 @@ export const SignerPad = (props: SignerPadProps): ReactElement => {
           contentContainerStyle={styles.details}
           persistentScrollbar
         >
+          <SaveFailureNotice />
           {isForeman &&
             content.reportedProblems.map((problem) => (
               <ProblemNotice key={`${problem.signerId}/${problem.part}`} problem={problem} />

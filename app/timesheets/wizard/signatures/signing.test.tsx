@@ -1,10 +1,11 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { AccessibilityInfo, Dimensions } from "react-native";
+import { AccessibilityInfo, Dimensions, Platform } from "react-native";
 
 import { writeEditor } from "@/src/database/timesheetEditors";
 import { createWizardState } from "@/src/domain/wizardState";
 import { buildLaborLine, type ContentOptions } from "@/tests/support/builders";
 import { drawSignature } from "@/tests/support/fakeViews";
+import { pressHardwareBack } from "@/tests/support/hardwareBack";
 import { renderApp } from "@/tests/support/renderApp";
 import { listControlDefects } from "@/tests/support/screenAudit";
 import { chooseOption, enterText, pressButton } from "@/tests/support/screenActions";
@@ -203,3 +204,26 @@ describe("signing", () => {
     await waitForSheet({ crew: [{ name: "Luis Herrera" }] });
   });
 });
+
+if (Platform.OS === "android") {
+  describe("the back button", () => {
+    test("returns from a pad to the list", async () => {
+      await openFirstPad();
+
+      await pressHardwareBack();
+
+      expect(await screen.findByRole("button", { name: "Pass to Luis" })).toBeOnTheScreen();
+    });
+
+    test("closes a screen that a notification opened over the pad, and keeps the ink", async () => {
+      const { device } = await openFirstPad();
+      await drawSignature();
+      await act(async () => device.pushService.emitOpen("other-sheet"));
+      await screen.findByText("This sheet isn't available");
+
+      await pressHardwareBack();
+
+      expect(await screen.findByRole("button", { name: NEXT_BUTTON })).toBeEnabled();
+    });
+  });
+}
