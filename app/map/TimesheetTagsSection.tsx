@@ -11,6 +11,7 @@ import { SectionHeader } from "@/src/components/SectionHeader";
 import { SheetPortal } from "@/src/components/SheetProvider";
 import type { TimesheetContent } from "@/src/domain/timesheet";
 import { useHardwareBack } from "@/src/hooks/useHardwareBack";
+import { useIsScreenCovered } from "@/src/hooks/useIsScreenCovered";
 import { useLocalQuery } from "@/src/hooks/useLocalQuery";
 import { getSite } from "@/src/services/selectedSite";
 import type { TagSummary } from "@/src/services/tags";
@@ -41,7 +42,8 @@ export const TimesheetTagsSection = ({
   const [formRequest, setFormRequest] = useState<TagFormRequest | null>(null);
   const [newTagNumber, setNewTagNumber] = useState<string | null>(null);
   const closeTag = (): void => setOpenTag(null);
-  useHardwareBack(closeTag, openTag !== null);
+  const isCovered = useIsScreenCovered();
+  useHardwareBack(closeTag, openTag !== null && formRequest === null && !isCovered);
 
   const openCreateForm = (number: string): void => {
     setIsSearching(false);
@@ -97,7 +99,7 @@ export const TimesheetTagsSection = ({
         />
       )}
       {openTag && (
-        <SheetPortal>
+        <SheetPortal isHidden={isCovered}>
           <TagSheet
             tagId={openTag.tagId}
             source="timesheet"

@@ -7,18 +7,17 @@ import { Button } from "@/src/components/Button";
 import { Notice } from "@/src/components/Notice";
 import { Screen } from "@/src/components/Screen";
 import { ScreenHeader } from "@/src/components/ScreenHeader";
-import { SheetPortal } from "@/src/components/SheetProvider";
 import type { Site } from "@/src/domain/company";
 import { isInsideBounds } from "@/src/domain/siteBounds";
 import type { Coordinates } from "@/src/domain/tag";
 import { formatCoordinates } from "@/src/domain/tagChanges";
-import { useHardwareBack } from "@/src/hooks/useHardwareBack";
 import { useDependencies } from "@/src/hooks/useRuntime";
 import { spacing } from "@/src/theme/scales";
 import type { MapPin } from "@/src/types/map";
 
 import { createPointTarget, NO_PADDING, TAG_ZOOM } from "./cameraTargets";
 import { Crosshair } from "./Crosshair";
+import { FullScreenDialog } from "./FullScreenDialog";
 import { MapButtons } from "./MapButtons";
 import { useSiteLayers } from "./useSiteLayers";
 import { useTagPins } from "./useTagQueries";
@@ -91,19 +90,13 @@ const PickerContent = ({
 };
 
 /** A full-screen map with a fixed crosshair. It is open while it is mounted, and can cover a sheet. */
-export const LocationPicker = (props: LocationPickerProps): ReactElement => {
-  useHardwareBack(props.onCancel);
-  return (
-    <SheetPortal>
-      <View role="dialog" aria-label={props.title} style={styles.fill}>
-        <PickerContent {...props} />
-      </View>
-    </SheetPortal>
-  );
-};
+export const LocationPicker = (props: LocationPickerProps): ReactElement => (
+  <FullScreenDialog title={props.title} onClose={props.onCancel}>
+    <PickerContent {...props} />
+  </FullScreenDialog>
+);
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   controls: {
     position: "absolute",
     top: spacing.md,

@@ -33,6 +33,16 @@ test("times out after 20 seconds without a fix", async () => {
   expect(tracker.getState()).toEqual({ status: "timedOut", fix: null });
 });
 
+test("stays timed out when the app returns to the foreground", async () => {
+  const { tracker, lifecycle } = await startTracker();
+  jest.advanceTimersByTime(20_000);
+
+  lifecycle.setIsForeground(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(tracker.getState().status).toBe("timedOut");
+});
+
 test("accepts a fix that arrives after the timeout", async () => {
   const { tracker, locationService } = await startTracker();
   jest.advanceTimersByTime(20_000);

@@ -63,11 +63,14 @@ export const createLocationTracker = (dependencies: TrackerDependencies): Locati
     };
   };
 
-  const startSearch = async (promptStates: PermissionState[]): Promise<void> => {
+  const startSearch = async (
+    promptStates: PermissionState[],
+    pendingStatus: "searching" | "timedOut" = "searching",
+  ): Promise<void> => {
     stopSearch();
     const id = searchId;
     const fix = getFreshFix();
-    store.setState({ status: fix ? "found" : "searching", fix });
+    store.setState({ status: fix ? "found" : pendingStatus, fix });
     try {
       let permission = await locationService.getPermission();
       if (promptStates.includes(permission)) permission = await locationService.requestPermission();
@@ -86,7 +89,11 @@ export const createLocationTracker = (dependencies: TrackerDependencies): Locati
     start: () => {
       void startSearch(["undetermined"]);
       // In the background the fix can become stale, and the user can change the permission.
-      const unsubscribe = lifecycle.onChange((isForeground) => isForeground && void startSearch([]));
+      const unsubscribe = lifecycle.onChange((isForeground) => {
+        // A timeout stays, so that each return from the camera does not withdraw the manual pin.
+        if (isForeground)
+          void startSearch([], store.getState().status === "timedOut" ? "timedOut" : "searching");
+      });
       return () => {
         unsubscribe();
         stopSearch();

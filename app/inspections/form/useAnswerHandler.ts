@@ -39,7 +39,7 @@ export const useAnswerHandler = (store: FormStore): ((item: FormItem, answer: An
     const itemText = truncateText(getLocalizedText(item.text, locale), INSPECTION_LIMITS.itemTextLength);
     const note = t("firstFail.note", { item: itemText });
     await markTagFailed(account, { tagId, source: "inspection", note });
-    toast.showSuccess(t("firstFail.done", { number }));
+    toast.showInfo(t("firstFail.done", { number }));
   };
 
   return (item, answer) => {

@@ -3,14 +3,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { FullScreenDialog } from "@/app/tags/FullScreenDialog";
 import { AppText } from "@/src/components/AppText";
 import { EmptyState } from "@/src/components/EmptyState";
 import { IconButton } from "@/src/components/IconButton";
 import { Row } from "@/src/components/Row";
 import { Screen } from "@/src/components/Screen";
 import { ScreenHeader } from "@/src/components/ScreenHeader";
-import { SheetPortal } from "@/src/components/SheetProvider";
-import { useHardwareBack } from "@/src/hooks/useHardwareBack";
 import { MEDIA_COLORS } from "@/src/theme/palette";
 
 import { PLACEHOLDER_ICONS, usePhotoImage } from "./usePhotoImage";
@@ -59,7 +58,6 @@ export const PhotoViewer = ({
 }: PhotoViewerProps): ReactElement => {
   const { t } = useTranslation("inspections");
   const index = photoIds.indexOf(photoId);
-  useHardwareBack(onClose);
 
   const renderStepButton = (direction: "back" | "forward", targetId: string | undefined): ReactElement => (
     <IconButton
@@ -82,30 +80,28 @@ export const PhotoViewer = ({
   );
 
   return (
-    <SheetPortal>
-      <View role="dialog" aria-label={title} style={styles.fill}>
-        <Screen
-          isScrollable={false}
-          isFullWidth
-          header={<ScreenHeader title={title} onClose={onClose} trailing={removeButton} />}
-          footer={
-            <Row style={styles.pager}>
-              {renderStepButton("back", photoIds[index - 1])}
-              <AppText variant="bodyStrong" align="center" aria-live="polite" style={styles.fill}>
-                {t("photos.position", { position: index + 1, photoCount: photoIds.length })}
-              </AppText>
-              {renderStepButton("forward", photoIds[index + 1])}
-            </Row>
-          }
-        >
-          <FullPhoto
-            key={photoId}
-            photoId={photoId}
-            label={t("photos.label", { position: index + 1, item: title })}
-          />
-        </Screen>
-      </View>
-    </SheetPortal>
+    <FullScreenDialog title={title} onClose={onClose}>
+      <Screen
+        isScrollable={false}
+        isFullWidth
+        header={<ScreenHeader title={title} onClose={onClose} trailing={removeButton} />}
+        footer={
+          <Row style={styles.pager}>
+            {renderStepButton("back", photoIds[index - 1])}
+            <AppText variant="bodyStrong" align="center" aria-live="polite" style={styles.fill}>
+              {t("photos.position", { position: index + 1, photoCount: photoIds.length })}
+            </AppText>
+            {renderStepButton("forward", photoIds[index + 1])}
+          </Row>
+        }
+      >
+        <FullPhoto
+          key={photoId}
+          photoId={photoId}
+          label={t("photos.label", { position: index + 1, item: title })}
+        />
+      </Screen>
+    </FullScreenDialog>
   );
 };
 

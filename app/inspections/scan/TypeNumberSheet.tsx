@@ -58,8 +58,10 @@ const NumberForm = ({ inputRef, onSubmit }: NumberFormProps): ReactElement => {
 export const TypeNumberSheet = ({ onSubmit, onClose }: TypeNumberSheetProps): ReactElement => {
   const { t } = useTranslation("inspections");
   const inputRef = useRef<TextInput>(null);
+  // With reduced motion, the sheet reports that it is open one frame before it is drawn there.
+  const focusInput = (): void => void requestAnimationFrame(() => inputRef.current?.focus());
   return (
-    <Sheet title={t("scan.typeNumber")} onOpen={() => inputRef.current?.focus()} onClose={onClose}>
+    <Sheet title={t("scan.typeNumber")} onOpen={focusInput} onClose={onClose}>
       <NumberForm inputRef={inputRef} onSubmit={onSubmit} />
     </Sheet>
   );

@@ -31,7 +31,7 @@ export const MarkFailedForm = ({ tag, source, onChanged, onClose }: MarkFailedFo
 
   const handleSuccess = (): void => {
     system.playHaptic("warning");
-    toast.showSuccess(t("fail.done", { number: tag.number }));
+    toast.showInfo(t("fail.done", { number: tag.number }));
     onChanged?.();
     onClose();
   };

@@ -5,8 +5,8 @@ import BottomSheet, {
   type BottomSheetFooterProps,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import { type ReactElement, useRef, useState } from "react";
-import { type LayoutChangeEvent, useWindowDimensions, View } from "react-native";
+import { type ReactElement, useEffect, useRef, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { sizes, spacing } from "@/src/theme/scales";
@@ -29,16 +29,15 @@ export const TagSheet = ({ onHeightChange, ...panelProps }: TagSheetProps): Reac
   const frame = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
 
-  const [contentHeight, setContentHeight] = useState<number>();
+  const [summaryHeight, setSummaryHeight] = useState<number>();
   const isOverMap = panelProps.source === "map";
   // The collapsed sheet ends in this gap, so nothing sits under the home indicator.
   const summaryGap = Math.max(insets.bottom, spacing.lg);
+  const contentHeight = summaryHeight && Math.round(HANDLE_HEIGHT + summaryHeight + summaryGap);
 
-  const handleSummaryLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
-    const height = Math.round(HANDLE_HEIGHT + nativeEvent.layout.height + summaryGap);
-    setContentHeight(height);
-    onHeightChange?.(height);
-  };
+  useEffect(() => {
+    if (contentHeight) onHeightChange?.(contentHeight);
+  }, [contentHeight, onHeightChange]);
 
   const renderBackdrop = (props: BottomSheetBackdropProps): ReactElement => (
     <BottomSheetBackdrop
@@ -83,7 +82,7 @@ export const TagSheet = ({ onHeightChange, ...panelProps }: TagSheetProps): Reac
         <TagPanel
           {...panelProps}
           summaryGap={summaryGap}
-          onSummaryLayout={handleSummaryLayout}
+          onSummaryLayout={({ nativeEvent }) => setSummaryHeight(nativeEvent.layout.height)}
           onShowHistory={isOverMap ? () => sheetRef.current?.expand() : undefined}
         />
       </BottomSheetScrollView>
