@@ -1,3 +1,5 @@
+import { inspect } from "node:util";
+
 import { createSqlJsDriver, openSqlJsDatabase } from "@/tests/support/sqlJsDriver";
 
 import { replaceRows } from "./bulk";
@@ -60,6 +62,18 @@ test("replaceRows keeps text, null and boolean values", async () => {
   await database.write((db) => replaceRows(db, tasks, [row]));
 
   expect(await database.read((db) => db.select().from(tasks))).toEqual([row]);
+});
+
+test("omits a failed statement's parameters from its error", async () => {
+  const database = await openDatabase();
+  const row = { key: "duplicate", value: "injury note" };
+
+  const error = await database
+    .write((db) => db.insert(localValues).values([row, row]))
+    .catch((cause) => cause);
+
+  expect(inspect(error)).toContain("UNIQUE constraint failed");
+  expect(inspect(error)).not.toContain("injury note");
 });
 
 describe("migrateDatabase", () => {

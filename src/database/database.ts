@@ -1,3 +1,4 @@
+import { DrizzleQueryError } from "drizzle-orm";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 
 import type { Unsubscribe } from "@/src/types/common";
@@ -45,12 +46,18 @@ export const runInTransaction = async <Result>(
   }
 };
 
+/** Drizzle's error lists the statement's parameters, which can hold pay and injury data and would be logged. */
+const throwWithoutParameters = (error: unknown): never => {
+  if (!(error instanceof DrizzleQueryError)) throw error;
+  throw new Error(`SQL statement failed: ${error.query}`, { cause: error.cause });
+};
+
 export const createDatabase = (driver: SqlDriver): Database => {
   const commitEmitter = createEmitter<ReadonlySet<string>>();
   let queueTail: Promise<unknown> = Promise.resolve();
 
   const enqueueTask = <Result>(task: () => Promise<Result>): Promise<Result> => {
-    const result = queueTail.then(task);
+    const result = queueTail.then(task).catch(throwWithoutParameters);
     queueTail = result.catch(() => undefined);
     return result;
   };
