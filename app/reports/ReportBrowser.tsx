@@ -83,7 +83,7 @@ export const ReportBrowser = ({
       </View>
       <View style={styles.rangeChip}>
         <Chip
-          isDropdown
+          isDropdown={!isCramped}
           label={shortRangeText}
           accessibilityLabel={t("range.label", { range: rangeText })}
           onPress={pickRange}

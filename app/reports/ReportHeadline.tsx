@@ -8,6 +8,7 @@ import { Row } from "@/src/components/Row";
 import { SwitchRow } from "@/src/components/SwitchRow";
 import { ValueTile } from "@/src/components/ValueTile";
 import { sumHours } from "@/src/domain/hoursTotals";
+import { PAY_TYPES } from "@/src/domain/timesheetHours";
 import type { Report } from "@/src/services/reports/reports";
 import type { ReportFilter } from "@/src/services/reports/scope";
 import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
@@ -32,10 +33,7 @@ const listFigures = (
   const { t, formatNumber } = text;
   if (report.kind === "dailyHours" && !hasChart) {
     const hours = sumHours(report.days);
-    return (["regular", "overtime", "doubleTime"] as const).map((payType) => [
-      t(`common:hourTypes.${payType}`),
-      formatNumber(hours[payType]),
-    ]);
+    return PAY_TYPES.map((payType) => [t(`common:hourTypes.${payType}`), formatNumber(hours[payType])]);
   }
   if (report.kind === "crews") {
     return [
@@ -62,7 +60,7 @@ export const ReportHeadline = ({
   const styles = useStyles(getStyles);
   const text = useTableText();
   const { t } = text;
-  const { kind, sheetCount, unapprovedCount } = report;
+  const { kind, sheetCount, unapprovedCount, uncounted } = report;
   const hasDayChart = kind === "dailyHours" && filter.fromDate !== filter.toDate;
   const figures = listFigures(text, report, hasDayChart);
 
@@ -78,6 +76,14 @@ export const ReportHeadline = ({
           </View>
           {hasDayChart && <DayChartLegend />}
         </View>
+        {uncounted.sheetCount > 0 && (
+          <AppText variant="secondary" color="warning" style={styles.uncounted}>
+            {t(filter.isApprovedOnly ? "uncounted.unapproved" : "uncounted.sentBack", {
+              count: uncounted.sheetCount,
+              hours: text.formatHours(uncounted.totalHours),
+            })}
+          </AppText>
+        )}
         {hasDayChart && <DayChart days={report.days} range={filter} />}
         {kind === "summary" && report.groups.length > 1 && <CostChart report={report} />}
         {figures.length > 0 && (
@@ -104,6 +110,7 @@ export const ReportHeadline = ({
 
 const getStyles = createStyleFactory(({ colors, spacing }) => ({
   figures: { gap: spacing.md, padding: spacing.lg, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  uncounted: { marginTop: -spacing.md },
   total: {
     flexDirection: "row",
     flexWrap: "wrap",

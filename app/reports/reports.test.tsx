@@ -1,12 +1,22 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { listCalendarDates } from "@/src/domain/dates";
 import { buildTimesheet } from "@/tests/support/builders";
+import { pressPin } from "@/tests/support/fakeMapView";
 import { pickDate } from "@/tests/support/fakeViews";
 import { SUPERVISOR } from "@/tests/support/fixtures";
 import { renderApp } from "@/tests/support/renderApp";
-import { APPROVAL, createReportServer, listCsvLines, REPORT_SHEETS } from "@/tests/support/reportFixture";
+import {
+  APPROVAL,
+  createReportServer,
+  LAST_WEEK,
+  listCsvLines,
+  REPORT_SHEETS,
+} from "@/tests/support/reportFixture";
+import { buildTag, putTag } from "@/tests/support/scaffoldBuilders";
 import { chooseOption, openTab, pressButton } from "@/tests/support/screenActions";
 import { listControlDefects } from "@/tests/support/screenAudit";
+import { createTestServer } from "@/tests/support/testServer";
 
 const TOTAL_ROW = "Total, Reg 32, OT 7.5, DT 1, Total 40.5";
 
@@ -50,6 +60,12 @@ test("recomputes the totals for approved sheets only", async () => {
   expect(await screen.findByLabelText("Total, Reg 24, OT 3.5, DT 0, Total 27.5")).toBeOnTheScreen();
 });
 
+test("names the sent-back hours that the total omits", async () => {
+  await openReports();
+
+  expect(screen.getByText("Leaves out 1 sent-back sheet (16 h)")).toBeOnTheScreen();
+});
+
 test("shows a production total for each unit", async () => {
   await openReports();
 
@@ -58,6 +74,15 @@ test("shows a production total for each unit", async () => {
   expect(
     await screen.findByLabelText(/^Total, Quantity 1,400 cu ft \+ 4 ea, Hours 40.5$/i),
   ).toBeOnTheScreen();
+});
+
+test("groups the summary by PO and work order", async () => {
+  await openReports();
+  await pressButton("Summary");
+
+  await pressButton("By PO and work order");
+
+  expect(await screen.findByLabelText(/^PO-4471, WO-88213, Labor 15 h/)).toBeOnTheScreen();
 });
 
 test("shows the empty state for a range with no sheets", async () => {
@@ -146,11 +171,65 @@ test("lists an approved sheet's overtime mismatch before the other payroll check
   await openPayroll(server);
 
   expect(
-    await screen.findByText("Luis Herrera: entered 8 Reg + 2 OT, the rule gives 10 OT"),
+    await screen.findByText("Luis Herrera: entered 8 reg, 2 OT. The rule gives 10 OT."),
   ).toBeOnTheScreen();
   expect(screen.getAllByText(/^(Overtime to check|Not approved, left out)/)[0]).toHaveTextContent(
     /^Overtime/,
   );
+});
+
+test("counts the jobs that a payroll export of all jobs covers", async () => {
+  await openPayroll();
+
+  expect(await screen.findByText("Covers only your 2 jobs.")).toBeOnTheScreen();
+});
+
+test("withdraws the notice that there is nothing to check while offline", async () => {
+  const dates = listCalendarDates(LAST_WEEK.fromDate, LAST_WEEK.toDate);
+  const server = createReportServer(dates.map((date) => buildTimesheet({ ...APPROVAL, id: date, date })));
+  const app = await renderApp({ server, user: SUPERVISOR });
+  await openTab("Reports");
+  await pressButton("Export");
+  await chooseOption("Payroll CSV");
+  await screen.findByText(/^Nothing to check/);
+
+  await app.setIsOnline(false);
+
+  await waitFor(() => expect(screen.queryByText(/^Nothing to check/)).toBeNull());
+});
+
+test("gives each control of the date range sheet a role, a label and a full target", async () => {
+  await openReports();
+
+  await pickFromDate("2027-01-11");
+  await screen.findByRole("button", { name: "Swap the dates" });
+
+  expect(listControlDefects()).toEqual([]);
+});
+
+test.each(["Production", "Summary", "Crews"])(
+  "gives each control of the %s report a role, a label and a full target",
+  async (reportName) => {
+    await openReports();
+
+    await pressButton(reportName);
+    await screen.findByLabelText(/^Total, /);
+
+    expect(listControlDefects()).toEqual([]);
+  },
+);
+
+test("gives each control of the label chooser a role, a label and a full target", async () => {
+  const server = createTestServer();
+  const tag = putTag(server, buildTag());
+  await renderApp({ server, user: SUPERVISOR });
+  await openTab("Map");
+  await pressPin(tag.number);
+
+  await pressButton("Print label");
+  await screen.findByRole("checkbox", { checked: true });
+
+  expect(listControlDefects()).toEqual([]);
 });
 
 test("gives each payroll control a role, a label and a full target", async () => {

@@ -61,7 +61,7 @@ export const buildLine = (
 
 /**
  * Counted: 18 h on Monday and 22.5 h on Tuesday. Luis (1) has 10 + 13, Amara (2) has 8 and Tom (3) has 9.5.
- * Only "tuesday" (13 h) is not approved.
+ * Only "tuesday" (13 h) is not approved. Not counted: a sent-back sheet of 16 h.
  */
 export const REPORT_SHEETS: Timesheet[] = [
   buildTimesheet({

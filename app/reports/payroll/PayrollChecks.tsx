@@ -4,12 +4,12 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useSplitFormatter } from "@/app/timesheets/useSplitFormatter";
 import { Avatar } from "@/src/components/Avatar";
 import { GroupedRow } from "@/src/components/GroupedRow";
 import { ListRow } from "@/src/components/ListRow";
 import { Notice } from "@/src/components/Notice";
 import { SectionHeader } from "@/src/components/SectionHeader";
-import type { HoursSplit } from "@/src/domain/timesheet";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import type { ForemanGap, PayrollPreview, PayrollSheet } from "@/src/services/reports/payrollPreview";
 import { spacing } from "@/src/theme/scales";
@@ -36,13 +36,8 @@ const listSectionItems = (section: Section, entries: (PayrollSheet | ForemanGap)
 };
 
 const MismatchNotice = ({ sheet }: { sheet: PayrollSheet }): ReactElement => {
-  const { t } = useTranslation(["reports", "common"]);
-  const { formatNumber } = useFormatters();
-  const formatSplit = (split: HoursSplit): string =>
-    (["regular", "overtime", "doubleTime"] as const)
-      .filter((payType) => split[payType] !== 0)
-      .map((payType) => `${formatNumber(split[payType])}\u00A0${t(`common:hourTypesShort.${payType}`)}`)
-      .join(" + ");
+  const { t } = useTranslation("reports");
+  const formatSplit = useSplitFormatter();
   const lines = sheet.mismatches.map(({ name, actual, expected }) =>
     actual && expected
       ? t("payroll.mismatch", { name, actual: formatSplit(actual), expected: formatSplit(expected) })
@@ -51,14 +46,15 @@ const MismatchNotice = ({ sheet }: { sheet: PayrollSheet }): ReactElement => {
   return <Notice tone="warning" message={lines.join("\n")} style={styles.mismatch} />;
 };
 
-/** What to look at before exporting, most serious first. */
-export const PayrollChecks = ({
-  preview,
-  header,
-}: {
+interface PayrollChecksProps {
   preview: PayrollPreview;
+  /** False while the device may lack the server's newest sheets, so an empty list proves nothing. */
+  isCurrent: boolean;
   header: ReactNode;
-}): ReactElement => {
+}
+
+/** What to look at before exporting, most serious first. */
+export const PayrollChecks = ({ preview, isCurrent, header }: PayrollChecksProps): ReactElement => {
   const { t } = useTranslation("reports");
   const formatters = useFormatters();
   const navigation = useNavigation();
@@ -103,7 +99,7 @@ export const PayrollChecks = ({
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          {items.length === 0 && preview.approvedSheets.length > 0 && (
+          {isCurrent && items.length === 0 && preview.approvedSheets.length > 0 && (
             <Notice tone="success" message={t("payroll.ready")} />
           )}
         </View>

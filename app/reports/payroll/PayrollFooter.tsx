@@ -16,6 +16,8 @@ interface PayrollFooterProps {
   range: SheetRange;
   selectedSheets: PayrollSheet[];
   hasApprovedSheets: boolean;
+  /** True while the first pull runs. The export stays available, because a weak signal can stall it. */
+  isChecking: boolean;
   onExported: () => void;
 }
 
@@ -23,6 +25,7 @@ export const PayrollFooter = ({
   range,
   selectedSheets,
   hasApprovedSheets,
+  isChecking,
   onExported,
 }: PayrollFooterProps): ReactElement => {
   const { t } = useTranslation("reports");
@@ -49,15 +52,16 @@ export const PayrollFooter = ({
   });
 
   const isEmpty = selectedSheets.length === 0;
+  const emptyText = t(hasApprovedSheets ? "payroll.nothingNew" : "payroll.nothingApproved");
   const label = t("payroll.export", {
     sheets: t("sheetCount", { count: selectedSheets.length }),
     hours: formatHours(sumSheetHours(selectedSheets)),
   });
   return (
     <>
-      {isEmpty && (
+      {(isChecking || isEmpty) && (
         <AppText variant="secondary" align="center">
-          {t(hasApprovedSheets ? "payroll.nothingNew" : "payroll.nothingApproved")}
+          {isChecking ? t("payroll.checking") : emptyText}
         </AppText>
       )}
       <Button

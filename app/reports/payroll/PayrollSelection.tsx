@@ -23,6 +23,8 @@ import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
 interface PayrollSelectionProps {
   preview: PayrollPreview;
   selectedSheets: PayrollSheet[];
+  /** Says whose sheets the total covers, where the header does not. */
+  scopeText: string | null;
   filter: ApprovalFilter;
   onFilterChange: (filter: ApprovalFilter) => void;
 }
@@ -30,6 +32,7 @@ interface PayrollSelectionProps {
 export const PayrollSelection = ({
   preview,
   selectedSheets,
+  scopeText,
   filter,
   onFilterChange,
 }: PayrollSelectionProps): ReactElement => {
@@ -66,6 +69,7 @@ export const PayrollSelection = ({
         <View accessible style={styles.total}>
           <AppText variant="secondary">{t("payroll.approvedHours")}</AppText>
           <HoursFigure hours={selectedHours} variant="display" />
+          {scopeText !== null && <AppText variant="secondary">{scopeText}</AppText>}
           {omittedCount > 0 && (
             <AppText variant="secondary">
               {t("payroll.leftOut", {

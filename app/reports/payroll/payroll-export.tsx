@@ -8,7 +8,7 @@ import { Screen } from "@/src/components/Screen";
 import { ScreenHeader } from "@/src/components/ScreenHeader";
 import { getLocalDate, MINUTE_MS } from "@/src/domain/dates";
 import { canReadOthersTimesheets } from "@/src/domain/permissions";
-import { useAccount } from "@/src/hooks/useAccount";
+import { useCommand } from "@/src/hooks/useCommand";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import { useLocalQuery, useLocalQueryWith } from "@/src/hooks/useLocalQuery";
 import { useNow } from "@/src/hooks/useNow";
@@ -19,6 +19,7 @@ import {
   filterApprovedSheets,
   getPayrollPreview,
 } from "@/src/services/reports/payrollPreview";
+import { joinParts } from "@/src/utils/joinParts";
 
 import { MissingDates } from "../MissingDates";
 import { useFreshness } from "../useFreshness";
@@ -33,22 +34,26 @@ export const PayrollExportScreen = ({
   const range = route.params;
   const { t } = useTranslation(["reports", "common"]);
   const { formatDateRange } = useFormatters();
-  const { sync } = useAccount();
+  const { mutate: pull, isSuccess: hasPulled } = useCommand(({ sync }) => sync.pull());
   const { user } = useProfile();
   const freshness = useFreshness();
   const today = getLocalDate(useNow(MINUTE_MS));
-  const job = useLocalQuery(listJobs).data?.find(({ id }) => id === range.jobId);
+  const jobs = useLocalQuery(listJobs).data ?? [];
   const previewQuery = useLocalQueryWith({ keepPreviousData: true }, getPayrollPreview, range, today);
   const [chosenFilter, setChosenFilter] = useState<ApprovalFilter | null>(null);
 
-  useEffect(() => {
-    void sync.pull();
-  }, [sync]);
+  useEffect(() => pull(), [pull]);
 
+  const jobName =
+    range.jobId === null ? t("common:allJobs") : jobs.find(({ id }) => id === range.jobId)?.name;
+  const getScopeText = (): string | null => {
+    if (!canReadOthersTimesheets(user)) return t("ownSheetsOnly");
+    return range.jobId === null ? t("payroll.ownJobsOnly", { count: user.jobIds.length }) : null;
+  };
   const header = (
     <ScreenHeader
       title={t("payroll.title")}
-      subtitle={`${formatDateRange(range.fromDate, range.toDate)} · ${job?.name ?? t("common:allJobs")}`}
+      subtitle={joinParts([formatDateRange(range.fromDate, range.toDate), jobName])}
       onBack={() => navigation.goBack()}
     />
   );
@@ -70,6 +75,7 @@ export const PayrollExportScreen = ({
       range={range}
       selectedSheets={selectedSheets}
       hasApprovedSheets={preview.approvedSheets.length > 0}
+      isChecking={!hasPulled && !freshness.isStale}
       onExported={() => setChosenFilter(null)}
     />
   );
@@ -77,6 +83,7 @@ export const PayrollExportScreen = ({
     <Screen header={header} footer={footer} isScrollable={false}>
       <PayrollChecks
         preview={preview}
+        isCurrent={hasPulled && !freshness.isStale}
         header={
           <>
             {freshness.isStale && (
@@ -87,10 +94,10 @@ export const PayrollExportScreen = ({
                 message={t("payroll.stale")}
               />
             )}
-            {!canReadOthersTimesheets(user) && <Notice tone="info" message={t("ownSheetsOnly")} />}
             <PayrollSelection
               preview={preview}
               selectedSheets={selectedSheets}
+              scopeText={getScopeText()}
               filter={filter}
               onFilterChange={setChosenFilter}
             />

@@ -91,7 +91,9 @@ export const createDailyTable = (
       }));
     return [dayRow, linkRow, ...personRows];
   });
-  return createHoursTable(text, text.t("table.date"), rows, sumHours(days));
+  const table = createHoursTable(text, text.t("table.date"), rows, sumHours(days));
+  // A title such as "Mon 4" is short enough to leave room for the total on a 360-point phone.
+  return needsMonth ? table : { ...table, minTitleWidth: 96 };
 };
 
 export const createCrewTable = (

@@ -24,6 +24,12 @@ export const reports = {
     allApproved_other: "{{count}} sheets, all approved",
     someUnapproved: "{{unapprovedCount}} of {{sheetCount}} not approved yet",
   },
+  uncounted: {
+    sentBack_one: "Leaves out {{count}} sent-back sheet ({{hours}})",
+    sentBack_other: "Leaves out {{count}} sent-back sheets ({{hours}})",
+    unapproved_one: "Leaves out {{count}} sheet not approved ({{hours}})",
+    unapproved_other: "Leaves out {{count}} sheets not approved ({{hours}})",
+  },
   ownSheetsOnly: "This covers only your own timesheets.",
   figures: {
     totalHours: "Total hours",
@@ -70,12 +76,15 @@ export const reports = {
     title: "Some dates aren't on this device",
     offline:
       "Missing: {{dates}}. Totals would be too low, so they're hidden. They download when you're back online.",
-    failedTitle: "Couldn't download {{dates}}",
+    failedTitle: "Couldn't download\n{{dates}}",
   },
   export: { title: "Export", reportCsv: "This report as CSV", payrollCsv: "Payroll CSV" },
   payroll: {
     title: "Payroll export",
     stale: "Sheets approved since then aren't included.",
+    checking: "Checking for newer sheets…",
+    ownJobsOnly_one: "Covers only your {{count}} job.",
+    ownJobsOnly_other: "Covers only your {{count}} jobs.",
     approvedHours: "Approved hours to export",
     filter: {
       title: "Approved since",
@@ -89,7 +98,7 @@ export const reports = {
     repeated_other: "{{count}} of these sheets were exported before. Their hours could be paid twice.",
     ready: "Nothing to check. Every sheet is approved and the overtime matches the rule.",
     mismatches: "Overtime to check",
-    mismatch: "{{name}}: entered {{actual}}, the rule gives {{expected}}",
+    mismatch: "{{name}}: entered {{actual}}. The rule gives {{expected}}.",
     unapproved: "Not approved, left out",
     gaps: "Days with no sheet",
     export: "Export {{sheets}} · {{hours}}",

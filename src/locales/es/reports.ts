@@ -7,7 +7,7 @@ export const reports: Translation<typeof source> = {
   updated: "Actualizado {{age}}",
   neverSynced: "Aún sin sincronizar",
   sharePdf: "Compartir como PDF",
-  kinds: { dailyHours: "Horas por día", production: "Producción", summary: "Resumen", crews: "Cuadrillas" },
+  kinds: { dailyHours: "Por día", production: "Producción", summary: "Resumen", crews: "Cuadrillas" },
   groupings: { costCode: "Por código de costo", order: "Por OC y OT" },
   job: { title: "Trabajo", all: "Todos", label: "Trabajo: {{name}}" },
   range: {
@@ -26,6 +26,12 @@ export const reports: Translation<typeof source> = {
     allApproved_one: "{{count}} hoja, aprobada",
     allApproved_other: "{{count}} hojas, todas aprobadas",
     someUnapproved: "{{unapprovedCount}} de {{sheetCount}} aún sin aprobar",
+  },
+  uncounted: {
+    sentBack_one: "No incluye {{count}} hoja devuelta ({{hours}})",
+    sentBack_other: "No incluye {{count}} hojas devueltas ({{hours}})",
+    unapproved_one: "No incluye {{count}} hoja sin aprobar ({{hours}})",
+    unapproved_other: "No incluye {{count}} hojas sin aprobar ({{hours}})",
   },
   ownSheetsOnly: "Solo incluye sus propias hojas de horas.",
   figures: {
@@ -75,12 +81,15 @@ export const reports: Translation<typeof source> = {
     title: "Faltan fechas en este dispositivo",
     offline:
       "Faltan: {{dates}}. Los totales quedarían bajos, por eso no se muestran. Se descargarán al recuperar la conexión.",
-    failedTitle: "No se pudo descargar {{dates}}",
+    failedTitle: "No se pudo descargar\n{{dates}}",
   },
   export: { title: "Exportar", reportCsv: "Este informe en CSV", payrollCsv: "CSV de nómina" },
   payroll: {
     title: "Exportar nómina",
     stale: "No incluye las hojas aprobadas después.",
+    checking: "Buscando hojas más recientes…",
+    ownJobsOnly_one: "Solo incluye {{count}} trabajo, el suyo.",
+    ownJobsOnly_other: "Solo incluye sus {{count}} trabajos.",
     approvedHours: "Horas aprobadas por exportar",
     filter: {
       title: "Aprobadas desde",
@@ -94,7 +103,7 @@ export const reports: Translation<typeof source> = {
     repeated_other: "{{count}} de estas hojas ya se exportaron. Sus horas podrían pagarse dos veces.",
     ready: "Nada que revisar. Todas las hojas están aprobadas y las horas extra siguen la regla.",
     mismatches: "Horas extra por revisar",
-    mismatch: "{{name}}: se anotó {{actual}}; la regla da {{expected}}",
+    mismatch: "{{name}}: se anotó {{actual}}. La regla da {{expected}}.",
     unapproved: "Sin aprobar, no se incluyen",
     gaps: "Días sin hoja",
     export: "Exportar {{sheets}} · {{hours}}",

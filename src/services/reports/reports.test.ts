@@ -48,11 +48,20 @@ describe("totals", () => {
       totalHours: 40.5,
       sheetCount: 3,
       unapprovedCount: 1,
+      uncounted: { sheetCount: 1, totalHours: 16 },
       days: [
         { date: "2027-01-04", regular: 16, overtime: 2, doubleTime: 0 },
         { date: "2027-01-05", regular: 16, overtime: 5.5, doubleTime: 1 },
       ],
     });
+  });
+
+  test("reports the pending and sent-back sheets that approved-only totals omit", async () => {
+    const { account } = await setUpReports();
+
+    const report = await readReport(account, { isApprovedOnly: true });
+
+    expect(report?.uncounted).toEqual({ sheetCount: 2, totalHours: 29 });
   });
 
   test("production keeps each unit separate", async () => {

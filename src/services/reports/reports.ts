@@ -15,7 +15,9 @@ import {
 } from "./costQueries";
 import { type DayHours, type EmployeeHours, selectDayHours, selectEmployeeHours } from "./hoursQueries";
 import {
+  listUncountedStatuses,
   matchCountedSheets,
+  matchSheets,
   type RangeResult,
   readCompleteRange,
   type ReportFilter,
@@ -51,7 +53,13 @@ export interface CostRows {
 type ReportRows =
   { kind: "dailyHours"; days: DayHours[] } | { kind: "crews"; employees: EmployeeHours[] } | CostRows;
 
-export type Report = SheetTotals & ReportRows;
+/** The range's submitted sheets that the figures omit and that can still be approved. */
+interface UncountedSheets {
+  sheetCount: number;
+  totalHours: number;
+}
+
+export type Report = SheetTotals & ReportRows & { uncounted: UncountedSheets };
 
 const GROUPING_KEYS: Record<SummaryGrouping, ChargeKey[]> = {
   costCode: ["costCodeId"],
@@ -89,7 +97,13 @@ const selectReportRows = async (db: Sql, condition: SQL, query: ReportQuery): Pr
 export const getReport = (account: Account, query: ReportQuery): Promise<RangeResult<Report>> =>
   readCompleteRange(account, query, async (db) => {
     const condition = await matchCountedSheets(db, query);
-    return { ...(await selectSheetTotals(db, condition)), ...(await selectReportRows(db, condition, query)) };
+    const uncountedCondition = await matchSheets(db, query, listUncountedStatuses(query));
+    const { sheetCount, totalHours } = await selectSheetTotals(db, uncountedCondition);
+    return {
+      ...(await selectSheetTotals(db, condition)),
+      ...(await selectReportRows(db, condition, query)),
+      uncounted: { sheetCount, totalHours },
+    };
   });
 
 /** Last week, while it has sheets and this week has none yet. */

@@ -40,6 +40,9 @@ export const matchSheets = async (db: Sql, range: SheetRange, statuses: Timeshee
 export const matchCountedSheets = (db: Sql, filter: ReportFilter): Promise<SQL> =>
   matchSheets(db, filter, filter.isApprovedOnly ? ["approved"] : COUNTED_STATUSES);
 
+export const listUncountedStatuses = ({ isApprovedOnly }: ReportFilter): TimesheetStatus[] =>
+  isApprovedOnly ? ["queued", "pending_approval", "sent_back"] : ["sent_back"];
+
 export const readCompleteRange = async <Data>(
   account: Account,
   range: SheetRange,
