@@ -20,9 +20,9 @@ export const ENTITY_ICONS: Record<OutboxEntity, IconName> = {
 export const getItemTitle = (t: TFunction<"sync">, { formatDate }: Formatters, item: UnsentItem): string => {
   if (item.entity !== "timesheet" && item.entity !== "review")
     return t(`items.${item.entity}`, { number: item.label });
-  return t(item.op === "delete" ? "items.deletedDraft" : `items.${item.entity}`, {
-    date: formatDate(item.label),
-  });
+  const date = formatDate(item.label);
+  if (item.foremanName !== null) return t("items.namedReview", { date, name: item.foremanName });
+  return t(item.op === "delete" ? "items.deletedDraft" : `items.${item.entity}`, { date });
 };
 
 export const hasConnectionError = ({ lastError }: UnsentItem): boolean =>

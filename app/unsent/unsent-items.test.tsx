@@ -32,6 +32,15 @@ const renderWithFailedSheet = async () => {
   return app;
 };
 
+const renderWithRefusedDecision = async () => {
+  const server = createTestServer();
+  server.putDocument("timesheets", buildTimesheet({ status: "pending_approval" }));
+  const account = (await renderApp({ server, user: APPROVER })).getAccount();
+  const review = { timesheetId: "timesheet-1", version: 7, comment: "", requiresNoFlags: false };
+  await account.database.write((db) => queueReview(account, db, { ...review, decision: "approved" }));
+  await pressButton(/1 item needs you/);
+};
+
 describe("sync banner", () => {
   it("shows the offline state with the count of unsent items", async () => {
     await renderApp({ beforeLaunch: queueSheetOffline });
@@ -104,13 +113,14 @@ describe("unsent items", () => {
     expect(await screen.findByText(/Step \d of 5/)).toBeOnTheScreen();
   });
 
+  it("names the foreman of a decision's sheet", async () => {
+    await renderWithRefusedDecision();
+
+    expect(await screen.findByText("Decision on Sam Ortega's Mon, Jan 11 sheet")).toBeOnTheScreen();
+  });
+
   it("removes a refused decision on Dismiss", async () => {
-    const server = createTestServer();
-    server.putDocument("timesheets", buildTimesheet({ status: "pending_approval" }));
-    const account = (await renderApp({ server, user: APPROVER })).getAccount();
-    const review = { timesheetId: "timesheet-1", version: 7, comment: "", requiresNoFlags: false };
-    await account.database.write((db) => queueReview(account, db, { ...review, decision: "approved" }));
-    await pressButton(/1 item needs you/);
+    await renderWithRefusedDecision();
 
     await pressButton(/^Dismiss/);
 

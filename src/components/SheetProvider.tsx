@@ -73,4 +73,4 @@ export const SheetPortal = ({ isHidden, children }: SheetPortalProps): null => {
   return null;
 };
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { opacity: 0 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { opacity: 0, zIndex: -1 } });

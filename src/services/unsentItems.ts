@@ -2,7 +2,7 @@ import { and, asc, eq, getTableColumns, ne, type SQL, sql } from "drizzle-orm";
 
 import type { Sql } from "@/src/database/database";
 import { outbox, type OutboxEntity, type OutboxEntry } from "@/src/database/schema/outbox";
-import { timesheetCopies } from "@/src/database/schema/timesheets";
+import { timesheetCopies, timesheets } from "@/src/database/schema/timesheets";
 import type { Account } from "@/src/sync/account";
 import { REQUEUED_FIELDS } from "@/src/sync/outbox";
 import { reopenRefusedSubmission } from "@/src/sync/timesheets/commands";
@@ -13,6 +13,8 @@ export type UnsentItemKey = Pick<OutboxEntry, "entity" | "entityId">;
 export interface UnsentItem extends Omit<OutboxEntry, "payload" | "serverData"> {
   /** True while the entry that this record depends on is unsent. */
   isWaitingForDependency: boolean;
+  /** Whose sheet a review concerns. Null for other entities, and if the sheet has left the device. */
+  foremanName: string | null;
 }
 
 export interface UnsentCopy {
@@ -32,8 +34,9 @@ const selectItems = async (db: Sql, condition?: SQL): Promise<UnsentItem[]> => {
     Boolean,
   );
   const entries = await db
-    .select({ ...summaryColumns, isWaitingForDependency })
+    .select({ ...summaryColumns, isWaitingForDependency, foremanName: timesheets.foremanName })
     .from(outbox)
+    .leftJoin(timesheets, and(eq(outbox.entity, "review"), eq(timesheets.id, outbox.entityId)))
     .where(condition)
     .orderBy(asc(outbox.id));
 

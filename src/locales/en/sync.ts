@@ -34,6 +34,7 @@ export const sync = {
     timesheet: "Timesheet, {{date}}",
     deletedDraft: "Deleted draft, {{date}}",
     review: "Decision on the {{date}} sheet",
+    namedReview: "Decision on {{name}}'s {{date}} sheet",
     tag: "Tag {{number}}",
     tagFailure: "{{number}} marked failed",
     inspection: "Inspection of {{number}}",

@@ -38,6 +38,7 @@ export const sync: Translation<typeof source> = {
     timesheet: "Hoja de horas, {{date}}",
     deletedDraft: "Borrador eliminado, {{date}}",
     review: "Decisión sobre la hoja del {{date}}",
+    namedReview: "Decisión sobre la hoja de {{name}} del {{date}}",
     tag: "Etiqueta {{number}}",
     tagFailure: "{{number}} marcada como no cumple",
     inspection: "Inspección de {{number}}",
