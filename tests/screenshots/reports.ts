@@ -1,14 +1,13 @@
 import type { Page } from "@playwright/test";
 
 import { openTab, setAirplaneMode, setControls } from "@/tests/e2e/support/appDriver";
-import { capture, PHONE_VARIANTS } from "@/tests/e2e/support/capture";
+import { capture, DIALOG_VARIANTS, PHONE_VARIANTS, TABLET_VARIANTS } from "@/tests/e2e/support/capture";
+import { flagOvertimeMismatch } from "@/tests/e2e/support/company";
 import { expect, test } from "@/tests/e2e/support/fixtures";
 import { pressPin } from "@/tests/e2e/support/map";
 import { openLastWeek, pickOption } from "@/tests/e2e/support/reports";
+import { waitForText, waitForToastEnd } from "@/tests/e2e/support/text";
 import { getButton, pressButton } from "@/tests/e2e/support/wizard";
-
-const waitForText = (page: Page, text: string | RegExp) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
 const pressFirstRow = (page: Page, name: RegExp) => page.getByRole("button", { name }).first().click();
 
@@ -16,6 +15,7 @@ test("captures the four reports", async ({ openApp }) => {
   const page = await openApp("allRoles");
   await openLastWeek(page);
   await capture(page, "daily");
+  await capture(page, "daily", ["landscape"]);
   await pressFirstRow(page, /^Mon \d+, Reg/);
   await page.getByRole("button", { name: /^Luis Herrera, Reg/ }).scrollIntoViewIfNeeded();
   await capture(page, "daily-expanded", ["phone", "spanish"]);
@@ -28,11 +28,12 @@ test("captures the four reports", async ({ openApp }) => {
   await pressButton(page, "Close");
   await pressButton(page, "Summary");
   await waitForText(page, "Most hours");
-  await capture(page, "summary");
+  await capture(page, "summary", PHONE_VARIANTS);
   await pressButton(page, "By PO and work order");
+  await waitForText(page, /^PO and WO$/);
   await pressButton(page, "Show more columns");
   await page.getByLabel(/^Total, Labor/).scrollIntoViewIfNeeded();
-  await capture(page, "summary-orders", ["phone"]);
+  await capture(page, "summary-orders", ["phone", ...TABLET_VARIANTS]);
   await pressButton(page, "Crews");
   await pressFirstRow(page, /, \d+ · \d days/);
   await waitForText(page, /^J-\d+ · /);
@@ -59,21 +60,34 @@ test("captures the report states", async ({ openApp }) => {
   await waitForText(page, "Some dates aren't on this device");
   await capture(page, "missing-offline", PHONE_VARIANTS);
 
-  await setControls(page, { isAirplaneMode: false, serverMode: "slow" });
+  await setControls(page, { isAirplaneMode: false, storageMode: "full" });
+  await waitForText(page, /^Couldn't download/);
+  await capture(page, "missing-failed", ["phone", "narrow"]);
+
+  await setControls(page, { storageMode: "normal", serverMode: "slow" });
+  await pressButton(page, "Retry");
   await waitForText(page, /^Downloading/);
   await capture(page, "missing-downloading", ["phone"]);
   await setControls(page, { serverMode: "normal" });
   await waitForText(page, "Total hours");
   await capture(page, "daily-month");
+
+  await setControls(page, { storageMode: "failing" });
+  await pressButton(page, "Production");
+  await waitForText(page, "Retry");
+  await capture(page, "error", ["phone", "phone-dark"]);
 });
 
-test("captures the payroll export", async ({ openApp }) => {
+test("captures the payroll export", async ({ company, openApp }) => {
+  await flagOvertimeMismatch(company);
   const page = await openApp("approver");
   await openTab(page, "Reports");
   await waitForText(page, "Updated just now");
   await waitForText(page, "Total hours");
+  await capture(page, "daily-with-sent-back", PHONE_VARIANTS);
   await pickOption(page, "Export", "Payroll CSV");
   await waitForText(page, "Approved hours to export");
+  await expect(page.getByText(/^Checking for newer/)).toBeHidden();
   await capture(page, "payroll");
   await page.mouse.move(200, 500);
   await page.mouse.wheel(0, 2000);
@@ -83,8 +97,9 @@ test("captures the payroll export", async ({ openApp }) => {
   await page.mouse.wheel(0, -2000);
   await pressButton(page, /^Export \d+ sheet/);
   await waitForText(page, "Did the file go to payroll?");
-  await capture(page, "payroll-confirm", ["phone", "spanish"]);
+  await capture(page, "payroll-confirm", DIALOG_VARIANTS);
   await pressButton(page, "Yes, mark as exported");
+  await waitForToastEnd(page, "Marked as exported");
   await setAirplaneMode(page, true);
   await expect(getButton(page, /Last export/)).toBeVisible();
   await capture(page, "payroll-exported-offline", PHONE_VARIANTS);
