@@ -6,6 +6,7 @@ import { type LayoutRectangle, type StyleProp, StyleSheet, View, type ViewStyle 
 import { AppText } from "@/src/components/AppText";
 import { Button } from "@/src/components/Button";
 import { encodeSignature, type SignatureRefusal } from "@/src/domain/signaturePath";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useDependencies } from "@/src/hooks/useRuntime";
 import { useTheme } from "@/src/theme/ThemeProvider";
 import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
@@ -58,6 +59,15 @@ export const SignatureField = ({
   const [frameSize, setFrameSize] = useState<Size | null>(null);
   const [signedSize, setSignedSize] = useState<Size | null>(null);
 
+  const hasWarning = refusal !== null && refusal !== "empty";
+  const hint = t(`field.hints.${refusal ?? "empty"}`);
+
+  const getAnnouncement = (): string | null => {
+    if (refusal === "empty") return padKey === 0 ? null : t("field.cleared");
+    return hasWarning ? hint : t("field.accepted");
+  };
+  useAnnouncement(getAnnouncement());
+
   const handleStrokesChange = (strokes: SignatureStroke[]): void => {
     const encoding = encodeSignature(strokes);
     setSignedSize(strokes.length === 0 ? null : (signedSize ?? frameSize));
@@ -78,11 +88,10 @@ export const SignatureField = ({
         </View>
         <AppText
           variant="secondary"
-          color={refusal === null || refusal === "empty" ? "textSecondary" : "warning"}
-          aria-live="polite"
+          color={hasWarning ? "warning" : "textSecondary"}
           maxFontSizeMultiplier={1.4}
         >
-          {t(`field.hints.${refusal ?? "empty"}`)}
+          {hint}
         </AppText>
       </View>
       <View style={StyleSheet.absoluteFill} onLayout={({ nativeEvent }) => setFrameSize(nativeEvent.layout)}>
@@ -91,6 +100,7 @@ export const SignatureField = ({
             key={padKey}
             inkColor={colors.textPrimary}
             accessibilityLabel={t("field.pad", { name: signerName })}
+            accessibilityHint={t("field.instructions")}
             onStrokesChange={handleStrokesChange}
             onDrawingChange={onDrawingChange}
           />

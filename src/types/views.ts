@@ -6,6 +6,7 @@ export type SignatureStroke = { x: number; y: number }[];
 export interface SignaturePadProps {
   inkColor: string;
   accessibilityLabel: string;
+  accessibilityHint?: string;
   /** Runs after each stroke with all strokes so far, in points from the pad's top left corner. */
   onStrokesChange: (strokes: SignatureStroke[]) => void;
   /** Lets a parent scroll view stop scrolling while a stroke is drawn. */

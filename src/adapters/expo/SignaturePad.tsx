@@ -22,6 +22,7 @@ const WEB_STYLE = `
 export const SignaturePad = ({
   inkColor,
   accessibilityLabel,
+  accessibilityHint,
   onStrokesChange,
   onDrawingChange,
 }: SignaturePadProps): ReactElement => {
@@ -45,7 +46,12 @@ export const SignaturePad = ({
   };
 
   return (
-    <View style={styles.pad} accessible accessibilityLabel={accessibilityLabel}>
+    <View
+      style={styles.pad}
+      accessible
+      accessibilityLabel={accessibilityLabel}
+      accessibilityHint={accessibilityHint}
+    >
       <SignatureCanvas
         ref={canvasRef}
         penColor={inkColor}
@@ -57,8 +63,8 @@ export const SignaturePad = ({
         // On Android this keeps a parent scroll view from taking over vertical strokes.
         nestedScrollEnabled
         showsVerticalScrollIndicator={false}
-        // The web view's own loading view is opaque white.
-        webviewProps={{ startInLoadingState: false }}
+        // The web view's own loading view is opaque white. TalkBack would stop on the web view, which has no label.
+        webviewProps={{ startInLoadingState: false, importantForAccessibility: "no-hide-descendants" }}
         onBegin={() => onDrawingChange?.(true)}
         onEnd={handleStrokeEnd}
         onGetData={handleData}

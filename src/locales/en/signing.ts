@@ -3,6 +3,10 @@ export const signing = {
   goBack: "Go back",
   field: {
     pad: "Signature pad for {{name}}",
+    instructions:
+      "Double-tap and hold, then draw your signature. Or turn off the screen reader while you draw.",
+    accepted: "Signature drawn. You can go on.",
+    cleared: "Signature cleared",
     image: "Signature of {{name}}",
     hints: {
       empty: "Sign above",

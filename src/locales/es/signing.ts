@@ -6,6 +6,10 @@ export const signing: Translation<typeof source> = {
   goBack: "Volver",
   field: {
     pad: "Recuadro de firma de {{name}}",
+    instructions:
+      "Toque dos veces, mantenga el dedo y trace su firma. O apague el lector de pantalla mientras firma.",
+    accepted: "Firma trazada. Puede continuar.",
+    cleared: "Firma borrada",
     image: "Firma de {{name}}",
     hints: {
       empty: "Firme arriba",

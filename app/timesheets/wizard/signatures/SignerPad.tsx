@@ -22,6 +22,7 @@ import { useLocale } from "@/src/hooks/useLocale";
 import { spacing } from "@/src/theme/scales";
 
 import { SaveFailureNotice } from "../SaveFailureNotice";
+import { useWizard } from "../wizardContext";
 import { type ProblemInput, ProblemSheet } from "./ProblemSheet";
 import { SignerSummary } from "./SignerSummary";
 import { getShortName, getStatement } from "./signingText";
@@ -51,6 +52,7 @@ export const SignerPad = (props: SignerPadProps): ReactElement => {
   const { height, fontScale } = useWindowDimensions();
   const isSideBySide = height < MIN_STACKED_HEIGHT;
   const isCompact = height / fontScale < MIN_FULL_SUMMARY_HEIGHT;
+  const hasSaveFailed = useWizard((wizard) => wizard.saveError !== null);
   const [path, setPath] = useState<string | null>(null);
   const [isReporting, setIsReporting] = useState(false);
 
@@ -150,7 +152,7 @@ export const SignerPad = (props: SignerPadProps): ReactElement => {
           contentContainerStyle={styles.details}
           persistentScrollbar
         >
-          <SaveFailureNotice />
+          <SaveFailureNotice isCompact={isCompact} />
           {isForeman &&
             content.reportedProblems.map((problem) => (
               <ProblemNotice key={`${problem.signerId}/${problem.part}`} problem={problem} />
@@ -162,7 +164,7 @@ export const SignerPad = (props: SignerPadProps): ReactElement => {
               message={t("refusal.summary", { names: refusedNames.join(", ") })}
             />
           )}
-          <SignerSummary content={content} signer={signer} isCompact={isCompact} />
+          <SignerSummary content={content} signer={signer} isCompact={isCompact || hasSaveFailed} />
           {isSideBySide && crewActions}
         </ScrollView>
         <View style={[styles.signing, isSideBySide && styles.pane]}>

@@ -46,6 +46,9 @@ const reportInjury = async () => {
   await screen.findByText("These hours are right, I took my breaks, and I was hurt on this shift.");
 };
 
+const waitForLastAnnouncement = (text: string) =>
+  waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(text));
+
 describe("the pad", () => {
   test("does not accept an empty pad", async () => {
     await openFirstPad();
@@ -125,6 +128,40 @@ describe("signing", () => {
         "Amara Okoye, 2 of 3 · pass the phone",
       ),
     );
+  });
+
+  test("tells a screen reader user how to draw", async () => {
+    await openFirstPad();
+
+    expect(screen.getByLabelText("Signature pad for Luis Herrera")).toHaveProp(
+      "accessibilityHint",
+      "Double-tap and hold, then draw your signature. Or turn off the screen reader while you draw.",
+    );
+  });
+
+  test("announces a signature that is too short", async () => {
+    await openFirstPad();
+
+    await drawSignature([[{ x: 40, y: 40 }]]);
+
+    await waitForLastAnnouncement("Keep going. That's too short for a signature.");
+  });
+
+  test("announces an accepted signature", async () => {
+    await openFirstPad();
+
+    await drawSignature();
+
+    await waitForLastAnnouncement("Signature drawn. You can go on.");
+  });
+
+  test("announces a cleared pad", async () => {
+    await openFirstPad();
+    await drawSignature();
+
+    await pressButton("Clear");
+
+    await waitForLastAnnouncement("Signature cleared");
   });
 
   test("gives every control of the list a role, a label and a 48-point target", async () => {
