@@ -105,7 +105,7 @@ const readHeader = (
   return errors.length === 0 ? header : null;
 };
 
-const findShapeFault = (header: Header, fields: string[], isUnterminated: boolean): string | null => {
+const findCellCountProblem = (header: Header, fields: string[], isUnterminated: boolean): string | null => {
   const counts = `the row has ${fields.length} cells and the header has ${header.labels.length}`;
   if (fields.slice(header.labels.length).some(Boolean)) {
     return `${counts}. Put quotes around a value that contains ${quoteValue(header.delimiter)}`;
@@ -116,7 +116,7 @@ const findShapeFault = (header: Header, fields: string[], isUnterminated: boolea
     : null;
 };
 
-/** Reads a CSV file, validates each cell, and reports every fault to `context`. */
+/** Reads a CSV file, validates each cell, and reports every problem to `context`. */
 export const readTable = <Schema extends RowSchema>(
   context: InputContext,
   definition: TableDefinition<Schema>,
@@ -149,10 +149,10 @@ export const readTable = <Schema extends RowSchema>(
 
     const row = rowIndex + 1;
     const cells = Object.fromEntries(columnIndexes.map(([column, index]) => [column, fields[index] ?? ""]));
-    const shapeFault = findShapeFault(header, fields, row === data.length);
-    if (shapeFault) context.errors.push({ fileName, row, cause: shapeFault });
+    const cellCountProblem = findCellCountProblem(header, fields, row === data.length);
+    if (cellCountProblem) context.errors.push({ fileName, row, cause: cellCountProblem });
 
-    const result = shapeFault ? null : schema.safeParse(cells);
+    const result = cellCountProblem ? null : schema.safeParse(cells);
     for (const issue of result?.error?.issues ?? []) {
       const column = String(issue.path[0]);
       const cause = cells[column] ? `${quoteValue(cells[column])} ${issue.message}` : issue.message;

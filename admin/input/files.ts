@@ -3,10 +3,10 @@ import path from "node:path";
 
 import type { InputContext } from "./problems";
 
-export const TEXT_FILE_MAX_BYTE_COUNT = 50_000_000;
+const TEXT_FILE_MAX_BYTE_COUNT = 50_000_000;
 
 /** Returns the cause if `filePath` is not a regular file of at most `maxByteCount` bytes. Reads no content. */
-export const findFileFault = (filePath: string, maxByteCount: number): string | null => {
+export const findFileProblem = (filePath: string, maxByteCount: number): string | null => {
   const stats = statSync(filePath, { throwIfNoEntry: false });
   if (!stats) return "the file does not exist";
   if (!stats.isFile()) return "the path is not a regular file";
@@ -19,9 +19,9 @@ export const findFileFault = (filePath: string, maxByteCount: number): string | 
 /** Returns null after reporting a missing, oversized or undecodable file. */
 export const readTextFile = (context: InputContext, fileName: string): string | null => {
   const filePath = path.join(context.directory, fileName);
-  const fault = findFileFault(filePath, TEXT_FILE_MAX_BYTE_COUNT);
-  if (fault) {
-    context.errors.push({ fileName, cause: fault });
+  const problem = findFileProblem(filePath, TEXT_FILE_MAX_BYTE_COUNT);
+  if (problem) {
+    context.errors.push({ fileName, cause: problem });
     return null;
   }
 

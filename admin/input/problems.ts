@@ -1,4 +1,4 @@
-/** A fault in the input. `row` counts from 1, as a spreadsheet shows it. */
+/** A problem in the input. `row` counts from 1, as a spreadsheet shows it. */
 export interface InputProblem {
   fileName: string;
   row?: number;
@@ -6,7 +6,7 @@ export interface InputProblem {
   cause: string;
 }
 
-/** One pass over an import directory. Readers append to its lists, so a run reports every fault. */
+/** One pass over an import directory. Readers append to its lists, so a run reports every problem. */
 export interface InputContext {
   directory: string;
   encoding: string;

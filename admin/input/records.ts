@@ -12,6 +12,7 @@ import {
 } from "@/src/domain/company";
 import { getSiteMapKey } from "@/src/domain/media";
 import type { TagFields } from "@/src/domain/tag";
+import { groupBy } from "@/src/utils/collections";
 
 import { listValues } from "./csvTable";
 import { deriveId, getEmployeeId, getJobId, getSiteId, getUserId } from "./keys";
@@ -42,17 +43,6 @@ export interface CompanyRecords {
 
 const listDistinctIds = (ids: Iterable<string>): string[] => [...new Set(ids)].sort();
 
-const groupRows = <Row>(rows: Row[], getKey: (row: Row) => string): Map<string, Row[]> => {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const key = getKey(row);
-    const group = groups.get(key) ?? [];
-    group.push(row);
-    groups.set(key, group);
-  }
-  return groups;
-};
-
 const buildSchedule = ({ shift_starts, inspection_interval_days }: SiteRow): InspectionSchedule =>
   inspection_interval_days === null
     ? { kind: "shifts", shiftStartTimes: shift_starts.length > 0 ? shift_starts : [DEFAULT_SHIFT_START_TIME] }
@@ -73,7 +63,7 @@ const buildSite = (companyId: string, row: SiteRow, siteMap: SiteMapFile | undef
 };
 
 const buildJobs = (companyId: string, tables: Tables): Job[] => {
-  const rosters = groupRows(listValues(tables.rosters), (row) => getJobId(row.job_code));
+  const rosters = groupBy(listValues(tables.rosters), (row) => getJobId(row.job_code));
   return listValues(tables.jobs).map((row) => {
     const id = getJobId(row.job_code);
     const roster = rosters.get(id) ?? [];
@@ -112,10 +102,10 @@ const buildUsers = (companyId: string, tables: Tables, jobs: Job[]): UserProfile
 const buildText = (en: string, es: string): LocalizedText => (es ? { en, es } : { en });
 
 const buildTemplates = (rows: ChecklistRow[]): ChecklistTemplate[] =>
-  [...groupRows(rows, (row) => row.scaffold_type)].map(([scaffoldType, typeRows]) => ({
+  [...groupBy(rows, (row) => row.scaffold_type)].map(([scaffoldType, typeRows]) => ({
     id: scaffoldType,
     scaffoldType,
-    items: [...groupRows(typeRows, (row) => row.section).values()].flat().map((row) => ({
+    items: [...groupBy(typeRows, (row) => row.section).values()].flat().map((row) => ({
       id: row.item_id,
       section: buildText(row.section, row.section_es),
       text: buildText(row.text, row.text_es),

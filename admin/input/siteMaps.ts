@@ -4,7 +4,7 @@ import path from "node:path";
 
 import { type MediaExtension, SITE_MAP_MAX_BYTE_COUNT } from "@/src/domain/media";
 
-import { findFileFault } from "./files";
+import { findFileProblem } from "./files";
 import { type InputContext, quoteValue } from "./problems";
 import type { Tables } from "./tables";
 
@@ -26,8 +26,8 @@ const readSiteMap = (directory: string, relativePath: string): SiteMapFile | str
   const filePath = path.resolve(directory, relativePath.replaceAll("\\", "/"));
   if (path.relative(directory, filePath).split(path.sep)[0] === "..")
     return "the path is outside the import directory";
-  const fault = findFileFault(filePath, SITE_MAP_MAX_BYTE_COUNT);
-  if (fault) return fault;
+  const problem = findFileProblem(filePath, SITE_MAP_MAX_BYTE_COUNT);
+  if (problem) return problem;
 
   const bytes = readFileSync(filePath);
   const extension = getImageExtension(bytes);

@@ -105,7 +105,7 @@ const checkChecklistSizes = (context: InputContext, { checklists }: Tables): voi
   }
 };
 
-/** Reports the faults that involve more than one row. */
+/** Reports the problems that involve more than one row. */
 export const checkTables = (context: InputContext, tables: Tables): void => {
   const { users, sites, jobs, employees, rosters, tasks, costCodes, tags, checklists } = tables;
 

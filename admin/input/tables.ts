@@ -32,7 +32,7 @@ import type { InputContext } from "./problems";
 /** In the `jobs` column of users.csv, stands for every job. */
 export const ALL_JOBS = "*";
 
-export const TAGS_FILE_NAME = "tags.csv";
+const TAGS_FILE_NAME = "tags.csv";
 export const CHECKLISTS_FILE_NAME = "checklists.csv";
 
 const sectionCell = createTextCell(INSPECTION_LIMITS.sectionLength);

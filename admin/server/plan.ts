@@ -4,6 +4,7 @@ import type { DocumentReader } from "@/functions/src/types";
 import { type ChecklistTemplate, checklistTemplateSchema } from "@/src/domain/checklist";
 import { DEFAULT_CHECKLIST_TEMPLATES } from "@/src/domain/defaultChecklists";
 import { type CollectionName, getCollectionPath, getDocumentPath } from "@/src/domain/documents";
+import { indexById } from "@/src/utils/collections";
 
 import { listDocuments, type DocumentWrite } from "./documents";
 import { type ChangeCounts, createChangeCounts } from "./types";
@@ -61,5 +62,5 @@ export const listExpectedTemplates = (
   const overrides =
     ownTemplates ?? [...storedRecords.values()].map((data) => checklistTemplateSchema.parse(data));
   const templates = [...DEFAULT_CHECKLIST_TEMPLATES, ...overrides];
-  return [...new Map(templates.map((template) => [template.id, template])).values()];
+  return [...indexById(templates).values()];
 };

@@ -1,4 +1,4 @@
-import { createImportedScenario, createScenario } from "@/tests/support/importScenario";
+import { createImportedScenario, createImportScenario } from "@/tests/support/importScenario";
 
 import { deriveId } from "../input/keys";
 
@@ -21,9 +21,9 @@ describe("tags", () => {
   };
 
   test("reserves an imported number", async () => {
-    const { changeTagInField } = await createImportedScenario();
+    const { changeTagFromApp } = await createImportedScenario();
 
-    expect((await changeTagInField("new-tag", { kind: "create", fields })).refusal?.code).toBe(
+    expect((await changeTagFromApp("new-tag", { kind: "create", fields })).refusal?.code).toBe(
       "tagNumberTaken",
     );
   });
@@ -39,8 +39,8 @@ describe("tags", () => {
   });
 
   test("keeps a failure when it updates a tag", async () => {
-    const { runImport, findData, changeTagInField } = await createImportedScenario();
-    await changeTagInField(TAG_ID, { kind: "fail", note: "Struck by a forklift" });
+    const { runImport, findData, changeTagFromApp } = await createImportedScenario();
+    await changeTagFromApp(TAG_ID, { kind: "fail", note: "Struck by a forklift" });
 
     await runImport(resizeTag);
 
@@ -52,8 +52,8 @@ describe("tags", () => {
   });
 
   test("skips a tag that was edited in the field", async () => {
-    const { runImport, changeTagInField } = await createImportedScenario();
-    await changeTagInField(TAG_ID, { kind: "edit", version: 1, fields: { description: "North wall" } });
+    const { runImport, changeTagFromApp } = await createImportedScenario();
+    await changeTagFromApp(TAG_ID, { kind: "edit", version: 1, fields: { description: "North wall" } });
 
     expect(await runImport(resizeTag)).toMatchObject({
       writtenCollections: [],
@@ -62,9 +62,9 @@ describe("tags", () => {
   });
 
   test("skips a number that was created in the field", async () => {
-    const { runImport, changeTagInField } = createScenario();
+    const { runImport, changeTagFromApp } = createImportScenario();
     await runImport({ "tags.csv": null });
-    await changeTagInField("new-tag", { kind: "create", fields });
+    await changeTagFromApp("new-tag", { kind: "create", fields });
 
     expect((await runImport()).summary?.tags).toMatchObject({ created: 2, skipped: 1 });
   });

@@ -24,13 +24,13 @@ export const createHandlerContext = ({ store }: HistoryContext, time: number): H
   },
 });
 
-export const getRequired = <Value>(value: Value | null | undefined, description: string): Value => {
+export const requireValue = <Value>(value: Value | null | undefined, description: string): Value => {
   if (value === null || value === undefined) throw new Error(`The demo company has no ${description}`);
   return value;
 };
 
 export const getUser = ({ records }: HistoryContext, name: string): UserProfile =>
-  getRequired(
+  requireValue(
     records.users.find((user) => user.name === name),
     `user named "${name}"`,
   );

@@ -27,7 +27,7 @@ import {
 } from "@/src/domain/tag";
 import { getDueCutoff } from "@/src/domain/tagDue";
 
-import { createHandlerContext, getRequired, getUser, type HistoryContext } from "./history";
+import { createHandlerContext, requireValue, getUser, type HistoryContext } from "./history";
 import { DEMO_LOGINS } from "./logins";
 import { drawSignature } from "./signatures";
 import { type ChangeStep, type InspectionStep, listRoutineSteps, TAG_PLANS, type TagStep } from "./tagPlans";
@@ -51,20 +51,22 @@ const buildInspection = (
   { id, user, startedAt, finishedAt }: StepOrigin,
 ): InspectionUpload => {
   const template = DEFAULT_CHECKLIST_TEMPLATES.find(({ scaffoldType }) => scaffoldType === tag.scaffoldType);
-  const items = getRequired(template, `checklist "${tag.scaffoldType}"`).items.map((item): InspectionItem => {
-    const note = step.failures?.[item.id] ?? "";
-    const safeAnswer = item.id === "parts_fit" ? "na" : "pass";
-    return {
-      itemId: item.id,
-      section: item.section.en,
-      text: item.text.en,
-      hint: item.hint.en,
-      answer: note ? "fail" : safeAnswer,
-      isBulkPass: false,
-      note,
-      photoIds: note ? (step.photoIds ?? []) : [],
-    };
-  });
+  const items = requireValue(template, `checklist "${tag.scaffoldType}"`).items.map(
+    (item): InspectionItem => {
+      const note = step.failures?.[item.id] ?? "";
+      const safeAnswer = item.id === "parts_fit" ? "na" : "pass";
+      return {
+        itemId: item.id,
+        section: item.section.en,
+        text: item.text.en,
+        hint: item.hint.en,
+        answer: note ? "fail" : safeAnswer,
+        isBulkPass: false,
+        note,
+        photoIds: note ? (step.photoIds ?? []) : [],
+      };
+    },
+  );
   return {
     id,
     formatVersion: INSPECTION_FORMAT_VERSION,
@@ -135,7 +137,7 @@ const runStep = async (
   const { store } = context;
   const companyId = context.records.company.id;
   const handlerContext = createHandlerContext(context, origin.finishedAt);
-  const tag = getRequired(
+  const tag = requireValue(
     await readDocument(store, getDocumentPath(companyId, "tags", tagId), tagSchema),
     `tag "${tagId}"`,
   );

@@ -15,7 +15,7 @@ import {
 } from "@/src/domain/timesheetSigning";
 import { createI18n } from "@/src/locales/createI18n";
 
-import { getRequired } from "./history";
+import { requireValue } from "./history";
 import { drawSignature } from "./signatures";
 import type { CrewPlan, SheetVariation } from "./timesheetPlans";
 
@@ -65,11 +65,11 @@ export const buildUnsignedContent = (
   records: CompanyRecords,
   { plan, date, workdayIndex, variation }: SheetDraft,
 ): TimesheetContent => {
-  const job = getRequired(
+  const job = requireValue(
     records.jobs.find(({ code }) => code === plan.jobCode),
     `job "${plan.jobCode}"`,
   );
-  const task = getRequired(
+  const task = requireValue(
     records.tasks.find(({ name }) => name === plan.taskName),
     `task "${plan.taskName}"`,
   );
@@ -81,13 +81,13 @@ export const buildUnsignedContent = (
     .slice(plan.firstEmployeeIndex, plan.firstEmployeeIndex + plan.crewCount)
     .map(({ id, employeeNumber, name, trade }) => ({ employeeId: id, employeeNumber, name, trade }));
 
-  const usualHours = getRequired(plan.dailyHours[workdayIndex % plan.dailyHours.length], "daily hours");
+  const usualHours = requireValue(plan.dailyHours[workdayIndex % plan.dailyHours.length], "daily hours");
   const laborLines = crew.flatMap(({ employeeId, name }, crewIndex) => {
     const hours = variation.hoursByName?.[name] ?? usualHours;
     const hasSecondColumn = crewIndex >= crew.length - SECOND_COLUMN_CREW_COUNT;
     const columnHours = hasSecondColumn ? [hours - SECOND_COLUMN_HOURS, SECOND_COLUMN_HOURS] : [hours];
     return splitColumnHours(records.company.overtimeRule, NO_KNOWN_HOURS, columnHours).map((split, index) =>
-      createLaborLine(employeeId, getRequired(columns[index], `cost code "${costCodeNames[index]}"`), split),
+      createLaborLine(employeeId, requireValue(columns[index], `cost code "${costCodeNames[index]}"`), split),
     );
   });
 

@@ -18,7 +18,7 @@ import {
   type TimesheetUpload,
 } from "@/src/domain/timesheet";
 
-import { createHandlerContext, getRequired, getUser, type HistoryContext } from "./history";
+import { createHandlerContext, requireValue, getUser, type HistoryContext } from "./history";
 import { DEMO_LOGINS } from "./logins";
 import { buildUnsignedContent, type SheetDraft, signContent } from "./timesheetContent";
 import { APPROVED_STEPS, CREW_PLANS, type SheetStep } from "./timesheetPlans";
@@ -38,7 +38,7 @@ const listWorkdays = (now: number): string[] => {
 
 const getStepTime = ({ date, plan }: SheetDraft, stepIndex: number): number =>
   Date.parse(`${date}T00:00`) +
-  getRequired(STEP_HOURS[stepIndex], `time for step ${stepIndex}`) * HOUR_MS +
+  requireValue(STEP_HOURS[stepIndex], `time for step ${stepIndex}`) * HOUR_MS +
   plan.crewCount * MINUTE_MS;
 
 const readSheet = ({ store, records }: HistoryContext, id: string): Promise<Timesheet | null> =>
@@ -64,7 +64,7 @@ const runStep = async (
       mutationId,
       authorId: userId,
       timesheetId: id,
-      version: getRequired(stored, `sheet "${id}"`).version,
+      version: requireValue(stored, `sheet "${id}"`).version,
       decision: step.action,
       comment: step.comment ?? "",
       requiresNoFlags: false,

@@ -9,7 +9,7 @@ const LOG_TAIL_LINE_COUNT = 30;
 export const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
 
 /** Keeps Expo, the Firebase CLI and firebase-admin from contacting anything but the local servers. */
-export const OFFLINE_ENVIRONMENT = {
+const OFFLINE_ENVIRONMENT = {
   EXPO_OFFLINE: "1",
   EXPO_NO_TELEMETRY: "1",
   // Without it, the Expo CLI downloads the DevTools desktop app and announces itself on the network.

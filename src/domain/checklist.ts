@@ -6,7 +6,7 @@ import { LIMITS } from "./limits";
 /** The types that have a default checklist. A company's own checklist can add another type. */
 export const DEFAULT_SCAFFOLD_TYPES = ["frame", "system", "tube_and_clamp", "mobile", "suspended"] as const;
 
-export const localizedTextSchema = z.object({ en: z.string(), es: z.string().optional() });
+const localizedTextSchema = z.object({ en: z.string(), es: z.string().optional() });
 export type LocalizedText = z.infer<typeof localizedTextSchema>;
 
 export const getLocalizedText = (text: LocalizedText, locale: Locale): string => text[locale] ?? text.en;

@@ -49,7 +49,7 @@ export const jobSchema = z.object({
 });
 export type Job = z.infer<typeof jobSchema>;
 
-export const inspectionScheduleSchema = z.discriminatedUnion("kind", [
+const inspectionScheduleSchema = z.discriminatedUnion("kind", [
   /** `shiftStartTimes` are `HH:mm` in the site's time zone. */
   z.object({ kind: z.literal("shifts"), shiftStartTimes: z.array(z.iso.time({ precision: -1 })).min(1) }),
   z.object({ kind: z.literal("interval"), dayCount: z.int().min(1) }),

@@ -68,7 +68,7 @@ export const createDraftDetails = (id: string, tag: Tag, startedAt: number): Dra
   furtherAction: "",
 });
 
-export const listUnansweredItemIds = (items: Pick<DraftItem, "id" | "answer">[]): string[] =>
+const listUnansweredItemIds = (items: Pick<DraftItem, "id" | "answer">[]): string[] =>
   items.filter((item) => item.answer === null).map((item) => item.id);
 
 /** The items that "Pass the rest" answers. One that failed last time needs its own answer. */

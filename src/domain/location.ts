@@ -1,11 +1,11 @@
 import { MINUTE_MS } from "./dates";
 import type { Coordinates } from "./tag";
 
-export const MAX_FIX_AGE_MS = 2 * MINUTE_MS;
+const MAX_FIX_AGE_MS = 2 * MINUTE_MS;
 /** How long to wait for a fix before the manual pin is offered. */
 export const FIX_TIMEOUT_MS = 20_000;
 export const MAX_ACCURACY_M = 50;
-export const MAX_TAG_DISTANCE_M = 100;
+const MAX_TAG_DISTANCE_M = 100;
 
 const EARTH_RADIUS_M = 6_371_000;
 

@@ -18,10 +18,10 @@ export type TagState = TagStatus | "due";
 export const TAG_STATE_PRIORITIES: Record<TagState, number> = { released: 0, active: 1, due: 2, failed: 3 };
 
 /** Only the company import uses `import`. The callable refuses it. */
-export const TAG_SOURCES = ["map", "timesheet", "inspection", "import"] as const;
+const TAG_SOURCES = ["map", "timesheet", "inspection", "import"] as const;
 export type TagSource = (typeof TAG_SOURCES)[number];
 
-export const coordinatesSchema = z.object({ lat: z.number(), lng: z.number() });
+const coordinatesSchema = z.object({ lat: z.number(), lng: z.number() });
 export type Coordinates = z.infer<typeof coordinatesSchema>;
 
 const tagFailureSchema = z.object({
@@ -51,7 +51,7 @@ const tagPassSchema = z.object({ configurationKey: z.string(), at: z.number() })
 export type TagPass = z.infer<typeof tagPassSchema>;
 
 /** What a user enters to create a tag. */
-export const tagFieldsSchema = z.object({
+const tagFieldsSchema = z.object({
   number: z.string(),
   scaffoldType: z.string(),
   size: z.string(),
@@ -122,7 +122,7 @@ export const createTag = (input: TagFields & Pick<Tag, "id" | "siteId" | "create
  * - `status`: the values are a `TagStatus`, and `note` holds the reason for a failure.
  * - `failure`: a failure was reported and the status stayed the same; `note` holds the reason.
  */
-export const TAG_EVENT_FIELDS = [
+const TAG_EVENT_FIELDS = [
   "created",
   "scaffoldType",
   "size",
@@ -153,7 +153,7 @@ export const tagEventSchema = z.object({
 export type TagEvent = z.infer<typeof tagEventSchema>;
 
 /** An edit holds only the fields that it changes. */
-export const tagEditSchema = z.object({
+const tagEditSchema = z.object({
   scaffoldType: z.string().optional(),
   size: z.string().optional(),
   description: z.string().optional(),

@@ -23,7 +23,7 @@ type EventOrigin = Pick<TagEvent, "userId" | "userName" | "at" | "source" | "ins
 };
 type FieldChange = Pick<TagEvent, "field" | "oldValue" | "newValue" | "note">;
 
-export const EDITABLE_TAG_FIELDS = ["scaffoldType", "size", "description", "location", "status"] as const;
+const EDITABLE_TAG_FIELDS = ["scaffoldType", "size", "description", "location", "status"] as const;
 export type EditableTagField = (typeof EDITABLE_TAG_FIELDS)[number];
 
 /** Six decimals resolve about 0.1 m. */

@@ -3,7 +3,7 @@ import { addCalendarDays, DAY_MS, getUtcDate, HOUR_MS } from "./dates";
 import { getTagStatus, type Tag, type TagState, type TagStatus } from "./tag";
 
 /** An inspection counts for a shift if it started no earlier than this before the shift. */
-export const SHIFT_LEAD_TIME_MS = 2 * HOUR_MS;
+const SHIFT_LEAD_TIME_MS = 2 * HOUR_MS;
 
 /** The `passAt` of a tag that has no pass for its current configuration. It precedes every cutoff. */
 export const NO_PASS = 0;

@@ -17,13 +17,13 @@ import { mergeInspection } from "./tagFailures";
 
 const RECEIVED_AT = TEST_TIME + 9 * HOUR_MS;
 
-const mergeAll = (inspections: Inspection[], initialTag: Tag = buildTag()) =>
+const mergeInspections = (inspections: Inspection[], initialTag: Tag = buildTag()) =>
   inspections.reduce((tag, inspection) => mergeInspection(tag, inspection, RECEIVED_AT), initialTag);
 
 const listOpenIds = (tag: Tag) => tag.openFailures.map(({ id }) => id).sort();
 
 test("a failed item opens a failure that carries its wording and note", () => {
-  expect(mergeAll([buildFailedInspection()]).openFailures).toEqual([
+  expect(mergeInspections([buildFailedInspection()]).openFailures).toEqual([
     {
       id: "inspection-1",
       inspectionId: "inspection-1",
@@ -39,29 +39,31 @@ test("a failed item opens a failure that carries its wording and note", () => {
 test("a pass with a later timestamp leaves an unlisted failure open", () => {
   const pass = buildInspection({ id: "pass", startedAt: TEST_TIME + HOUR_MS });
 
-  expect(mergeAll([buildFailedInspection(), pass]).status).toBe("failed");
+  expect(mergeInspections([buildFailedInspection(), pass]).status).toBe("failed");
 });
 
 test("a pass clears a listed failure that arrives after it", () => {
   const pass = buildInspection({ id: "pass", clearedFailureIds: ["inspection-1"] });
 
-  expect(mergeAll([pass, buildFailedInspection()]).status).toBe("active");
+  expect(mergeInspections([pass, buildFailedInspection()]).status).toBe("active");
 });
 
 test("an inspection with a failed item clears nothing, whatever result it claims", () => {
   const inspection = buildFailedInspection({ result: "pass", clearedFailureIds: ["failure-1"] });
 
-  const tag = mergeAll([inspection], buildTag({ openFailures: [buildTagFailure()] }));
+  const tag = mergeInspections([inspection], buildTag({ openFailures: [buildTagFailure()] }));
 
   expect(listOpenIds(tag)).toEqual(["failure-1", "inspection-1"]);
 });
 
 test("a pass leaves a released tag released", () => {
-  expect(mergeAll([buildInspection()], buildTag({ isReleased: true })).status).toBe("released");
+  expect(mergeInspections([buildInspection()], buildTag({ isReleased: true })).status).toBe("released");
 });
 
 test("a pass counts from no later than its receipt", () => {
-  expect(getPassAt(mergeAll([buildInspection({ startedAt: RECEIVED_AT + 3 * HOUR_MS })]))).toBe(RECEIVED_AT);
+  expect(getPassAt(mergeInspections([buildInspection({ startedAt: RECEIVED_AT + 3 * HOUR_MS })]))).toBe(
+    RECEIVED_AT,
+  );
 });
 
 test("300 failures of the largest checklist all stay open in a document under 1 MiB", () => {
@@ -74,7 +76,7 @@ test("300 failures of the largest checklist all stay open in a document under 1 
     }),
   );
 
-  const tag = mergeAll(
+  const tag = mergeInspections(
     Array.from({ length: 300 }, (_, index) => buildFailedInspection({ id: `fail-${index}`, items })),
   );
 
@@ -119,7 +121,7 @@ describe("for any arrival order, clock skew and redelivery", () => {
           .filter(({ id, result }) => result === "fail" && !listedIds.includes(id))
           .map(({ id }) => id);
 
-        const tag = mergeAll(deliveries);
+        const tag = mergeInspections(deliveries);
 
         expect(listOpenIds(tag)).toEqual(expectedIds);
         expect(tag.status).toBe(expectedIds.length > 0 ? "failed" : "active");
@@ -131,9 +133,9 @@ describe("for any arrival order, clock skew and redelivery", () => {
   test("the pass time and the last inspection are the same", () => {
     fc.assert(
       fc.property(deliveryArbitrary, ([history, deliveries]) => {
-        const { passes, lastInspection } = mergeAll(history);
+        const { passes, lastInspection } = mergeInspections(history);
 
-        expect(mergeAll(deliveries)).toMatchObject({ passes, lastInspection });
+        expect(mergeInspections(deliveries)).toMatchObject({ passes, lastInspection });
       }),
       parameters,
     );

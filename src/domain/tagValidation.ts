@@ -27,7 +27,7 @@ export const getTagDescriptionRefusal = (description: string): Reason | null =>
   getLengthRefusal(description.trim(), LIMITS.descriptionLength, "tagDescriptionTooLong");
 
 /** NaN fails both comparisons, so it is refused too. */
-export const getCoordinatesRefusal = ({ lat, lng }: Coordinates): Reason | null =>
+const getCoordinatesRefusal = ({ lat, lng }: Coordinates): Reason | null =>
   Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? null : { code: "coordinatesInvalid" };
 
 export const getFailureNoteRefusal = (note: string): Reason | null =>

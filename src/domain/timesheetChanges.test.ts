@@ -1,4 +1,4 @@
-import { buildSignedSheet } from "@/tests/support/signedSheets";
+import { buildSheetUpload } from "@/tests/support/sheetUploads";
 
 import type { TimesheetExtra } from "./timesheet";
 import { listTimesheetChanges } from "./timesheetChanges";
@@ -18,19 +18,19 @@ const FORKLIFT: TimesheetExtra = {
 };
 
 test("returns no change for equal content", () => {
-  expect(listTimesheetChanges(buildSignedSheet(), buildSignedSheet())).toEqual([]);
+  expect(listTimesheetChanges(buildSheetUpload(), buildSheetUpload())).toEqual([]);
 });
 
 test("lists a changed date", () => {
-  expect(listTimesheetChanges(buildSignedSheet(), buildSignedSheet({ date: "2027-01-12" }))).toEqual([
+  expect(listTimesheetChanges(buildSheetUpload(), buildSheetUpload({ date: "2027-01-12" }))).toEqual([
     { kind: "date", name: "", before: "2027-01-11", after: "2027-01-12" },
   ]);
 });
 
 test("lists hours that moved to another pay type", () => {
-  const current = buildSignedSheet({ hours: { ana: { regular: 6, overtime: 2 } } });
+  const current = buildSheetUpload({ hours: { ana: { regular: 6, overtime: 2 } } });
 
-  expect(listTimesheetChanges(buildSignedSheet(), current)).toEqual([
+  expect(listTimesheetChanges(buildSheetUpload(), current)).toEqual([
     {
       kind: "hours",
       name: "Ana Ruiz",
@@ -41,7 +41,7 @@ test("lists hours that moved to another pay type", () => {
 });
 
 test("lists a removed and an added person with a null side", () => {
-  expect(listTimesheetChanges(buildSignedSheet(), buildSignedSheet({ hours: { ben: 8 } }))).toEqual([
+  expect(listTimesheetChanges(buildSheetUpload(), buildSheetUpload({ hours: { ben: 8 } }))).toEqual([
     { kind: "hours", name: "Ana Ruiz", before: EIGHT_HOURS, after: null },
     { kind: "hours", name: "Ben Cole", before: null, after: EIGHT_HOURS },
   ]);
@@ -50,7 +50,7 @@ test("lists a removed and an added person with a null side", () => {
 test("lists an unlinked task and the hours that lost its purchase order", () => {
   const column = { fromTaskId: null, taskName: null, poNumber: null, workOrder: null };
 
-  expect(listTimesheetChanges(buildSignedSheet(), buildSignedSheet({ column }))).toEqual([
+  expect(listTimesheetChanges(buildSheetUpload(), buildSheetUpload({ column }))).toEqual([
     { kind: "task", name: "", before: "Boiler access · PO-4471 · WO-12", after: null },
     { kind: "column", name: COLUMN_LABEL, before: "8 h", after: null },
     { kind: "column", name: "100 Erect", before: null, after: "8 h" },
@@ -58,8 +58,8 @@ test("lists an unlinked task and the hours that lost its purchase order", () => 
 });
 
 test("lists an extra's changed quantity", () => {
-  const previous = buildSignedSheet({ extras: [FORKLIFT] });
-  const current = buildSignedSheet({ extras: [{ ...FORKLIFT, quantity: 3.5 }] });
+  const previous = buildSheetUpload({ extras: [FORKLIFT] });
+  const current = buildSheetUpload({ extras: [{ ...FORKLIFT, quantity: 3.5 }] });
 
   expect(listTimesheetChanges(previous, current)).toEqual([
     { kind: "extra", name: "Forklift · 100 · PO-4471", before: "2 h", after: "3.5 h" },

@@ -15,13 +15,13 @@ const joinLabel = (parts: (string | null)[]): string => parts.filter(Boolean).jo
 const getColumnLabel = (column: LaborColumn): string =>
   joinLabel([`${column.costCode} ${column.costCodeName}`, column.taskName, column.poNumber]);
 
-const mapDate = (content: TimesheetContent): ValuesByKey<string> =>
+const getDateValues = (content: TimesheetContent): ValuesByKey<string> =>
   new Map([["date", { name: "", value: content.date }]]);
 
-const mapTask = ({ taskId, taskName, poNumber, workOrder }: TimesheetContent): ValuesByKey<string> =>
+const getTaskValues = ({ taskId, taskName, poNumber, workOrder }: TimesheetContent): ValuesByKey<string> =>
   new Map(taskId === null ? [] : [["task", { name: "", value: joinLabel([taskName, poNumber, workOrder]) }]]);
 
-const mapHours = (content: TimesheetContent): ValuesByKey<HoursSplit> => {
+const getHoursValues = (content: TimesheetContent): ValuesByKey<HoursSplit> => {
   const hoursByEmployeeId = sumHoursByEmployee(content.laborLines);
   return new Map(
     content.crew.map(({ employeeId, name }) => [
@@ -31,7 +31,7 @@ const mapHours = (content: TimesheetContent): ValuesByKey<HoursSplit> => {
   );
 };
 
-const mapColumns = (content: TimesheetContent): ValuesByKey<string> =>
+const getColumnValues = (content: TimesheetContent): ValuesByKey<string> =>
   new Map(
     content.columns.map((column) => {
       const hours = getTotalHours(sumHours(content.laborLines.filter((line) => line.columnId === column.id)));
@@ -41,7 +41,7 @@ const mapColumns = (content: TimesheetContent): ValuesByKey<string> =>
   );
 
 // The key includes the name, so an extra with a new description or column reads as removed and added.
-const mapExtras = (content: TimesheetContent): ValuesByKey<string> =>
+const getExtraValues = (content: TimesheetContent): ValuesByKey<string> =>
   new Map(
     content.extras.map((extra) => {
       const column = content.columns.find(({ id }) => id === extra.columnId);
@@ -64,19 +64,26 @@ const listDifferences = <Value>(
     }))
     .filter(({ before, after }) => before === null || after === null || !areEqual(before, after));
 
-const TEXT_MAPPERS = { date: mapDate, task: mapTask, column: mapColumns, extra: mapExtras };
+const TEXT_VALUE_GETTERS = {
+  date: getDateValues,
+  task: getTaskValues,
+  column: getColumnValues,
+  extra: getExtraValues,
+};
 
 /** Lists what differs between two accepted revisions of a sheet. */
 export const listTimesheetChanges = (
   previous: TimesheetContent,
   current: TimesheetContent,
 ): TimesheetChange[] => {
-  const listTextChanges = (kind: keyof typeof TEXT_MAPPERS): TimesheetChange[] =>
-    listDifferences(TEXT_MAPPERS[kind](previous), TEXT_MAPPERS[kind](current)).map((difference) => ({
-      kind,
-      ...difference,
-    }));
-  const hoursChanges = listDifferences(mapHours(previous), mapHours(current), areHoursEqual).map(
+  const listTextChanges = (kind: keyof typeof TEXT_VALUE_GETTERS): TimesheetChange[] =>
+    listDifferences(TEXT_VALUE_GETTERS[kind](previous), TEXT_VALUE_GETTERS[kind](current)).map(
+      (difference) => ({
+        kind,
+        ...difference,
+      }),
+    );
+  const hoursChanges = listDifferences(getHoursValues(previous), getHoursValues(current), areHoursEqual).map(
     (difference): TimesheetChange => ({ kind: "hours", ...difference }),
   );
   return [

@@ -6,6 +6,21 @@ import { createExtra, type ExtraInput } from "./timesheetColumns";
 /** A sheet cannot be dated later than tomorrow. */
 export const getLatestSheetDate = (now: number): string => addCalendarDays(getLocalDate(now), 1);
 
+type ContentLists = Pick<
+  TimesheetContent,
+  "crew" | "columns" | "laborLines" | "extras" | "signatures" | "reportedProblems" | "touchedTags"
+>;
+
+export const createEmptyLists = (): ContentLists => ({
+  crew: [],
+  columns: [],
+  laborLines: [],
+  extras: [],
+  signatures: [],
+  reportedProblems: [],
+  touchedTags: [],
+});
+
 /** With a null `job`, the job fields are empty and the content cannot be stored until one is chosen. */
 export const createEmptyContent = (job: Job | null, date: string): TimesheetContent => ({
   jobId: job?.id ?? "",
@@ -16,13 +31,7 @@ export const createEmptyContent = (job: Job | null, date: string): TimesheetCont
   taskName: null,
   poNumber: null,
   workOrder: null,
-  crew: [],
-  columns: [],
-  laborLines: [],
-  extras: [],
-  signatures: [],
-  reportedProblems: [],
-  touchedTags: [],
+  ...createEmptyLists(),
 });
 
 export const hasJob = (content: TimesheetContent): boolean => content.jobId !== "";

@@ -1,3 +1,5 @@
+import { indexById } from "@/src/utils/collections";
+
 import { getHoursRefusal, MAX_DAY_HOURS } from "./hours";
 import { areHoursEqual, getTotalHours, sumHours, sumHoursByEmployee, ZERO_HOURS } from "./hoursTotals";
 import { LIMITS } from "./limits";
@@ -31,7 +33,7 @@ const isInColumn = (item: LaborLine | TimesheetExtra, column: LaborColumn | unde
 const isConsistent = (content: TimesheetContent, foremanId: string): boolean => {
   const { crew, columns, laborLines, extras, signatures, reportedProblems, touchedTags } = content;
   const crewIds = new Set(crew.map((member) => member.employeeId));
-  const columnsById = new Map(columns.map((column) => [column.id, column]));
+  const columnsById = indexById(columns);
   const keyLists = [
     crew.map((member) => member.employeeId),
     columns.map((column) => column.id),

@@ -67,7 +67,7 @@ const readSiteInfo = async (
 };
 
 /** The SQL form of `deriveTagState`. */
-const matchState = (state: TagState, dueCutoff: number): SQL | undefined => {
+const buildStateCondition = (state: TagState, dueCutoff: number): SQL | undefined => {
   if (state === "failed" || state === "released") return eq(tags.status, state);
   return and(eq(tags.status, "active"), (state === "due" ? lt : gte)(tags.passAt, dueCutoff));
 };
@@ -108,7 +108,7 @@ export const countTags = (
   database.read(async (db) => {
     const { dueCutoff } = await readSiteInfo(db, query);
     const countState = async (state: TagState): Promise<number> => {
-      const condition = and(eq(tags.siteId, query.siteId), matchState(state, dueCutoff));
+      const condition = and(eq(tags.siteId, query.siteId), buildStateCondition(state, dueCutoff));
       return (await db.select({ tagCount: count() }).from(tags).where(condition).get())?.tagCount ?? 0;
     };
     return {
@@ -133,7 +133,7 @@ export const listTags = ({ database }: AccountContext, query: TagListQuery): Pro
         and(
           eq(tags.siteId, siteId),
           // The unary plus keeps SQLite on the number index, where it stops at `limit` and sorts nothing.
-          sql`+(${or(...states.map((state) => matchState(state, dueCutoff)))})`,
+          sql`+(${or(...states.map((state) => buildStateCondition(state, dueCutoff)))})`,
           search === "" ? undefined : sql`instr(${tags.searchText}, ${search}) > 0`,
         ),
       )
@@ -152,7 +152,7 @@ export const listDueTags = (
     const rows = await db
       .select()
       .from(tags)
-      .where(and(eq(tags.siteId, query.siteId), matchState("due", dueCutoff)))
+      .where(and(eq(tags.siteId, query.siteId), buildStateCondition("due", dueCutoff)))
       .orderBy(asc(tags.passAt), asc(tags.number))
       .limit(query.limit);
     return rows.map((row) => createSummary(row, dueCutoff));
@@ -191,7 +191,13 @@ export const findNearestDueTag = (
     const row = await db
       .select()
       .from(tags)
-      .where(and(eq(tags.siteId, origin.siteId), matchState("due", dueCutoff), sql`${tags.id} <> ${tagId}`))
+      .where(
+        and(
+          eq(tags.siteId, origin.siteId),
+          buildStateCondition("due", dueCutoff),
+          sql`${tags.id} <> ${tagId}`,
+        ),
+      )
       .orderBy(sql`${latOffset} * ${latOffset} + ${lngOffset} * ${lngOffset}`)
       .limit(1)
       .get();

@@ -5,7 +5,7 @@ import { createWizardState } from "@/src/domain/wizardState";
 import type { Account } from "@/src/sync/account";
 import { buildContent, buildTimesheet, TEST_TIME } from "@/tests/support/builders";
 import { FOREMAN } from "@/tests/support/fixtures";
-import { createTestDevice } from "@/tests/support/testDevice";
+import { setUpDevice } from "@/tests/support/syncSetup";
 import { createTestServer } from "@/tests/support/testServer";
 
 import { getSplitContext } from "./knownHours";
@@ -14,11 +14,10 @@ import { listUnsentItems } from "./unsentItems";
 
 const STATE = createWizardState("hours");
 
-const signIn = async (...timesheets: Timesheet[]) => {
+const signIn = (...timesheets: Timesheet[]) => {
   const server = createTestServer({ hasManualTriggers: true });
   timesheets.forEach((timesheet) => server.putDocument("timesheets", timesheet));
-  const device = createTestDevice(server);
-  return { server, device, account: await device.signIn(FOREMAN) };
+  return setUpDevice(FOREMAN, server);
 };
 
 const openSheet = async (account: Account, timesheetId = "timesheet-1") => {

@@ -84,7 +84,7 @@ export const listMissingDates = async (account: Account, range: SheetRange): Pro
   return [...new Set(gaps.flatMap((gap) => gap.dates))].sort();
 };
 
-const splitGap = ({ scope, dates }: ScopeGap): ScopeGap[] =>
+const splitGapIntoBatches = ({ scope, dates }: ScopeGap): ScopeGap[] =>
   Array.from({ length: Math.ceil(dates.length / DATES_PER_QUERY_COUNT) }, (_, index) => ({
     scope,
     dates: dates.slice(index * DATES_PER_QUERY_COUNT, (index + 1) * DATES_PER_QUERY_COUNT),
@@ -94,7 +94,7 @@ const splitGap = ({ scope, dates }: ScopeGap): ScopeGap[] =>
 export const downloadDates = async (account: Account, range: SheetRange): Promise<void> => {
   const { database, dependencies, companyId } = account;
   const gaps = await listScopeGaps(account, range);
-  await runConcurrently(gaps.flatMap(splitGap), QUERY_CONCURRENCY, async ({ scope, dates }) => {
+  await runConcurrently(gaps.flatMap(splitGapIntoBatches), QUERY_CONCURRENCY, async ({ scope, dates }) => {
     const dateFilter: QueryFilter = { field: "date", operator: "in", value: dates };
     const query = {
       collectionPath: getCollectionPath(companyId, "timesheets"),

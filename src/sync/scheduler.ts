@@ -96,7 +96,7 @@ export const startScheduler = (account: Account): Unsubscribe => {
     task().catch((error: unknown) => dependencies.logger.reportError("A scheduled sync task failed", error));
   };
 
-  const synchronize = async (): Promise<void> => {
+  const runSyncCycle = async (): Promise<void> => {
     const isOnline = await dependencies.network.checkIsOnline();
     sync.store.setState({ isOnline });
     // With no reference data the user waits on this pull, and its error tells them why.
@@ -106,7 +106,7 @@ export const startScheduler = (account: Account): Unsubscribe => {
   const pullAndRecover = async (): Promise<void> => {
     const wasOnline = sync.store.getState().isOnline;
     const isOnline = await dependencies.network.checkIsOnline();
-    await (isOnline && wasOnline ? sync.pull() : synchronize());
+    await (isOnline && wasOnline ? sync.pull() : runSyncCycle());
   };
 
   const pullTimer = setInterval(() => {
@@ -127,15 +127,15 @@ export const startScheduler = (account: Account): Unsubscribe => {
     }),
     dependencies.network.onChange((isOnline) => {
       sync.store.setState({ isOnline });
-      if (isOnline) runTask(synchronize);
+      if (isOnline) runTask(runSyncCycle);
     }),
     dependencies.lifecycle.onChange((nextIsForeground) => {
       isForeground = nextIsForeground;
-      if (isForeground) runTask(synchronize);
+      if (isForeground) runTask(runSyncCycle);
     }),
     dependencies.pushService.onReceive(() => runTask(sync.pull)),
   ];
-  runTask(synchronize);
+  runTask(runSyncCycle);
 
   return () => {
     isStopped = true;

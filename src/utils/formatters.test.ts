@@ -8,7 +8,7 @@ const normalizeSpaces = (text: string) => text.replace(/\s/g, " ");
 const NOW = getLocalTime(11, 15);
 
 describe("formatters", () => {
-  it.each([
+  test.each([
     [96.5, "96.5 h"],
     [8, "8 h"],
     [1234.25, "1,234.25 h"],
@@ -16,15 +16,15 @@ describe("formatters", () => {
     expect(english.formatHours(hours)).toBe(expectedText);
   });
 
-  it("formats a calendar date in English", () => {
+  test("formats a calendar date in English", () => {
     expect(english.formatDate("2027-01-15")).toBe("Fri, Jan 15");
   });
 
-  it("formats a calendar date in Spanish", () => {
+  test("formats a calendar date in Spanish", () => {
     expect(spanish.formatDate("2027-01-15", "weekday")).toBe("viernes");
   });
 
-  it.each([
+  test.each([
     ["2027-01-04", "2027-01-04", "Jan 4"],
     ["2027-01-04", "2027-01-10", "Jan 4 – 10"],
     ["2027-01-28", "2027-02-03", "Jan 28 – Feb 3"],
@@ -33,17 +33,17 @@ describe("formatters", () => {
     expect(english.formatDateRange(fromDate, toDate)).toBe(expectedText);
   });
 
-  it("puts the day first in a Spanish range", () => {
+  test("puts the day first in a Spanish range", () => {
     expect(spanish.formatDateRange("2027-01-04", "2027-01-10")).toBe("4 – 10 ene");
   });
 
-  it("formats an instant in the given time zone", () => {
+  test("formats an instant in the given time zone", () => {
     const text = english.formatDateTime(Date.UTC(2027, 0, 16, 1, 30), "America/Los_Angeles");
 
     expect(normalizeSpaces(text)).toBe("Jan 15, 2027, 5:30 PM");
   });
 
-  it.each([
+  test.each([
     [getLocalTime(11, 6, 40), "Today 6:40 AM"],
     [getLocalTime(10, 23, 59), "Yesterday 11:59 PM"],
     [getLocalTime(8, 8, 12), "Fri 8:12 AM"],
@@ -52,7 +52,7 @@ describe("formatters", () => {
     expect(normalizeSpaces(english.formatRecentTime(time, NOW))).toBe(expectedText);
   });
 
-  it.each([
+  test.each([
     [getLocalTime(11, 16), "just now"],
     [getLocalTime(11, 14, 55), "5 min ago"],
     [getLocalTime(11, 1), "14 h ago"],
@@ -62,7 +62,7 @@ describe("formatters", () => {
     expect(english.formatAge(time, NOW)).toBe(expectedText);
   });
 
-  it.each([
+  test.each([
     [120, "1 KB"],
     [999_500, "1 MB"],
     [2_440_000, "2.4 MB"],

@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 
 import type { Locale } from "@/src/domain/company";
+import { HOUR_MS, MINUTE_MS } from "@/src/domain/dates";
 import { common as englishCommon } from "@/src/locales/en/common";
 import { common as spanishCommon } from "@/src/locales/es/common";
 
@@ -28,8 +29,6 @@ const DATE_STYLES = {
 type DateStyle = keyof typeof DATE_STYLES;
 
 const TIME_OPTIONS: Intl.DateTimeFormatOptions = { hour: "numeric", minute: "2-digit" };
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 /** `date` parameters are calendar dates (`YYYY-MM-DD`). `time` and `now` parameters are epoch milliseconds. */
 export interface Formatters {

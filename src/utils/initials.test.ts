@@ -1,7 +1,7 @@
 import { getInitials } from "./initials";
 
 describe("getInitials", () => {
-  it.each([
+  test.each([
     ["Luis Herrera", "LH"],
     [" maría de los ángeles ", "MÁ"],
     ["Tran", "T"],

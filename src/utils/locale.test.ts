@@ -1,7 +1,7 @@
 import { resolveLocale } from "./locale";
 
 describe("resolveLocale", () => {
-  it.each([
+  test.each([
     [["es-MX", "en-US"], "es"],
     [["vi-VN", "es-419"], "es"],
     [["pl-PL"], "en"],

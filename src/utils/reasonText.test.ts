@@ -15,13 +15,13 @@ const translateWithTemplate = (template: string, params: Record<string, string |
 describe("getReasonText", () => {
   const instance = createI18n("en");
 
-  it("translates a ServerError by its kind", () => {
+  test("translates a ServerError by its kind", () => {
     const text = getReasonText(instance, "es", new ServerError("timeout", "No response after 20000 ms"));
 
     expect(text).toBe("El servidor no respondió a tiempo. Intente de nuevo.");
   });
 
-  it("recognizes a full disk in an error's cause", () => {
+  test("recognizes a full disk in an error's cause", () => {
     const error = new Error("Failed query", { cause: new Error("database or disk is full") });
 
     expect(getReasonText(instance, "en", error)).toBe(
@@ -29,18 +29,18 @@ describe("getReasonText", () => {
     );
   });
 
-  it.each([{ code: "codeFromNewerServer" }, new TypeError("x is undefined"), null])(
+  test.each([{ code: "codeFromNewerServer" }, new TypeError("x is undefined"), null])(
     "returns the general message for %p",
     (cause) => {
       expect(getReasonText(instance, "en", cause)).toBe(GENERAL_MESSAGE);
     },
   );
 
-  it("formats a date parameter", () => {
+  test("formats a date parameter", () => {
     expect(translateWithTemplate("On {{date}}", { date: "2027-01-15" })).toBe("On Fri, Jan 15");
   });
 
-  it("inserts markup and i18next syntax in a parameter literally", () => {
+  test("inserts markup and i18next syntax in a parameter literally", () => {
     expect(translateWithTemplate("{{name}} left", { name: "<b>$t(timeout)" })).toBe("<b>$t(timeout) left");
   });
 });

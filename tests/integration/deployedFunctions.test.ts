@@ -49,10 +49,11 @@ describe.each(["reviewTimesheet", "applyTagChange", "createMediaUrl"])("%s", (na
 });
 
 describe("triggers", () => {
-  const createScenario = () => createHandlerScenario(createFirestoreStore(getFirestore(app)), randomUUID());
+  const createImportScenario = () =>
+    createHandlerScenario(createFirestoreStore(getFirestore(app)), randomUUID());
 
   test("a new user document gives the account its claims", async () => {
-    const [scenario, { localId }] = await Promise.all([createScenario(), registerAccount()]);
+    const [scenario, { localId }] = await Promise.all([createImportScenario(), registerAccount()]);
     const readClaims = async () => (await getAuth(app).getUser(localId)).customClaims;
 
     await scenario.setDocuments({
@@ -64,7 +65,7 @@ describe("triggers", () => {
   });
 
   test("a queued sheet is accepted and its notification is sent", async () => {
-    const scenario = await createScenario();
+    const scenario = await createImportScenario();
     const token = { userId: "approver", token: randomUUID(), platform: "android", locale: "en" };
     await scenario.setDocuments({ "pushTokens/token": token });
 

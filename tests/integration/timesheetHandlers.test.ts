@@ -8,7 +8,7 @@ import {
   createHandlerScenario,
   type HandlerScenario,
 } from "@/tests/support/handlerScenario";
-import { buildSignedSheet, ERECT_COLUMN } from "@/tests/support/signedSheets";
+import { buildSheetUpload, ERECT_COLUMN } from "@/tests/support/sheetUploads";
 
 import { createIsolatedProject } from "./isolatedProject";
 
@@ -70,7 +70,7 @@ describe("the largest sheet", () => {
 
   /** Every count is at its limit, and everyone is off the roster and has a long day and wrong overtime. */
   const buildLargestSheet = (overtime: number): TimesheetUpload => {
-    const sheet = buildSignedSheet({
+    const sheet = buildSheetUpload({
       hours: Object.fromEntries(employeeIds.map((id) => [id, { overtime }])),
     });
     const laborLines = sheet.laborLines.flatMap((line) =>
@@ -83,7 +83,7 @@ describe("the largest sheet", () => {
       kind: "material" as const,
       description: "x".repeat(LIMITS.descriptionLength),
     }));
-    const signatures = buildSignedSheet({ crew: sheet.crew, laborLines }).signatures.map((signature) => ({
+    const signatures = buildSheetUpload({ crew: sheet.crew, laborLines }).signatures.map((signature) => ({
       ...signature,
       imageRef: "M0 0".padEnd(LIMITS.signaturePathLength, "L1 1"),
     }));

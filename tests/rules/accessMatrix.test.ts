@@ -1,7 +1,7 @@
 import { collection, doc, getDoc, getDocs, limit, orderBy, query, where } from "firebase/firestore";
 
 import type { CollectionName } from "@/src/domain/documents";
-import { buildSignedSheet } from "@/tests/support/signedSheets";
+import { buildSheetUpload } from "@/tests/support/sheetUploads";
 
 import {
   type Actor,
@@ -36,7 +36,7 @@ const COLLECTION_CASES: Record<CollectionName, AccessCase> = {
   costCodes: { path: "costCodes/erect", data: { jobId: "job" }, readers: ASSIGNED },
   timesheets: {
     path: "timesheets/sheet",
-    data: { ...buildSignedSheet({ status: "pending_approval" }), isAccepted: true },
+    data: { ...buildSheetUpload({ status: "pending_approval" }), isAccepted: true },
     readers: SHEET_READERS,
   },
   inspections: { path: "inspections/inspection", data: INSPECTION, readers: ASSIGNED },
@@ -54,7 +54,7 @@ const CASES: AccessCase[] = [
   ...Object.values(COLLECTION_CASES),
   { path: "", data: { plan: "standard" }, readers: MEMBERS },
   { path: "timesheets/sheet/revisions/1", data: {}, readers: SHEET_READERS },
-  { path: "timesheets/unaccepted", data: buildSignedSheet({ id: "unaccepted" }), readers: ["foreman"] },
+  { path: "timesheets/unaccepted", data: buildSheetUpload({ id: "unaccepted" }), readers: ["foreman"] },
 ];
 
 // The environment seeds the users itself.
@@ -158,7 +158,7 @@ describe("writes", () => {
   test.each(Object.entries(COLLECTION_CASES))(
     "limits who can create a document of their own in %s",
     async (name, { data }) => {
-      const upload = name === "timesheets" ? buildSignedSheet() : data;
+      const upload = name === "timesheets" ? buildSheetUpload() : data;
       const canCreate = (actor: Actor) =>
         rules.canWrite(actor, `${name}/new-${actor}`, {
           ...upload,

@@ -2,7 +2,7 @@ import { deleteField, Timestamp } from "firebase/firestore";
 
 import { LIMITS } from "@/src/domain/limits";
 import { TIMESHEET_STATUSES, timesheetServerFieldsSchema } from "@/src/domain/timesheet";
-import { buildSignedSheet } from "@/tests/support/signedSheets";
+import { buildSheetUpload } from "@/tests/support/sheetUploads";
 
 import { type Actor, createRulesEnvironment, type Data, type RulesEnvironment } from "./rulesEnvironment";
 
@@ -20,13 +20,13 @@ afterAll(() => rules.close());
 
 const canCreate = async (fields: Data) => {
   await rules.resetDocuments();
-  return rules.canWrite("foreman", PATH, { ...buildSignedSheet(), ...fields });
+  return rules.canWrite("foreman", PATH, { ...buildSheetUpload(), ...fields });
 };
 
 /** The stored sheet is a draft at version 1 and the upload is queued at version 2, unless overridden. */
 const canUpdate = async (storedFields: Data, uploadFields: Data, actor: Actor = "foreman") => {
-  await rules.resetDocuments({ [PATH]: { ...buildSignedSheet({ status: "draft" }), ...storedFields } });
-  return rules.canWrite(actor, PATH, { ...buildSignedSheet({ version: 2 }), ...uploadFields });
+  await rules.resetDocuments({ [PATH]: { ...buildSheetUpload({ status: "draft" }), ...storedFields } });
+  return rules.canWrite(actor, PATH, { ...buildSheetUpload({ version: 2 }), ...uploadFields });
 };
 
 describe("creation", () => {

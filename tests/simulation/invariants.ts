@@ -7,6 +7,7 @@ import type { UserProfile } from "@/src/domain/company";
 import type { Inspection } from "@/src/domain/inspection";
 import type { Tag, TagEvent } from "@/src/domain/tag";
 import { type Timesheet, timesheetSchema, type TimesheetStatus } from "@/src/domain/timesheet";
+import { indexById } from "@/src/utils/collections";
 import { FOREMAN } from "@/tests/support/fixtures";
 
 import { type Actor, listMarkers, type Simulation, type Submission } from "./simulation";
@@ -21,9 +22,6 @@ const NEXT_STATUSES: Record<TimesheetStatus, TimesheetStatus[]> = {
   approved: [],
   rejected: [],
 };
-
-const indexById = <Row extends { id: string }>(rows: Row[]) =>
-  Object.fromEntries(rows.map((row) => [row.id, row]));
 
 const listRows = ({ account }: Actor, table) => account.database.read((db) => db.select().from(table));
 
@@ -157,7 +155,7 @@ export const checkAgreement = async ({ listData }: Simulation, actor: Actor): Pr
   for (const row of await listRows(actor, tags)) {
     const hasUnsentWork = entries.some((entry) => entry.entityId === row.id || entry.entity === "inspection");
     if (!hasUnsentWork)
-      expect([row.id, row.status]).toEqual([row.id, indexById(readableTags)[row.id]?.status]);
+      expect([row.id, row.status]).toEqual([row.id, indexById(readableTags).get(row.id)?.status]);
   }
   expect(indexById((await listRows(actor, tagEvents)).map((row) => row.document))).toEqual(
     indexById((await listData<TagEvent>("tagEvents")).filter(isOnSite)),

@@ -6,61 +6,44 @@ import { getCompanyPath } from "@/src/domain/documents";
 import type { ReviewRequest } from "@/src/domain/review";
 import { timesheetSchema } from "@/src/domain/timesheet";
 
-import { buildSignedSheet, EMPLOYEE_NAMES, type SheetOptions } from "./signedSheets";
+import { buildCompany, buildCostCode, buildEmployee, buildJob, buildTask, buildUser } from "./builders";
+import { buildSheetUpload, EMPLOYEE_NAMES, type SheetOptions } from "./sheetUploads";
 
 type Data = Record<string, unknown>;
 
 /** The Saturday of the workweek that starts on Monday 2027-01-11. */
 export const SCENARIO_TIME = Date.parse("2027-01-16T08:00:00Z");
 
-export const buildEmployeeData = (companyId: string, id: string, name: string) => ({
-  id,
-  companyId,
-  name,
-  employeeNumber: `E-${id}`,
-  trade: "Erector",
-  active: true,
-});
+export const buildEmployeeData = (companyId: string, id: string, name: string) =>
+  buildEmployee(1, { id, companyId, name, employeeNumber: `E-${id}`, trade: "Erector" });
 
 const listReferenceDocuments = (companyId: string): Record<string, Data> => {
-  const buildUserData = (name: string, role: Role, jobId = "job") => ({
-    companyId,
-    name,
-    email: "user@example.com",
-    roles: [role],
-    jobIds: [jobId],
-    siteIds: ["site"],
-    active: true,
-  });
+  const buildMember = (id: string, name: string, role: Role, jobId = "job") =>
+    buildUser({ id, companyId, name, roles: [role], jobIds: [jobId], siteIds: ["site"] });
+  const users = [
+    buildMember("foreman", "Fay Moss", "foreman"),
+    buildMember("supervisor", "Sam Ortiz", "supervisor"),
+    buildMember("approver", "Abe Lund", "approver"),
+    buildMember("second-approver", "Bea Kim", "approver"),
+    buildMember("other-job-approver", "Oz Hart", "approver", "other-job"),
+  ];
+  const employees = Object.entries(EMPLOYEE_NAMES).map(([id, name]) =>
+    buildEmployeeData(companyId, id, name),
+  );
   return {
-    "users/foreman": buildUserData("Fay Moss", "foreman"),
-    "users/supervisor": buildUserData("Sam Ortiz", "supervisor"),
-    "users/approver": buildUserData("Abe Lund", "approver"),
-    "users/second-approver": buildUserData("Bea Kim", "approver"),
-    "users/other-job-approver": buildUserData("Oz Hart", "approver", "other-job"),
-    "jobs/job": {
+    "": buildCompany({ id: companyId, name: "Acme", overtimeRule: "federal" }),
+    "jobs/job": buildJob({
+      id: "job",
       companyId,
       code: "J-100",
       name: "Refinery turnaround",
       siteId: "site",
       employeeIds: ["ana", "ben"],
-      overtimeRule: null,
-      active: true,
-    },
-    "tasks/boiler": {
-      jobId: "job",
-      name: "Boiler access",
-      poNumber: "PO-4471",
-      workOrder: "WO-12",
-      active: true,
-    },
-    "costCodes/erect": { jobId: "job", code: "100", name: "Erect", unit: "sq ft", active: true },
-    ...Object.fromEntries(
-      Object.entries(EMPLOYEE_NAMES).map(([id, name]) => [
-        `employees/${id}`,
-        buildEmployeeData(companyId, id, name),
-      ]),
-    ),
+    }),
+    "tasks/boiler": buildTask({ id: "boiler", jobId: "job", name: "Boiler access", workOrder: "WO-12" }),
+    "costCodes/erect": buildCostCode({ id: "erect", jobId: "job", code: "100", unit: "sq ft" }),
+    ...Object.fromEntries(users.map((user) => [`users/${user.id}`, user])),
+    ...Object.fromEntries(employees.map((employee) => [`employees/${employee.id}`, employee])),
   };
 };
 
@@ -83,7 +66,7 @@ export const createHandlerScenario = async (store: DocumentStore, companyId = "a
 
   /** Merges a queued sheet with the next version, as a device does. */
   const uploadSheet = async (options?: SheetOptions) => {
-    const sheet = buildSignedSheet(options);
+    const sheet = buildSheetUpload(options);
     const current = await readData(`timesheets/${sheet.id}`);
     const version = Number(current?.version ?? 0) + 1;
     await setDocuments({ [`timesheets/${sheet.id}`]: { ...current, ...sheet, version } });
@@ -112,16 +95,7 @@ export const createHandlerScenario = async (store: DocumentStore, companyId = "a
       },
     );
 
-  await setDocuments({
-    "": {
-      name: "Acme",
-      plan: "standard",
-      overtimeRule: "federal",
-      workweekStartDay: 1,
-      allowSelfApproval: false,
-    },
-    ...listReferenceDocuments(companyId),
-  });
+  await setDocuments(listReferenceDocuments(companyId));
   return {
     companyId,
     context,

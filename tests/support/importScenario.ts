@@ -12,10 +12,10 @@ import { applyImport, type ImportOptions } from "@/admin/server/applyImport";
 import type { Account } from "@/admin/server/types";
 
 export const COMPANY_ID = "example-scaffolding";
-export const MARIA = "maria.lopez@example.com";
+export const FOREMAN_EMAIL = "maria.lopez@example.com";
 
 /** Imports admin/example into an in-memory store. The test must mock `fetch`, which uploads the site map. */
-export const createScenario = (accounts?: Account[]) => {
+export const createImportScenario = (accounts?: Account[]) => {
   const store = createMemoryStore();
   const auth = createFakeAccountService(accounts);
   const clock = { getTime: () => 1_800_000_000_000 };
@@ -53,8 +53,8 @@ export const createScenario = (accounts?: Account[]) => {
   const findData = (collection: string, field: string, value: string) =>
     listData(collection).find((data) => data[field] === value);
 
-  const changeTagInField = (tagId: string, change: TagChange) => {
-    const userId = getUserId(COMPANY_ID, MARIA);
+  const changeTagFromApp = (tagId: string, change: TagChange) => {
+    const userId = getUserId(COMPANY_ID, FOREMAN_EMAIL);
     const request = {
       formatVersion: 1,
       mutationId: "mutation-1",
@@ -72,11 +72,11 @@ export const createScenario = (accounts?: Account[]) => {
     );
   };
 
-  return { store, auth, runImport, listData, findData, changeTagInField };
+  return { store, auth, runImport, listData, findData, changeTagFromApp };
 };
 
 export const createImportedScenario = async () => {
-  const scenario = createScenario();
+  const scenario = createImportScenario();
   await scenario.runImport();
   return scenario;
 };

@@ -1,28 +1,21 @@
 import { createMediaUrl } from "@/functions/src/media/createMediaUrl";
 import type { DocumentStore, MediaUrlSigner } from "@/functions/src/types";
+import type { UserProfile } from "@/src/domain/company";
 
+import { buildUser } from "./builders";
 import { createFakeLogger } from "./fakeDevice";
 
 export const PHOTO_KEY = "companies/acme/inspections/inspection-1/photos/photo-1.jpg";
 export const SITE_MAP_KEY = "companies/acme/sites/site-1/maps/5d41402a.png";
 
-const buildUser = (id: string, overrides = {}) => ({
-  id,
-  companyId: "acme",
-  name: id,
-  email: `${id}@example.test`,
-  roles: ["foreman"],
-  jobIds: [],
-  siteIds: ["site-1"],
-  active: true,
-  ...overrides,
-});
+const buildMember = (id: string, fields: Partial<UserProfile> = {}) =>
+  buildUser({ id, companyId: "acme", jobIds: [], ...fields });
 
 const DOCUMENTS = {
-  "users/inspector": buildUser("inspector"),
-  "users/colleague": buildUser("colleague"),
-  "users/otherSite": buildUser("otherSite", { siteIds: ["site-2"] }),
-  "users/inactive": buildUser("inactive", { active: false }),
+  "users/inspector": buildMember("inspector"),
+  "users/colleague": buildMember("colleague"),
+  "users/otherSite": buildMember("otherSite", { siteIds: ["site-2"] }),
+  "users/inactive": buildMember("inactive", { active: false }),
   "inspections/inspection-1": {
     inspectorId: "inspector",
     siteId: "site-1",

@@ -8,7 +8,7 @@ export const createFileUri = (content: string | Uint8Array<ArrayBuffer>): string
 
 export const describeMediaStoreContract = (name: string, getStore: () => MediaStore): void =>
   describe(`${name} as a MediaStore`, () => {
-    const download = async (remoteRef: string) => fetch(await getStore().url(remoteRef));
+    const downloadObject = async (remoteRef: string) => fetch(await getStore().url(remoteRef));
 
     test("returns the key as the remoteRef", async () => {
       expect(await getStore().upload(createFileUri("photo"), PHOTO_KEY)).toBe(PHOTO_KEY);
@@ -17,7 +17,7 @@ export const describeMediaStoreContract = (name: string, getStore: () => MediaSt
     test("serves the uploaded bytes as a JPEG", async () => {
       await getStore().upload(createFileUri(new Uint8Array([0xff, 0xd8, 0x00, 0x80])), PHOTO_KEY);
 
-      const response = await download(PHOTO_KEY);
+      const response = await downloadObject(PHOTO_KEY);
 
       expect(response.headers.get("content-type")).toBe("image/jpeg");
       expect([...new Uint8Array(await response.arrayBuffer())]).toEqual([0xff, 0xd8, 0x00, 0x80]);
@@ -27,17 +27,17 @@ export const describeMediaStoreContract = (name: string, getStore: () => MediaSt
       await getStore().upload(createFileUri("first"), PHOTO_KEY);
       await getStore().upload(createFileUri("second"), PHOTO_KEY);
 
-      expect(await (await download(PHOTO_KEY)).text()).toBe("second");
+      expect(await (await downloadObject(PHOTO_KEY)).text()).toBe("second");
     });
 
     test("accepts a photo of exactly the maximum size", async () => {
       await getStore().upload(createFileUri(new Uint8Array(PHOTO_MAX_BYTE_COUNT)), PHOTO_KEY);
 
-      expect((await (await download(PHOTO_KEY)).blob()).size).toBe(5_242_880);
+      expect((await (await downloadObject(PHOTO_KEY)).blob()).size).toBe(5_242_880);
     });
 
     test("responds with 404 for a photo that is not uploaded yet", async () => {
-      expect((await download(PHOTO_KEY.replace("photo-1", "photo-2"))).status).toBe(404);
+      expect((await downloadObject(PHOTO_KEY.replace("photo-1", "photo-2"))).status).toBe(404);
     });
 
     test.each([

@@ -13,10 +13,10 @@ import { getTagDetail, listTagPins } from "@/src/services/tags";
 import type { Account } from "@/src/sync/account";
 
 import { buildChecklistTemplate, buildTag, putTag, TAG_FIELDS } from "./scaffoldBuilders";
-import { createTestDevice } from "./testDevice";
+import { addDevice } from "./syncSetup";
 import { createTestServer } from "./testServer";
 
-export const GPS_LOCATION = {
+const GPS_LOCATION = {
   lat: TAG_FIELDS.lat,
   lng: TAG_FIELDS.lng,
   accuracyM: 8,
@@ -29,10 +29,7 @@ export const createScaffoldScenario = (tags: Tag[] = [buildTag()], itemCount = 3
   server.putDocument("checklistTemplates", buildChecklistTemplate(itemCount));
   tags.forEach((tag) => putTag(server, tag));
 
-  const signIn = async (user: UserProfile) => {
-    const device = createTestDevice(server);
-    return { device, account: await device.signIn(user) };
-  };
+  const signIn = (user: UserProfile) => addDevice(server, user);
 
   /** Each account sends in turn, and then all of them pull. */
   const syncAccounts = async (...accounts: Account[]) => {
@@ -46,13 +43,13 @@ export const createScaffoldScenario = (tags: Tag[] = [buildTag()], itemCount = 3
   return { server, signIn, syncAccounts };
 };
 
-const getNow = (account: Account) => account.dependencies.clock.getTime();
+const getAccountTime = (account: Account) => account.dependencies.clock.getTime();
 
 export const readTagDetail = (account: Account, tagId = "tag-1") =>
-  getTagDetail(account, { tagId, now: getNow(account) });
+  getTagDetail(account, { tagId, now: getAccountTime(account) });
 
 export const readPins = (account: Account) =>
-  listTagPins(account, { siteId: "site-1", now: getNow(account) });
+  listTagPins(account, { siteId: "site-1", now: getAccountTime(account) });
 
 export const readPinState = async (account: Account, tagId = "tag-1") =>
   (await readPins(account)).find(({ id }) => id === tagId)?.state;

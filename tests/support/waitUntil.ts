@@ -3,6 +3,6 @@ import { setTimeout as sleep } from "node:timers/promises";
 const POLL_INTERVAL_MS = 100;
 
 /** Jest's test timeout bounds the wait. */
-export const waitUntil = async (isDone: () => Promise<boolean>) => {
-  while (!(await isDone())) await sleep(POLL_INTERVAL_MS, undefined, { ref: false });
+export const waitUntil = async (checkCondition: () => Promise<boolean>) => {
+  while (!(await checkCondition())) await sleep(POLL_INTERVAL_MS, undefined, { ref: false });
 };

@@ -29,7 +29,7 @@ export const browserNetworkMonitor: NetworkMonitor = {
  */
 export const installNetworkFaults = (fakeServicesUrl: string): void => {
   const originalFetch = window.fetch.bind(window);
-  const assertRadioIsOn = (): void => {
+  const assertIsOnline = (): void => {
     if (controlsStore.getState().isAirplaneMode) throw new TypeError("Failed to fetch");
   };
 
@@ -38,12 +38,12 @@ export const installNetworkFaults = (fakeServicesUrl: string): void => {
     // The page's own origin serves the bundle and assets, which a phone has on the device.
     if (!protocol.startsWith("http") || origin === location.origin) return originalFetch(input, init);
 
-    assertRadioIsOn();
+    assertIsOnline();
     const mode = origin === fakeServicesUrl ? "normal" : controlsStore.getState().serverMode;
     if (mode === "refusing") return new Response("Service Unavailable", { status: 503 });
     if (mode === "slow") await new Promise((resolve) => setTimeout(resolve, SLOW_SERVER_DELAY_MS));
     const response = await originalFetch(input, init);
-    assertRadioIsOn();
+    assertIsOnline();
     return response;
   };
 };

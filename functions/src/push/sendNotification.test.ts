@@ -145,13 +145,20 @@ test("takes over the lease of a crashed delivery after it expires", async () => 
   expect(sendMessages).toHaveBeenCalledTimes(1);
 });
 
-test("keeps the sheet's status after a failed send, and sends on the retry", async () => {
+test("keeps the sheet's status after a failed send", async () => {
   sendMessages.mockRejectedValueOnce(new Error("HTTP status 503"));
 
   await expect(deliverTrigger()).rejects.toThrow("HTTP status 503");
-  await deliverTrigger();
 
   expect((await scenario.readSheet()).status).toBe("pending_approval");
+});
+
+test("sends on the retry of a failed send", async () => {
+  sendMessages.mockRejectedValueOnce(new Error("HTTP status 503"));
+  await expect(deliverTrigger()).rejects.toThrow("HTTP status 503");
+
+  await deliverTrigger();
+
   expect(await scenario.readData("notifications/sheet_2")).toMatchObject({ state: "sent" });
 });
 

@@ -1,6 +1,6 @@
 import { createMemoryStore } from "@/dev/fakes/memoryStore";
 import { createHandlerScenario, type HandlerScenario, SCENARIO_TIME } from "@/tests/support/handlerScenario";
-import type { SheetOptions } from "@/tests/support/signedSheets";
+import type { SheetOptions } from "@/tests/support/sheetUploads";
 
 let scenario: HandlerScenario;
 
@@ -181,14 +181,14 @@ describe("a resubmission", () => {
     await scenario.reviewSheet({ decision: "sent_back", comment: "Ana left at 2" });
   });
 
-  test("is flagged, and moves the earlier review from the sheet's fields to its timeline", async () => {
+  test("is flagged", async () => {
+    expect((await scenario.submitSheet()).flags).toMatchObject([{ kind: "resubmitted" }]);
+  });
+
+  test("moves the earlier review from the sheet's fields to its timeline", async () => {
     const sheet = await scenario.submitSheet();
 
-    expect(sheet).toMatchObject({
-      flags: [{ kind: "resubmitted" }],
-      reviewerName: null,
-      reviewerComment: null,
-    });
+    expect(sheet).toMatchObject({ reviewerName: null, reviewerComment: null });
     expect(sheet.statusHistory.map((event) => event.comment)).toEqual([
       null,
       null,

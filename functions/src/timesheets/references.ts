@@ -11,6 +11,7 @@ import {
 import { getDocumentPath } from "@/src/domain/documents";
 import type { Reason } from "@/src/domain/reason";
 import type { LaborColumn, TimesheetContent } from "@/src/domain/timesheet";
+import { indexById } from "@/src/utils/collections";
 
 import { readDocument, readDocumentsById } from "../readDocuments";
 import type { DocumentReader } from "../types";
@@ -80,7 +81,7 @@ export const listInactiveReferences = (references: References): { id: string; na
     .filter((reference) => !reference.active)
     .map(({ id, name }) => ({ id, name }));
 
-const getRequired = <Value>(values: Map<string, Value>, id: string): Value => {
+const getRequiredValue = <Value>(values: Map<string, Value>, id: string): Value => {
   const value = values.get(id);
   if (!value) throw new Error(`The content refers to id "${id}", which passed validation but is missing`);
   return value;
@@ -98,16 +99,16 @@ export const applyReferenceValues = (
 ): TimesheetContent => {
   const getTaskFields = (taskId: string | null): Pick<LaborColumn, "taskName" | "poNumber" | "workOrder"> => {
     if (taskId === null) return { taskName: null, poNumber: null, workOrder: null };
-    const { name, poNumber, workOrder } = getRequired(tasks, taskId);
+    const { name, poNumber, workOrder } = getRequiredValue(tasks, taskId);
     return { taskName: name, poNumber, workOrder };
   };
   const columns = content.columns.map((column) => {
-    const { code, name, unit } = getRequired(costCodes, column.costCodeId);
+    const { code, name, unit } = getRequiredValue(costCodes, column.costCodeId);
     return { ...column, costCode: code, costCodeName: name, unit, ...getTaskFields(column.fromTaskId) };
   });
-  const columnsById = new Map(columns.map((column) => [column.id, column]));
+  const columnsById = indexById(columns);
   const applyOrders = <Item extends { columnId: string }>(item: Item): Item => {
-    const { poNumber, workOrder } = getRequired(columnsById, item.columnId);
+    const { poNumber, workOrder } = getRequiredValue(columnsById, item.columnId);
     return { ...item, poNumber, workOrder };
   };
   // A problem outlives its reporter's removal from the crew, and then keeps the name that it has.
@@ -122,7 +123,7 @@ export const applyReferenceValues = (
     jobName: job.name,
     ...getTaskFields(content.taskId),
     crew: content.crew.map(({ employeeId }) => {
-      const { employeeNumber, name, trade } = getRequired(employees, employeeId);
+      const { employeeNumber, name, trade } = getRequiredValue(employees, employeeId);
       return { employeeId, employeeNumber, name, trade };
     }),
     columns,

@@ -37,10 +37,17 @@ test("returns the device token once permission is granted", async () => {
   expect(native.setNotificationChannelAsync).not.toHaveBeenCalled();
 });
 
-test("returns no token when permission is denied, but creates the Android channel", async () => {
+test("returns no token when permission is denied", async () => {
   native.requestPermissionsAsync.mockResolvedValue({ granted: false, status: "denied", canAskAgain: true });
 
   expect(await createService().register()).toBeNull();
+});
+
+test("creates the Android channel even when permission is denied", async () => {
+  native.requestPermissionsAsync.mockResolvedValue({ granted: false, status: "denied", canAskAgain: true });
+
+  await createService().register();
+
   expect(native.setNotificationChannelAsync).toHaveBeenCalledWith("timesheets", {
     name: "Timesheets",
     importance: 6,

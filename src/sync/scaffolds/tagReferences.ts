@@ -10,7 +10,7 @@ import type { TimesheetContent } from "@/src/domain/timesheet";
 
 import type { AccountContext } from "../context";
 import { listEntries, updateEntry } from "../outbox";
-import { storeAndQueue } from "../timesheets/commands";
+import { storeAndQueueTimesheet } from "../timesheets/commands";
 import { listTagEntries } from "./tagEntries";
 
 type TagReference = TimesheetContent["touchedTags"][number];
@@ -44,7 +44,7 @@ const redirectTimesheets = async (
     if (status === "queued" && lastEntry?.outcome !== "unattempted") continue;
     const timesheet = await readTimesheet(db, id);
     const redirected = timesheet && replaceTouchedTag(timesheet, oldTagId, target);
-    if (redirected) await storeAndQueue(context, db, redirected);
+    if (redirected) await storeAndQueueTimesheet(context, db, redirected);
   }
 
   for (const editor of await db.select().from(timesheetEditors).where(isNotNull(timesheetEditors.content))) {

@@ -14,22 +14,13 @@ import {
   timesheetContentSchema,
   timesheetServerFieldsSchema,
 } from "@/src/domain/timesheet";
+import { createEmptyLists } from "@/src/domain/timesheetEditing";
 
 import type { AccountContext } from "../context";
 import { listEntries, removeEntry } from "../outbox";
 import { getUploadVersion, queueUpload } from "./uploadEntries";
 
 // Each command runs inside the caller's transaction, and changes the sheet and its outbox entry together.
-
-const EMPTY_LISTS = {
-  crew: [],
-  columns: [],
-  laborLines: [],
-  extras: [],
-  signatures: [],
-  reportedProblems: [],
-  touchedTags: [],
-};
 
 /** Returns the stored sheet, or a new draft, with `content` in it. */
 const mergeContent = async (
@@ -63,7 +54,7 @@ const mergeContent = async (
   };
 };
 
-export const storeAndQueue = async (
+export const storeAndQueueTimesheet = async (
   context: AccountContext,
   db: Sql,
   timesheet: Timesheet,
@@ -88,7 +79,7 @@ export const storeDraft = async (
 ): Promise<void> => {
   const timesheet = await mergeContent(context, db, id, content);
   if (timesheet.status !== "draft") throw new ReasonError({ code: "timesheetNotEditable" });
-  await storeAndQueue(context, db, timesheet);
+  await storeAndQueueTimesheet(context, db, timesheet);
 };
 
 /** The caller validates `content`. Submitting a queued sheet again changes nothing. */
@@ -102,7 +93,7 @@ export const queueSubmission = async (
   if (timesheet.status === "queued") return;
   if (!isTimesheetEditable(timesheet.status)) throw new ReasonError({ code: "timesheetNotEditable" });
   const submittedAt = context.dependencies.clock.getTime();
-  await storeAndQueue(context, db, { ...timesheet, status: "queued", submittedAt });
+  await storeAndQueueTimesheet(context, db, { ...timesheet, status: "queued", submittedAt });
   await deleteEditor(db, id);
 };
 
@@ -119,7 +110,7 @@ export const queueDeletion = async (context: AccountContext, db: Sql, id: string
     await removeEntry(db, firstEntry.id);
     await replaceRows(db, timesheetTombstones, [{ id, version: 0 }]);
   } else {
-    await storeAndQueue(context, db, { ...timesheet, ...EMPTY_LISTS, isDeleted: true });
+    await storeAndQueueTimesheet(context, db, { ...timesheet, ...createEmptyLists(), isDeleted: true });
   }
 };
 
@@ -135,7 +126,7 @@ export const reopenRefusedSubmission = async (
   if (entry?.outcome !== "refused") throw new ReasonError({ code: "timesheetNotEditable" });
 
   if (timesheet.statusHistory.length === 0) {
-    await storeAndQueue(context, db, { ...timesheet, status: "draft", submittedAt: null });
+    await storeAndQueueTimesheet(context, db, { ...timesheet, status: "draft", submittedAt: null });
     return;
   }
   await removeEntry(db, entry.id);

@@ -19,6 +19,7 @@ import {
 import type { ServerDocument } from "@/src/domain/documents";
 import { canReadTimesheet } from "@/src/domain/permissions";
 import { type TimesheetContent, timesheetContentSchema, timesheetSchema } from "@/src/domain/timesheet";
+import { indexById } from "@/src/utils/collections";
 
 import type { AccountContext } from "../context";
 import { listEntries, removeEntry } from "../outbox";
@@ -37,7 +38,7 @@ const storeServerRecords = async (db: Sql, records: StoredTimesheet[]): Promise<
   );
 };
 
-const keepAsCopy = async (
+const storeTimesheetCopy = async (
   { dependencies }: AccountContext,
   db: Sql,
   timesheetId: string,
@@ -56,7 +57,7 @@ export const resolveConflict = async (
 ): Promise<void> => {
   const { id } = record.timesheet;
   const localTimesheet = await readTimesheet(db, id);
-  if (localTimesheet) await keepAsCopy(context, db, id, timesheetContentSchema.parse(localTimesheet));
+  if (localTimesheet) await storeTimesheetCopy(context, db, id, timesheetContentSchema.parse(localTimesheet));
   for (const entry of await listEntries(db, "timesheet", id)) await removeEntry(db, entry.id);
   await db.delete(timesheetTombstones).where(eq(timesheetTombstones.id, id));
   await storeServerRecords(db, [record]);
@@ -75,9 +76,6 @@ const settleEntries = async (context: AccountContext, db: Sql, record: StoredTim
   if (isStale) await resolveConflict(context, db, record);
   return false;
 };
-
-const indexById = <Row extends { id: string }>(rows: Row[]): Map<string, Row> =>
-  new Map(rows.map((row) => [row.id, row]));
 
 /** Stores the server's sheets without overwriting unsent work or a newer version. */
 export const reconcileTimesheets = async (
@@ -126,7 +124,7 @@ export const reconcileTimesheets = async (
     if (!isNewer) continue;
 
     const workingCopy = workingCopiesById.get(id)?.content;
-    if (workingCopy && isNewVersion) await keepAsCopy(context, db, id, workingCopy);
+    if (workingCopy && isNewVersion) await storeTimesheetCopy(context, db, id, workingCopy);
     newRecords.push(record);
   }
   await storeServerRecords(db, newRecords);

@@ -9,7 +9,7 @@ import type { AccountContext } from "../context";
 import { isServerError, REFUSAL_ERROR_KINDS } from "../errors";
 import { listEntries, removeEntry } from "../outbox";
 import type { UploadHandler, UploadResult } from "../types";
-import { storeAndQueue } from "./commands";
+import { storeAndQueueTimesheet } from "./commands";
 import { reconcileTimesheets, resolveConflict } from "./reconcile";
 
 /** Moves the sheet's later edit onto the version that its refused upload would have written. */
@@ -19,7 +19,7 @@ const rebaseLaterEdit = async (context: AccountContext, db: Sql, refused: Timesh
   if (!lastEntry) return;
   const timesheet = (await readTimesheet(db, refused.id)) ?? timesheetSchema.parse(lastEntry.payload);
   for (const entry of entries) await removeEntry(db, entry.id);
-  await storeAndQueue(context, db, { ...timesheet, version: refused.version - 1 });
+  await storeAndQueueTimesheet(context, db, { ...timesheet, version: refused.version - 1 });
 };
 
 /** The server holds another version than the upload's base: this upload itself, or another device's edit. */

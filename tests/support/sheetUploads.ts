@@ -26,7 +26,7 @@ export interface SheetOptions extends Partial<TimesheetUpload> {
 }
 
 /** The upload of a queued sheet with one column, signed by everyone, for the handler scenario's company. */
-export const buildSignedSheet = (options: SheetOptions = {}): TimesheetUpload => {
+export const buildSheetUpload = (options: SheetOptions = {}): TimesheetUpload => {
   const { hours = { ana: 8 }, column: columnFields, ...fields } = options;
   const column = { ...ERECT_COLUMN, ...columnFields };
   const { costCodeId, fromTaskId, taskName, poNumber, workOrder } = column;
@@ -36,7 +36,10 @@ export const buildSignedSheet = (options: SheetOptions = {}): TimesheetUpload =>
     jobId: "job",
     jobCode: "J-100",
     jobName: "Refinery turnaround",
-    ...{ taskId: fromTaskId, taskName, poNumber, workOrder },
+    taskId: fromTaskId,
+    taskName,
+    poNumber,
+    workOrder,
     crew: Object.keys(hours).map((employeeId) => ({
       employeeId,
       employeeNumber: `E-${employeeId}`,
@@ -46,7 +49,11 @@ export const buildSignedSheet = (options: SheetOptions = {}): TimesheetUpload =>
     columns: [column],
     laborLines: Object.entries(hours).map(([employeeId, split]) =>
       buildLaborLine({
-        ...{ employeeId, costCodeId, fromTaskId, poNumber, workOrder },
+        employeeId,
+        costCodeId,
+        fromTaskId,
+        poNumber,
+        workOrder,
         ...(typeof split === "number" ? { regular: split } : { regular: 0, ...split }),
       }),
     ),
