@@ -1,7 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo, Platform } from "react-native";
 
-import type { Tag } from "@/src/domain/tag";
 import { buildSite } from "@/tests/support/builders";
 import {
   dragPin,

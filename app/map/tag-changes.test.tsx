@@ -1,7 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
-import type { Tag } from "@/src/domain/tag";
 import { editTag } from "@/src/services/tagCommands";
 import {
   dragPin,
