@@ -86,20 +86,20 @@ export const dayCountCell = z
   .regex(/^0*[1-9]\d{0,2}([.,]0{1,2})?$/, "is not a whole number of days from 1 to 999")
   .transform((text) => Number.parseInt(text, 10));
 
-const isTimeZoneName = (text: string): boolean => {
+/** Returns the canonical spelling, or an empty string if `text` is not an IANA time zone name. */
+const parseTimeZone = (text: string): string => {
   // Intl also accepts abbreviations such as EST and BST, which are ambiguous or have no daylight saving.
-  if (!text.includes("/") && text !== "UTC") return false;
+  if (!text.includes("/") && text !== "UTC") return "";
   try {
-    return Boolean(new Intl.DateTimeFormat("en", { timeZone: text }));
+    return new Intl.DateTimeFormat("en", { timeZone: text }).resolvedOptions().timeZone;
   } catch {
-    return false;
+    return "";
   }
 };
 
-export const timeZoneCell = requiredCell.refine(
-  isTimeZoneName,
-  "is not an IANA time zone, such as America/Chicago",
-);
+export const timeZoneCell = requiredCell
+  .transform(parseTimeZone)
+  .refine(Boolean, "is not an IANA time zone, such as America/Chicago");
 
 const TIME_PATTERN = /^(\d{1,2}):([0-5]\d)(?::00)?\s?(?:([ap])\.?m\.?)?$/i;
 

@@ -1,6 +1,7 @@
 import Papa from "papaparse";
 import type { z } from "zod";
 
+import { splitList } from "./cells";
 import { readTextFile } from "./files";
 import { type InputContext, quoteValue } from "./problems";
 
@@ -111,9 +112,12 @@ const findCellCountProblem = (header: Header, fields: string[], isUnterminated: 
     return `${counts}. Put quotes around a value that contains ${quoteValue(header.delimiter)}`;
   }
   const lacksKnownColumn = header.columns.slice(fields.length).some(Boolean);
-  return isUnterminated && lacksKnownColumn
-    ? `${counts}, and the file ends there. It may be truncated`
-    : null;
+  if (isUnterminated && lacksKnownColumn) return `${counts}, and the file ends there. It may be truncated`;
+  // Every table has two or more required columns, so a single cell is a note or has another delimiter.
+  if (fields.length === 1) {
+    return `the row has only the cell ${quoteValue(fields[0] ?? "")}. Delete it, or separate its cells with ${quoteValue(header.delimiter)}`;
+  }
+  return null;
 };
 
 /** Reads a CSV file, validates each cell, and reports every problem to `context`. */
@@ -155,7 +159,9 @@ export const readTable = <Schema extends RowSchema>(
     const result = cellCountProblem ? null : schema.safeParse(cells);
     for (const issue of result?.error?.issues ?? []) {
       const column = String(issue.path[0]);
-      const cause = cells[column] ? `${quoteValue(cells[column])} ${issue.message}` : issue.message;
+      const itemIndex = issue.path[1];
+      const value = typeof itemIndex === "number" ? splitList(cells[column] ?? "")[itemIndex] : cells[column];
+      const cause = value ? `${quoteValue(value)} ${issue.message}` : issue.message;
       context.errors.push({ fileName, row, column, cause });
     }
     rows.push({ number: row, cells, value: result?.data ?? null });

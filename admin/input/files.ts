@@ -1,4 +1,4 @@
-import { readFileSync, statSync } from "node:fs";
+import { existsSync, readFileSync, statSync } from "node:fs";
 import path from "node:path";
 
 import type { InputContext } from "./problems";
@@ -7,8 +7,8 @@ const TEXT_FILE_MAX_BYTE_COUNT = 50_000_000;
 
 /** Returns the cause if `filePath` is not a regular file of at most `maxByteCount` bytes. Reads no content. */
 export const findFileProblem = (filePath: string, maxByteCount: number): string | null => {
-  const stats = statSync(filePath, { throwIfNoEntry: false });
-  if (!stats) return "the file does not exist";
+  if (!existsSync(filePath)) return "the file does not exist";
+  const stats = statSync(filePath);
   if (!stats.isFile()) return "the path is not a regular file";
   if (stats.size > maxByteCount) {
     return `the file has ${stats.size} bytes, above the limit of ${Math.floor(maxByteCount / 1_000_000)} MB`;

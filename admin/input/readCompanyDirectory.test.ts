@@ -98,6 +98,7 @@ describe("files as offices save them", () => {
     ["an exponent", { "tags.csv": replaceText("29.72178", "2.972178E+01") }],
     ["a decimal comma", { "tags.csv": replaceText("29.72178", '"29,72178"') }],
     ["keywords in other spellings", { "tags.csv": replaceText("tube_and_clamp", "Tube and Clamp") }],
+    ["a lowercase time zone", { "sites.csv": replaceText("America/Chicago", "america/chicago") }],
     ["an uppercase email", { "users.csv": replaceText("maria.lopez", "Maria.Lopez") }],
   ])("gives the same records for %s", (_name, overrides) => {
     expect(readRecords(overrides)).toEqual(readRecords());
@@ -107,6 +108,14 @@ describe("files as offices save them", () => {
     const { employees } = readRecords({ "employees.csv": windows1252Employees }, "windows-1252");
 
     expect(employees.slice(0, 2).map(({ name }) => name)).toEqual(["José Muñoz", "Anna O’Neill"]);
+  });
+
+  test("warns about a CSV file with an unknown name", () => {
+    const directory = createImportDirectory({ "tags.csv": null, "tag.csv": "site_code" });
+
+    expect(readCompanyDirectory(directory).warnings.map(formatProblem)).toEqual([
+      expect.stringContaining("tag.csv: the file name is not one of: users.csv"),
+    ]);
   });
 
   test("warns about an ignored column", () => {
@@ -222,6 +231,26 @@ describe("errors", () => {
       "a misspelled setting",
       { "company.json": replaceText("allowSelfApproval", "selfApproval") },
       'Unrecognized key: "selfApproval"',
+    ],
+    [
+      "a missing setting",
+      { "company.json": replaceText('"overtimeRule": "federal",', "") },
+      "setting overtimeRule: a value is required",
+    ],
+    [
+      "a note below the rows",
+      { "sites.csv": appendRow("End of report") },
+      'row 4: the row has only the cell "End of report"',
+    ],
+    [
+      "the invalid item of a list",
+      { "users.csv": replaceText("; supervisor", "; boss") },
+      'column roles: "boss" is not one of',
+    ],
+    [
+      "a map path that continues past a file",
+      { "sites.csv": replaceText("mill.png", "mill.png/a.png") },
+      "the file does not exist",
     ],
     ["invalid JSON", { "company.json": "{" }, "company.json: invalid JSON"],
   ])("reports %s once", (_name, overrides, expectedText) => {

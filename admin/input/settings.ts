@@ -35,7 +35,9 @@ export const readSettings = (context: InputContext): Company | null => {
     return null;
   }
 
-  const result = settingsSchema.safeParse(json);
+  const result = settingsSchema.safeParse(json, {
+    error: ({ input }) => (input === undefined ? "a value is required" : undefined),
+  });
   for (const { path, message } of result.error?.issues ?? []) {
     context.errors.push({
       fileName,

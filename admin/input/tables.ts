@@ -1,4 +1,4 @@
-import { existsSync } from "node:fs";
+import { existsSync, readdirSync } from "node:fs";
 import path from "node:path";
 
 import { z } from "zod";
@@ -161,7 +161,22 @@ export const REQUIRED_FILE_NAMES = {
   costCodes: "cost_codes.csv",
 } as const;
 
+const CSV_FILE_NAMES: string[] = [
+  ...Object.values(REQUIRED_FILE_NAMES),
+  TAGS_FILE_NAME,
+  CHECKLISTS_FILE_NAME,
+];
+
+/** A misspelled optional file would otherwise go unnoticed. */
+const reportUnknownFiles = (context: InputContext): void => {
+  for (const fileName of readdirSync(context.directory)) {
+    if (!/\.csv$/i.test(fileName) || CSV_FILE_NAMES.includes(fileName)) continue;
+    context.warnings.push({ fileName, cause: `the file name is not one of: ${CSV_FILE_NAMES.join(", ")}` });
+  }
+};
+
 export const readTables = (context: InputContext): Tables => {
+  reportUnknownFiles(context);
   const hasFile = (fileName: string): boolean => existsSync(path.join(context.directory, fileName));
   return {
     users: readTable(context, {
