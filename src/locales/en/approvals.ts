@@ -47,7 +47,7 @@ export const approvals = {
       resubmitted: "Sent back and resubmitted",
     },
     dayHours: "{{hours}} that day, counting all sheets",
-    orders: "Foreman entered: {{before}}\nCharged to: {{after}}",
+    orders: "Foreman entered:\n{{before}}\nCharged to:\n{{after}}",
     noOrder: "None",
     split: "Entered: {{actual}}\nBy the rule: {{expected}}",
   },

@@ -6,7 +6,7 @@ export const timesheets = {
     message: "Start one for today's crew.\nYou don't need signal.",
     approverMessage: "Sheets that foremen submit on your jobs will show here.",
   },
-  noSelection: { title: "Pick a sheet", message: "Its hours and signatures open here." },
+  noSelection: { title: "No sheet open", message: "A sheet that you pick shows here." },
   noMatch: { title: "No sheets match", message: "Try another job or date." },
   incomplete: {
     title: "Can't check for sheets",

@@ -100,6 +100,7 @@ export const wizard = {
     add: "Add code",
     addShort: "Code",
     added: "On the sheet",
+    code: "Cost code {{code}}",
     menuLabel: "{{name}}, options",
     change: "Change code or task",
     changeHint: "The hours move with it",

@@ -53,7 +53,7 @@ export const approvals: Translation<typeof source> = {
       resubmitted: "Devuelta y reenviada",
     },
     dayHours: "{{hours}} ese día, contando todas las hojas",
-    orders: "El capataz ingresó: {{before}}\nSe carga a: {{after}}",
+    orders: "El capataz ingresó:\n{{before}}\nSe carga a:\n{{after}}",
     noOrder: "Ninguna",
     split: "Ingresado: {{actual}}\nSegún la regla: {{expected}}",
   },

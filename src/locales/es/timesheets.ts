@@ -9,7 +9,7 @@ export const timesheets: Translation<typeof source> = {
     message: "Empiece una para la cuadrilla de hoy.\nNo necesita señal.",
     approverMessage: "Aquí aparecerán las hojas que envíen los capataces de sus trabajos.",
   },
-  noSelection: { title: "Elija una hoja", message: "Sus horas y firmas se abren aquí." },
+  noSelection: { title: "Ninguna hoja abierta", message: "La hoja que elija se muestra aquí." },
   noMatch: { title: "Ninguna hoja coincide", message: "Pruebe con otro trabajo u otra fecha." },
   incomplete: {
     title: "No se pueden buscar hojas",

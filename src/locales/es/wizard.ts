@@ -54,7 +54,7 @@ export const wizard: Translation<typeof source> = {
     lost: "Ya no tiene este trabajo, así que la hoja no se puede enviar. Pida a la oficina que se lo asigne de nuevo.",
     changeTitle: "¿Cambiar el trabajo?",
     changeMessage:
-      "{{name}} no tiene todos los códigos de costo de esta hoja. Se quitarán las horas y los adicionales de los códigos que faltan.",
+      "{{name}} no tiene todos los códigos de costo de esta hoja. Se quitarán las horas y los otros conceptos de los códigos que faltan.",
     changeConfirm: "Cambiar trabajo",
   },
   date: { section: "Fecha", other: "Otra", pickerTitle: "Día en que empezó el turno" },
@@ -108,12 +108,13 @@ export const wizard: Translation<typeof source> = {
     add: "Agregar código",
     addShort: "Código",
     added: "En la hoja",
+    code: "Código {{code}}",
     menuLabel: "{{name}}, opciones",
     change: "Cambiar código o tarea",
     changeHint: "Las horas se conservan",
     remove: "Quitar de la hoja",
     removeTitle: "¿Quitar {{name}}?",
-    removeMessage: "También se quitarán sus horas y adicionales.",
+    removeMessage: "También se quitarán sus horas y otros conceptos.",
   },
   hours: {
     noCrewTitle: "Aún no hay cuadrilla",

@@ -66,3 +66,17 @@ export const deleteTags = ({ companyId }: DemoCopy) => {
   const firestore = getFirestore(getEmulatorApp());
   return firestore.recursiveDelete(firestore.collection(getCollectionPath(companyId, "tags")));
 };
+
+/** Leaves the inspections as they are before their photos upload. Call it before a device signs in. */
+export const deletePhotoLinks = ({ companyId }: DemoCopy) => {
+  const firestore = getFirestore(getEmulatorApp());
+  return firestore.recursiveDelete(firestore.collection(getCollectionPath(companyId, "photos")));
+};
+
+export const renumberTag = async ({ companyId }: DemoCopy, oldNumber: string, newNumber: string) => {
+  const { docs } = await getFirestore(getEmulatorApp())
+    .collection(getCollectionPath(companyId, "tags"))
+    .where("number", "==", oldNumber)
+    .get();
+  await docs[0]!.ref.update({ number: newNumber, updatedAt: FieldValue.serverTimestamp() });
+};

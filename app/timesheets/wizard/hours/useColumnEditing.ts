@@ -69,7 +69,12 @@ export const useColumnEditing = (): ColumnEditing => {
     store.setState({ keypadTarget: null });
     const action = await pickOption<"change" | "remove">({
       title: column.costCodeName,
-      message: joinParts([column.costCode, column.taskName, column.poNumber, column.workOrder]),
+      message: joinParts([
+        t("columns.code", { code: column.costCode }),
+        column.taskName,
+        column.poNumber,
+        column.workOrder,
+      ]),
       options: [
         { label: t("columns.change"), value: "change", icon: "swap-horizontal" },
         { label: t("columns.remove"), value: "remove", icon: "trash-outline", isDestructive: true },
