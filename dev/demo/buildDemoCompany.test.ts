@@ -11,7 +11,7 @@ import { createFakeAccountService } from "@/tests/support/fakeAccountService";
 
 import { buildDemoCompany, readDemoDirectory } from "./buildDemoCompany";
 import { DEMO_COMPANY_ID, DEMO_LOGINS, OTHER_COMPANY_ID } from "./logins";
-import { drawSignature } from "./signatures";
+import { buildSignaturePath } from "./signatures";
 
 const input = readDemoDirectory(path.join(__dirname, DEMO_COMPANY_ID));
 
@@ -31,7 +31,9 @@ test("every login matches a row of users.csv", () => {
 test("draws a valid signature for every person", () => {
   const { employees, users } = input.records;
 
-  expect([...employees, ...users].filter(({ name }) => !isSignaturePath(drawSignature(name)))).toEqual([]);
+  expect([...employees, ...users].filter(({ name }) => !isSignaturePath(buildSignaturePath(name)))).toEqual(
+    [],
+  );
 });
 
 describe.each(["2027-01-11T06:45", "2027-03-16T00:05", "2027-11-07T23:55"])("built at %s", (localTime) => {

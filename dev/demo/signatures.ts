@@ -8,8 +8,8 @@ const getLoopHeight = (letter: string): number => {
   return "gjpqyz".includes(letter) ? -26 : 14 + (letter.charCodeAt(0) % 8);
 };
 
-/** Draws a cursive-looking SVG path in a 300 × 120 box, with one loop for each letter of the name. */
-export const drawSignature = (name: string): string => {
+/** Returns a cursive-looking SVG path in a 300 × 120 box, with one loop for each letter of the name. */
+export const buildSignaturePath = (name: string): string => {
   const letters = [
     ...name
       .split(" ")

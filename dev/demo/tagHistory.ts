@@ -29,7 +29,7 @@ import { getDueCutoff } from "@/src/domain/tagDue";
 
 import { createHandlerContext, requireValue, getUser, type HistoryContext } from "./history";
 import { DEMO_LOGINS } from "./logins";
-import { drawSignature } from "./signatures";
+import { buildSignaturePath } from "./signatures";
 import { type ChangeStep, type InspectionStep, listRoutineSteps, TAG_PLANS, type TagStep } from "./tagPlans";
 
 const METERS_PER_DEGREE = 111_320;
@@ -99,7 +99,7 @@ const buildInspection = (
         signerRole: "inspector",
         signerId: user.id,
         signerName: user.name,
-        imageRef: drawSignature(user.name),
+        imageRef: buildSignaturePath(user.name),
         signedAt: finishedAt,
       },
     ],

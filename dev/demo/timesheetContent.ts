@@ -16,7 +16,7 @@ import {
 import { createI18n } from "@/src/locales/createI18n";
 
 import { requireValue } from "./history";
-import { drawSignature } from "./signatures";
+import { buildSignaturePath } from "./signatures";
 import type { CrewPlan, SheetVariation } from "./timesheetPlans";
 
 const SQUARE_FEET_PER_HOUR = 18;
@@ -123,7 +123,8 @@ export const signContent = (
 
   return signers.reduce((signedContent, signer, index) => {
     const input: SigningInput = {
-      mark: signer.name === refusedBy ? { refusalReason: "refused" } : { path: drawSignature(signer.name) },
+      mark:
+        signer.name === refusedBy ? { refusalReason: "refused" } : { path: buildSignaturePath(signer.name) },
       statement: getStatement(translateSigning, signer),
       locale: "en",
     };

@@ -13,7 +13,7 @@ import {
 } from "./siteMaps";
 import { getTransferStore, STALL_TIMEOUT_MS } from "./siteMapTransfers";
 
-const setUp = async () => {
+const setUpSiteMap = async () => {
   const server = createTestServer();
   putSiteWithMap(server);
   const device = createTestDevice(server);
@@ -48,7 +48,7 @@ const setUp = async () => {
 afterEach(() => jest.useRealTimers());
 
 test("downloads a new map into the account's directory", async () => {
-  const { account } = await setUp();
+  const { account } = await setUpSiteMap();
 
   await downloadNewSiteMaps(account);
 
@@ -60,7 +60,7 @@ test("downloads a new map into the account's directory", async () => {
 });
 
 test("stores one file for concurrent and repeated calls", async () => {
-  const { account, device } = await setUp();
+  const { account, device } = await setUpSiteMap();
   const downloadFile = jest.spyOn(account.dependencies.fileStore, "downloadFile");
 
   await Promise.all([downloadNewSiteMaps(account), downloadNewSiteMaps(account)]);
@@ -71,7 +71,7 @@ test("stores one file for concurrent and repeated calls", async () => {
 });
 
 test("reports progress and is not ready during a download", async () => {
-  const { account, getTransfer, getStatus, startSlowDownload } = await setUp();
+  const { account, getTransfer, getStatus, startSlowDownload } = await setUpSiteMap();
 
   await startSlowDownload();
 
@@ -81,7 +81,7 @@ test("reports progress and is not ready during a download", async () => {
 });
 
 test("records an interrupted download as failed", async () => {
-  const { device, getTransfer, getStatus, startSlowDownload } = await setUp();
+  const { device, getTransfer, getStatus, startSlowDownload } = await setUpSiteMap();
   const { completion } = await startSlowDownload();
 
   device.fileStore.setDownloadMode("refusing");
@@ -92,7 +92,7 @@ test("records an interrupted download as failed", async () => {
 });
 
 test("aborts a stalled download", async () => {
-  const { getTransfer, startSlowDownload } = await setUp();
+  const { getTransfer, startSlowDownload } = await setUpSiteMap();
   jest.useFakeTimers();
   const { completion } = await startSlowDownload();
 
@@ -103,7 +103,7 @@ test("aborts a stalled download", async () => {
 });
 
 test("retries a failed download on the next call", async () => {
-  const { account, device, getStatus } = await setUp();
+  const { account, device, getStatus } = await setUpSiteMap();
   device.fileStore.setDownloadMode("refusing");
   await downloadNewSiteMaps(account);
 
@@ -114,7 +114,7 @@ test("retries a failed download on the next call", async () => {
 });
 
 test("does not restart a cancelled download", async () => {
-  const { account, device, getTransfer, getStatus, startSlowDownload } = await setUp();
+  const { account, device, getTransfer, getStatus, startSlowDownload } = await setUpSiteMap();
   const { completion } = await startSlowDownload();
 
   await cancelSiteMapDownload(account, "site-1");
@@ -127,7 +127,7 @@ test("does not restart a cancelled download", async () => {
 });
 
 test("does not download a removed map again", async () => {
-  const { account, device } = await setUp();
+  const { account, device } = await setUpSiteMap();
   await downloadNewSiteMaps(account);
 
   await removeSiteMap(account, "site-1");
@@ -137,7 +137,7 @@ test("does not download a removed map again", async () => {
 });
 
 test("resumes automatic updates after a manual download", async () => {
-  const { account, device, publishNewMap } = await setUp();
+  const { account, device, publishNewMap } = await setUpSiteMap();
   await removeSiteMap(account, "site-1");
   await downloadSiteMap(account, "site-1");
 
@@ -148,7 +148,7 @@ test("resumes automatic updates after a manual download", async () => {
 });
 
 test("keeps the previous image when an update fails", async () => {
-  const { account, device, publishNewMap } = await setUp();
+  const { account, device, publishNewMap } = await setUpSiteMap();
   await downloadNewSiteMaps(account);
   const previousUri = (await getSiteMap(account, "site-1"))?.uri;
   await publishNewMap();
@@ -160,7 +160,7 @@ test("keeps the previous image when an update fails", async () => {
 });
 
 test("is not ready when its file is missing", async () => {
-  const { account, device, getStatus } = await setUp();
+  const { account, device, getStatus } = await setUpSiteMap();
   await downloadNewSiteMaps(account);
 
   device.fileStore.files.clear();
@@ -169,7 +169,7 @@ test("is not ready when its file is missing", async () => {
 });
 
 test("deletes the file of a site that the user lost", async () => {
-  const { server, account, device } = await setUp();
+  const { server, account, device } = await setUpSiteMap();
   await downloadNewSiteMaps(account);
   const userWithoutSites = { ...FOREMAN, jobIds: [], siteIds: [] };
   server.putDocument("users", userWithoutSites);
@@ -181,7 +181,7 @@ test("deletes the file of a site that the user lost", async () => {
 });
 
 test("deletes the file of a map that the company withdrew", async () => {
-  const { server, account, device, getStatus } = await setUp();
+  const { server, account, device, getStatus } = await setUpSiteMap();
   await downloadNewSiteMaps(account);
   server.clock.advanceTime(1000);
   server.putDocument("sites", buildSite());

@@ -1,24 +1,15 @@
 import { dismissRefusedReview, listUnsentItems } from "@/src/services/unsentItems";
 import { APPROVER, SECOND_APPROVER } from "@/tests/support/fixtures";
-import {
-  addDevice,
-  decideSheet,
-  readLocalSheet,
-  setUpDevice,
-  submitSheet,
-  TIMESHEET_ID,
-} from "@/tests/support/syncSetup";
+import { setUpPendingSheets } from "@/tests/support/reviewSetup";
+import { addDevice, decideSheet, readLocalSheet, setUpDevice, TIMESHEET_ID } from "@/tests/support/syncSetup";
 
-const setUpPendingSheet = async () => {
-  const { server, account } = await setUpDevice();
-  await submitSheet(account);
-  await account.sync.sendNow();
-  await server.runTriggers();
+const setUpApprover = async () => {
+  const { server } = await setUpPendingSheets({ [TIMESHEET_ID]: {} });
   return setUpDevice(APPROVER, server);
 };
 
-const setUpLostRace = async () => {
-  const { server, account } = await setUpPendingSheet();
+const setUpCompetingReviews = async () => {
+  const { server, account } = await setUpApprover();
   await decideSheet(account, "approved");
   const other = await addDevice(server, SECOND_APPROVER);
   await decideSheet(other.account, "rejected");
@@ -28,7 +19,7 @@ const setUpLostRace = async () => {
 };
 
 test("stores the server's sheet when a decision is acknowledged", async () => {
-  const { account } = await setUpPendingSheet();
+  const { account } = await setUpApprover();
   await decideSheet(account, "approved");
 
   await account.sync.sendNow();
@@ -37,7 +28,7 @@ test("stores the server's sheet when a decision is acknowledged", async () => {
 });
 
 test("does not store a decision's reply for a job that was lost while it was in flight", async () => {
-  const { server, account } = await setUpPendingSheet();
+  const { server, account } = await setUpApprover();
   await decideSheet(account, "approved");
   const { callFunction } = account.dependencies.server;
   jest.spyOn(account.dependencies.server, "callFunction").mockImplementationOnce(async (name, payload) => {
@@ -53,7 +44,7 @@ test("does not store a decision's reply for a job that was lost while it was in 
 });
 
 test("acknowledges a replayed decision without a refusal", async () => {
-  const { device, account } = await setUpPendingSheet();
+  const { device, account } = await setUpApprover();
   await decideSheet(account, "approved");
   device.faults.nextWrites.push("dropReply");
   await account.sync.sendNow();
@@ -64,7 +55,7 @@ test("acknowledges a replayed decision without a refusal", async () => {
 });
 
 test("tells the approver who decided first", async () => {
-  const account = await setUpLostRace();
+  const account = await setUpCompetingReviews();
 
   expect(await listUnsentItems(account)).toMatchObject([
     {
@@ -75,7 +66,7 @@ test("tells the approver who decided first", async () => {
 });
 
 test("dismisses a refused decision", async () => {
-  const account = await setUpLostRace();
+  const account = await setUpCompetingReviews();
 
   await dismissRefusedReview(account, TIMESHEET_ID);
 
@@ -83,7 +74,7 @@ test("dismisses a refused decision", async () => {
 });
 
 test("does not dismiss a decision that is still being sent", async () => {
-  const { account } = await setUpPendingSheet();
+  const { account } = await setUpApprover();
   await decideSheet(account, "approved");
 
   await dismissRefusedReview(account, TIMESHEET_ID);
