@@ -31,7 +31,7 @@ const renderStoppedDownload = async () => {
 };
 
 describe("sign-in", () => {
-  it("opens Home after the first download", async () => {
+  test("opens Home after the first download", async () => {
     await renderApp({ user: null });
 
     await signIn(` ${FOREMAN.email} `, TEST_PASSWORD);
@@ -39,7 +39,7 @@ describe("sign-in", () => {
     expect(await findTimesheetsTab()).toBeOnTheScreen();
   });
 
-  it("shows an error at each invalid field", async () => {
+  test("shows an error at each invalid field", async () => {
     await renderApp({ user: null });
 
     await signIn("sam", "");
@@ -48,7 +48,7 @@ describe("sign-in", () => {
     expect(screen.getByText("Enter your password.")).toBeOnTheScreen();
   });
 
-  it("shows a refusal and stores nothing", async () => {
+  test("shows a refusal and stores nothing", async () => {
     const { device } = await renderApp({ user: null });
 
     await signIn(FOREMAN.email, "wrong-password");
@@ -57,7 +57,7 @@ describe("sign-in", () => {
     expect([...device.secureStore.items.keys()]).toEqual([]);
   });
 
-  it("explains that signing in needs a connection", async () => {
+  test("explains that signing in needs a connection", async () => {
     const app = await renderApp({ user: null });
     await app.setIsOnline(false);
 
@@ -66,7 +66,7 @@ describe("sign-in", () => {
     expect(await screen.findByText(/You need signal to sign in/)).toBeOnTheScreen();
   });
 
-  it("sends a password reset to the entered email", async () => {
+  test("sends a password reset to the entered email", async () => {
     const { server } = await renderApp({ user: null });
     await enterText("Company email", FOREMAN.email);
     await pressButton("Forgot password?");
@@ -77,7 +77,7 @@ describe("sign-in", () => {
     expect(server.passwordResetEmails).toEqual([FOREMAN.email]);
   });
 
-  it("announces a refusal to screen readers", async () => {
+  test("announces a refusal to screen readers", async () => {
     await renderApp({ user: null });
 
     await signIn(FOREMAN.email, "wrong-password");
@@ -89,13 +89,13 @@ describe("sign-in", () => {
     );
   });
 
-  it("gives each control a role, a label and a 48-point target", async () => {
+  test("gives each control a role, a label and a 48-point target", async () => {
     await renderApp({ user: null });
 
     expect(listControlDefects()).toEqual([]);
   });
 
-  it("gives each control of the password reset a role, a label and a 48-point target", async () => {
+  test("gives each control of the password reset a role, a label and a 48-point target", async () => {
     await renderApp({ user: null });
 
     await pressButton("Forgot password?");
@@ -103,13 +103,13 @@ describe("sign-in", () => {
     expect(listControlDefects()).toEqual([]);
   });
 
-  it("gives each control of a stopped download a role, a label and a 48-point target", async () => {
+  test("gives each control of a stopped download a role, a label and a 48-point target", async () => {
     await renderStoppedDownload();
 
     expect(listControlDefects()).toEqual([]);
   });
 
-  it("resumes an interrupted first download on Retry", async () => {
+  test("resumes an interrupted first download on Retry", async () => {
     await renderStoppedDownload();
 
     await pressButton("Retry");
@@ -119,13 +119,13 @@ describe("sign-in", () => {
 });
 
 describe("stored session", () => {
-  it("opens Home while the server is unreachable", async () => {
+  test("opens Home while the server is unreachable", async () => {
     await renderApp({ beforeLaunch: (_, device) => (device.faults.persistent = "dropRequest") });
 
     expect(await findTimesheetsTab()).toBeOnTheScreen();
   });
 
-  it("offers Retry when the database cannot be opened", async () => {
+  test("offers Retry when the database cannot be opened", async () => {
     const app = await renderApp();
     jest
       .spyOn(app.device.dependencies, "openDatabase")
@@ -138,7 +138,7 @@ describe("stored session", () => {
     expect(await findTimesheetsTab()).toBeOnTheScreen();
   });
 
-  it("sends kept work after an expired session is renewed", async () => {
+  test("sends kept work after an expired session is renewed", async () => {
     const app = await renderApp();
     app.server.expireSession(FOREMAN.id);
     await act(() => storeUnsentDraft(app.getAccount()));
@@ -151,7 +151,7 @@ describe("stored session", () => {
     expect(app.server.getData("timesheets", "sheet-1")).toMatchObject({ status: "draft" });
   });
 
-  it("still reports a disabled account after a relaunch without a Firebase user", async () => {
+  test("still reports a disabled account after a relaunch without a Firebase user", async () => {
     const app = await renderApp();
     app.server.putDocument("users", buildUser({ active: false }));
     await app.synchronize();
@@ -162,7 +162,7 @@ describe("stored session", () => {
     expect(await screen.findByRole("button", { name: "Account turned off" })).toBeOnTheScreen();
   });
 
-  it("reports a disabled account once the renewal of its session is refused", async () => {
+  test("reports a disabled account once the renewal of its session is refused", async () => {
     const app = await renderApp();
     app.server.expireSession(FOREMAN.id);
     app.server.putDocument("users", buildUser({ active: false }));
@@ -176,7 +176,7 @@ describe("stored session", () => {
     expect(await screen.findByText("Account turned off")).toBeOnTheScreen();
   });
 
-  it("explains a disabled account and lists its unsent work", async () => {
+  test("explains a disabled account and lists its unsent work", async () => {
     const app = await renderApp();
     app.server.putDocument("users", buildUser({ active: false }));
     await app.synchronize();
@@ -190,7 +190,7 @@ describe("stored session", () => {
 });
 
 describe("access", () => {
-  it("shows a foreman no Approvals tab", async () => {
+  test("shows a foreman no Approvals tab", async () => {
     await renderApp();
 
     expect(screen.getAllByRole("tab").map((tab) => tab.props.accessibilityLabel)).toEqual([
@@ -201,13 +201,13 @@ describe("access", () => {
     ]);
   });
 
-  it("opens on Approvals for a user who only approves", async () => {
+  test("opens on Approvals for a user who only approves", async () => {
     await renderApp({ user: APPROVER });
 
     expect(screen.getByRole("tab", { selected: true })).toHaveAccessibleName("Approvals");
   });
 
-  it("counts the pending sheets on the Approvals tab", async () => {
+  test("counts the pending sheets on the Approvals tab", async () => {
     const app = await renderApp({ user: APPROVER });
     app.server.putDocument("timesheets", buildTimesheet({ status: "pending_approval" }));
 
@@ -216,7 +216,7 @@ describe("access", () => {
     expect(await screen.findByRole("tab", { name: "Approvals, 1 waiting" })).toBeOnTheScreen();
   });
 
-  it("removes the Approvals tab when the role is revoked", async () => {
+  test("removes the Approvals tab when the role is revoked", async () => {
     const app = await renderApp({ user: APPROVER });
     app.server.putDocument("users", buildUser({ ...APPROVER, roles: ["foreman"] }));
 
@@ -226,7 +226,7 @@ describe("access", () => {
     expect(screen.queryByRole("tab", { name: /Approvals/ })).toBeNull();
   });
 
-  it("names a lost job until the notice is dismissed", async () => {
+  test("names a lost job until the notice is dismissed", async () => {
     const app = await renderApp();
     app.server.putDocument("users", buildUser({ jobIds: ["job-1"] }));
     await app.synchronize();
@@ -239,7 +239,7 @@ describe("access", () => {
 });
 
 describe("sign-out", () => {
-  it("warns with the count of unsent items", async () => {
+  test("warns with the count of unsent items", async () => {
     const app = await renderApp();
     await app.setIsOnline(false);
     await act(() => storeUnsentDraft(app.getAccount()));
@@ -250,7 +250,7 @@ describe("sign-out", () => {
     expect(await screen.findByRole("heading", { name: "1 item hasn't been sent" })).toBeOnTheScreen();
   });
 
-  it("returns to sign-in after confirmation", async () => {
+  test("returns to sign-in after confirmation", async () => {
     await renderApp();
     await pressButton("Settings");
     await pressButton("Sign out");

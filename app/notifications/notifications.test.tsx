@@ -9,7 +9,7 @@ import type { TestDevice } from "@/tests/support/testDevice";
 import { createTestServer } from "@/tests/support/testServer";
 
 describe("notification tap", () => {
-  it("opens a sheet that is not downloaded yet for review, from a cold start", async () => {
+  test("opens a sheet that is not downloaded yet for review, from a cold start", async () => {
     const server = createTestServer();
     const beforeLaunch = (_: Account, device: TestDevice) => {
       // An update time before the pull's window leaves the notification as the only way to the sheet.
@@ -22,7 +22,7 @@ describe("notification tap", () => {
     expect(await screen.findByRole("button", { name: "Request changes" })).toBeOnTheScreen();
   });
 
-  it("opens the foreman's stored sheet while offline", async () => {
+  test("opens the foreman's stored sheet while offline", async () => {
     const server = createTestServer();
     server.putDocument("timesheets", buildTimesheet({ status: "sent_back" }));
     const app = await renderApp({ server });
@@ -33,7 +33,7 @@ describe("notification tap", () => {
     expect(await screen.findByRole("button", { name: "Edit and resubmit" })).toBeOnTheScreen();
   });
 
-  it("says when the sheet is not available to the account", async () => {
+  test("says when the sheet is not available to the account", async () => {
     const { device } = await renderApp();
 
     await act(async () => device.pushService.emitOpen("timesheet-of-another-user"));
@@ -41,7 +41,7 @@ describe("notification tap", () => {
     expect(await screen.findByText("This sheet isn't available")).toBeOnTheScreen();
   });
 
-  it("hides an open bottom sheet and restores it with its input on return", async () => {
+  test("hides an open bottom sheet and restores it with its input on return", async () => {
     const server = createTestServer();
     server.putDocument("timesheets", buildTimesheet({ status: "sent_back" }));
     const app = await renderApp({ server });
@@ -57,7 +57,7 @@ describe("notification tap", () => {
     expect(await screen.findByDisplayValue("half-typed")).toBeOnTheScreen();
   });
 
-  it("keeps a typed comment with its sheet when another sheet opens", async () => {
+  test("keeps a typed comment with its sheet when another sheet opens", async () => {
     const server = createTestServer();
     server.putDocument("timesheets", buildTimesheet({ status: "pending_approval" }));
     server.putDocument("timesheets", buildTimesheet({ id: "timesheet-2", status: "pending_approval" }));
@@ -74,7 +74,7 @@ describe("notification tap", () => {
 });
 
 describe("notification prompt", () => {
-  it("shows the system's prompt on Turn on", async () => {
+  test("shows the system's prompt on Turn on", async () => {
     const { device } = await renderApp({ user: APPROVER });
 
     await pressButton("Turn on");
@@ -82,7 +82,7 @@ describe("notification prompt", () => {
     await waitFor(() => expect(device.pushService.getPromptCount()).toBe(1));
   });
 
-  it("disappears on Not now without the system's prompt", async () => {
+  test("disappears on Not now without the system's prompt", async () => {
     const { device } = await renderApp({ user: APPROVER });
 
     await pressButton("Not now");
@@ -93,7 +93,7 @@ describe("notification prompt", () => {
 });
 
 describe("notification permission", () => {
-  it("does not prompt at launch", async () => {
+  test("does not prompt at launch", async () => {
     const { device } = await renderApp();
 
     await pressButton("Settings");
@@ -101,7 +101,7 @@ describe("notification permission", () => {
     expect(device.pushService.getPromptCount()).toBe(0);
   });
 
-  it("registers the push token once it is granted", async () => {
+  test("registers the push token once it is granted", async () => {
     const { server } = await renderApp();
     await pressButton("Settings");
 
@@ -112,7 +112,7 @@ describe("notification permission", () => {
     );
   });
 
-  it("registers the push token after reconnecting when it was granted offline", async () => {
+  test("registers the push token after reconnecting when it was granted offline", async () => {
     const app = await renderApp();
     await app.setIsOnline(false);
     await pressButton("Settings");
@@ -124,7 +124,7 @@ describe("notification permission", () => {
     await waitFor(() => expect(app.server.listData("pushTokens")).toHaveLength(1));
   });
 
-  it("opens the system settings when it is blocked", async () => {
+  test("opens the system settings when it is blocked", async () => {
     const { device } = await renderApp({
       beforeLaunch: (_, { pushService }) => pushService.setPermission("blocked"),
     });
@@ -135,7 +135,7 @@ describe("notification permission", () => {
     await waitFor(() => expect(device.system.getOpenSettingsCount()).toBe(1));
   });
 
-  it("reads the permission again on return to the foreground", async () => {
+  test("reads the permission again on return to the foreground", async () => {
     const { device } = await renderApp({
       beforeLaunch: (_, { pushService }) => pushService.setPermission("blocked"),
     });

@@ -46,7 +46,7 @@ const selectPreference = async (name: string) => {
 };
 
 describe("theme", () => {
-  it("acceptance 12: re-renders every screen in the dark palette", async () => {
+  test("acceptance 12: re-renders every screen in the dark palette", async () => {
     await renderPopulatedApp();
     await visitScreens(() => []);
 
@@ -58,7 +58,7 @@ describe("theme", () => {
     expect(colors.filter((color) => Object.values(PALETTES.light).includes(color))).toEqual([]);
   });
 
-  it("applies the dark scheme to the system's own surfaces", async () => {
+  test("applies the dark scheme to the system's own surfaces", async () => {
     const { device } = await renderApp();
 
     await selectPreference("Dark");
@@ -66,7 +66,7 @@ describe("theme", () => {
     expect(device.system.appearances.at(-1)).toEqual({ colorScheme: "dark", backgroundColor: "#0B0D12" });
   });
 
-  it("restores the theme after a relaunch", async () => {
+  test("restores the theme after a relaunch", async () => {
     const app = await renderApp();
     await selectPreference("Dark");
 
@@ -77,7 +77,7 @@ describe("theme", () => {
 });
 
 describe("language", () => {
-  it("follows the device's language by default", async () => {
+  test("follows the device's language by default", async () => {
     const server = createTestServer();
 
     await renderApp({ server, device: createTestDevice(server, { languageTags: ["es-MX"] }), user: null });
@@ -85,7 +85,7 @@ describe("language", () => {
     expect(screen.getByRole("button", { name: "Iniciar sesión" })).toBeOnTheScreen();
   });
 
-  it("switches to Spanish at once", async () => {
+  test("switches to Spanish at once", async () => {
     await renderApp();
 
     await selectPreference("Español");
@@ -93,7 +93,7 @@ describe("language", () => {
     expect(await screen.findByRole("heading", { name: "Ajustes" })).toBeOnTheScreen();
   });
 
-  it("registers the push token again with the new locale", async () => {
+  test("registers the push token again with the new locale", async () => {
     const { server } = await renderApp({
       beforeLaunch: (_, device) => device.pushService.setPermission("granted"),
     });
@@ -105,7 +105,7 @@ describe("language", () => {
 });
 
 describe("accessibility", () => {
-  it.each([
+  test.each([
     ["phone", false],
     ["tablet", true],
   ])(

@@ -20,7 +20,7 @@ import { listTimesheets, type TimesheetFilter } from "@/src/services/timesheets"
 import { listUnsentItems } from "@/src/services/unsentItems";
 import { spacing } from "@/src/theme/scales";
 import { useIsWideLayout } from "@/src/theme/useIsWideLayout";
-import { capitalize } from "@/src/utils/formatters";
+import { capitalizeFirstLetter } from "@/src/utils/formatters";
 
 import { TimesheetPane } from "./detail/TimesheetPane";
 import { IncompleteListBoundary } from "./list/IncompleteListBoundary";
@@ -115,7 +115,7 @@ export const TimesheetsTab = ({ navigation }: TabScreenProps<"Timesheets">): Rea
   return (
     <TabScreen
       title={t("title")}
-      subtitle={capitalize(formatDate(today, "long"))}
+      subtitle={capitalizeFirstLetter(formatDate(today, "long"))}
       detail={isUnused ? undefined : detail}
     >
       <QueryBoundary query={pageQuery} skeletonStyle={styles.skeleton}>

@@ -42,13 +42,13 @@ const renderWithRefusedDecision = async () => {
 };
 
 describe("sync banner", () => {
-  it("shows the offline state with the count of unsent items", async () => {
+  test("shows the offline state with the count of unsent items", async () => {
     await renderApp({ beforeLaunch: queueSheetOffline });
 
     expect(await screen.findByRole("button", { name: "Offline · 1 item waiting to send" })).toBeOnTheScreen();
   });
 
-  it("disappears once everything is sent", async () => {
+  test("disappears once everything is sent", async () => {
     const app = await renderApp({ beforeLaunch: queueSheetOffline });
     await screen.findByText(/waiting to send/);
 
@@ -57,7 +57,7 @@ describe("sync banner", () => {
     await waitFor(() => expect(screen.queryByText(/Offline|waiting to send/)).toBeNull());
   });
 
-  it("reports an unreachable server while the device is online", async () => {
+  test("reports an unreachable server while the device is online", async () => {
     await renderApp({ beforeLaunch: (_, device) => (device.faults.persistent = "dropRequest") });
 
     expect(await screen.findByRole("button", { name: "No answer from the server" })).toBeOnTheScreen();
@@ -65,7 +65,7 @@ describe("sync banner", () => {
 });
 
 describe("unsent items", () => {
-  it("says what an offline item waits for", async () => {
+  test("says what an offline item waits for", async () => {
     await renderApp({ beforeLaunch: queueSheetOffline });
 
     await pressButton(/1 item waiting to send/);
@@ -74,7 +74,7 @@ describe("unsent items", () => {
     expect(screen.getByText("Waiting for signal")).toBeOnTheScreen();
   });
 
-  it("sends on Send now although the last network event said offline", async () => {
+  test("sends on Send now although the last network event said offline", async () => {
     const { device } = await renderApp({ beforeLaunch: queueSheetOffline });
     await pressButton(/1 item waiting to send/);
     await screen.findByText("Waiting for signal");
@@ -85,13 +85,13 @@ describe("unsent items", () => {
     expect(await screen.findByText("Everything is sent")).toBeOnTheScreen();
   });
 
-  it("shows the attempt count of an item that got no answer", async () => {
+  test("shows the attempt count of an item that got no answer", async () => {
     await renderWithFailedSheet();
 
     expect(await screen.findByText("No answer after 10 tries")).toBeOnTheScreen();
   });
 
-  it("sends a failed item on Retry", async () => {
+  test("sends a failed item on Retry", async () => {
     const { device } = await renderWithFailedSheet();
     device.faults.persistent = null;
 
@@ -100,7 +100,7 @@ describe("unsent items", () => {
     expect(await screen.findByText("Everything is sent")).toBeOnTheScreen();
   });
 
-  it("opens a refused sheet in the wizard", async () => {
+  test("opens a refused sheet in the wizard", async () => {
     const app = await renderApp();
     app.server.putDocument("users", buildUser({ jobIds: ["job-2"] }));
     await app.synchronize();
@@ -113,13 +113,13 @@ describe("unsent items", () => {
     expect(await screen.findByText(/Step \d of 5/)).toBeOnTheScreen();
   });
 
-  it("names the foreman of a decision's sheet", async () => {
+  test("names the foreman of a decision's sheet", async () => {
     await renderWithRefusedDecision();
 
     expect(await screen.findByText("Decision on Sam Ortega's Mon, Jan 11 sheet")).toBeOnTheScreen();
   });
 
-  it("removes a refused decision on Dismiss", async () => {
+  test("removes a refused decision on Dismiss", async () => {
     await renderWithRefusedDecision();
 
     await pressButton(/^Dismiss/);
@@ -127,7 +127,7 @@ describe("unsent items", () => {
     expect(await screen.findByText("Everything is sent")).toBeOnTheScreen();
   });
 
-  it("opens the copy of an edit that lost to the server's sheet", async () => {
+  test("opens the copy of an edit that lost to the server's sheet", async () => {
     const app = await renderApp({ beforeLaunch: queueSheetOffline });
     app.server.putDocument(
       "timesheets",
@@ -141,14 +141,14 @@ describe("unsent items", () => {
     expect(await screen.findByRole("button", { name: "Make a new draft" })).toBeOnTheScreen();
   });
 
-  it("gives each control of a failed item a role, a label and a 48-point target", async () => {
+  test("gives each control of a failed item a role, a label and a 48-point target", async () => {
     await renderWithFailedSheet();
     await screen.findByText("No answer after 10 tries");
 
     expect(listControlDefects()).toEqual([]);
   });
 
-  it("shows both versions of a tag in conflict", async () => {
+  test("shows both versions of a tag in conflict", async () => {
     const server = createTestServer();
     const tag = putTag(server, buildTag());
     const app = await renderApp({ server });

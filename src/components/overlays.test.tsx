@@ -59,7 +59,7 @@ const pressButton = (name: string) => fireEvent.press(screen.getByRole("button",
 beforeAll(() => loadAsync(FONT_SOURCES));
 
 describe("useConfirm", () => {
-  it.each([
+  test.each([
     ["Delete", true],
     ["Cancel", false],
   ])("resolves a press on %s to %s", async (buttonName, expectedResult) => {
@@ -71,7 +71,7 @@ describe("useConfirm", () => {
     await waitFor(() => expect(onResult.mock.calls).toEqual([[expectedResult]]));
   });
 
-  it("confirms once after a double tap", async () => {
+  test("confirms once after a double tap", async () => {
     const onResult = renderExample();
     const askButton = screen.getByRole("button", { name: "Ask" });
     fireEvent.press(askButton);
@@ -82,7 +82,7 @@ describe("useConfirm", () => {
     await waitFor(() => expect(onResult.mock.calls).toEqual([[false], [true]]));
   });
 
-  it("shows the dialog above an open sheet", () => {
+  test("shows the dialog above an open sheet", () => {
     renderExample();
     pressButton("Open sheet");
 
@@ -95,7 +95,7 @@ describe("useConfirm", () => {
 });
 
 describe("Sheet", () => {
-  it("hides the screen from screen readers while it is open", () => {
+  test("hides the screen from screen readers while it is open", () => {
     renderExample();
 
     pressButton("Open sheet");
@@ -103,7 +103,7 @@ describe("Sheet", () => {
     expect(screen.queryByRole("button", { name: "Pick" })).toBeNull();
   });
 
-  it("removes its content when it closes", () => {
+  test("removes its content when it closes", () => {
     renderExample();
     pressButton("Open sheet");
 
@@ -114,7 +114,7 @@ describe("Sheet", () => {
 });
 
 describe("useOptionPicker", () => {
-  it.each([
+  test.each([
     ["All jobs", null],
     ["Cancel", undefined],
   ])("resolves a press on %s to %s", async (optionName, expectedResult) => {
@@ -128,7 +128,7 @@ describe("useOptionPicker", () => {
 });
 
 describe("useToast", () => {
-  it("shows a thrown error as a sentence", () => {
+  test("shows a thrown error as a sentence", () => {
     renderExample();
 
     pressButton("Fail");
@@ -157,13 +157,13 @@ describe("ErrorBoundary", () => {
     return { onError, Content };
   };
 
-  it("reports an error thrown while rendering", () => {
+  test("reports an error thrown while rendering", () => {
     const { onError } = renderCrashedContent();
 
     expect(onError.mock.calls).toEqual([[renderError]]);
   });
 
-  it("renders its children again on Retry", () => {
+  test("renders its children again on Retry", () => {
     const { Content } = renderCrashedContent();
     Content.mockReturnValue(<Button label="Recovered" onPress={jest.fn()} />);
 

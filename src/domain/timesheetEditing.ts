@@ -60,7 +60,7 @@ export const removeCrewMembers = (content: TimesheetContent, employeeIds: string
 });
 
 /** Adds the extra, or replaces the one with the same id. It takes its column's cost code and orders. */
-export const putExtra = (
+export const upsertExtra = (
   content: TimesheetContent,
   input: ExtraInput,
   columnId: string,

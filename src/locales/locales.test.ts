@@ -30,15 +30,15 @@ const getPlaceholdersByKey = (tree: object) =>
   );
 
 describe("locales", () => {
-  it("defines the same keys in English and Spanish", () => {
+  test("defines the same keys in English and Spanish", () => {
     expect(listKeys(es)).toEqual(listKeys(en));
   });
 
-  it("uses the same placeholders in English and Spanish", () => {
+  test("uses the same placeholders in English and Spanish", () => {
     expect(getPlaceholdersByKey(es)).toEqual(getPlaceholdersByKey(en));
   });
 
-  it("defines a plural form for every singular form", () => {
+  test("defines a plural form for every singular form", () => {
     const keys = listKeys(en);
 
     const unpairedKeys = keys.filter(
@@ -48,7 +48,7 @@ describe("locales", () => {
     expect(unpairedKeys).toEqual([]);
   });
 
-  it("defines each reason code in one file only", () => {
+  test("defines each reason code in one file only", () => {
     const codes = [
       inspectionReasons,
       reportReasons,
@@ -67,7 +67,7 @@ describe("createI18n without Intl.PluralRules, as on Hermes", () => {
   beforeEach(() => Object.assign(Intl, { PluralRules: undefined }));
   afterEach(() => Object.assign(Intl, { PluralRules }));
 
-  it.each([
+  test.each([
     ["en", 1, "1 person"],
     ["en", 0, "0 people"],
     ["es", 1, "1 persona"],

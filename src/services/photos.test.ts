@@ -10,7 +10,7 @@ import {
   attachRecoveredPhotos,
   discardMissingPhoto,
   getPhotoView,
-  rememberPhotoTarget,
+  storePhotoTarget,
   removeDraftPhoto,
 } from "./photos";
 import { listUnsentItems } from "./unsentItems";
@@ -71,7 +71,7 @@ describe("a draft's photos", () => {
 
   test("a photo taken while the app was killed joins the item that opened the camera", async () => {
     const { device, account, inspectionId } = await startDraft();
-    await rememberPhotoTarget(account, { inspectionId, itemId: "item-2" });
+    await storePhotoTarget(account, { inspectionId, itemId: "item-2" });
     const relaunched = await device.relaunch();
 
     expect(await attachRecoveredPhotos(relaunched, listUris(1))).toBe(inspectionId);

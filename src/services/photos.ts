@@ -83,7 +83,7 @@ export const removeDraftPhoto = async (
 };
 
 /** Call it before the camera or library opens, because Android can kill the app while either is open. */
-export const rememberPhotoTarget = ({ database }: AccountContext, target: PhotoTarget): Promise<void> =>
+export const storePhotoTarget = ({ database }: AccountContext, target: PhotoTarget): Promise<void> =>
   database.write((db) => writeLocalValue(db, PHOTO_TARGET_KEY, target));
 
 /** Adds photos that were taken while the app was killed. Returns their inspection's id, or null. */

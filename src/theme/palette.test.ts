@@ -26,11 +26,11 @@ const TEXT_PAIRS: [ColorName, ColorName][] = [
 describe.each(["light", "dark"] as const)("%s palette", (scheme) => {
   const palette = PALETTES[scheme];
 
-  it.each(TEXT_PAIRS)("has a contrast of at least 7:1 for %s on %s", (text, surface) => {
+  test.each(TEXT_PAIRS)("has a contrast of at least 7:1 for %s on %s", (text, surface) => {
     expect(getContrastRatio(palette[text], palette[surface])).toBeGreaterThanOrEqual(7);
   });
 
-  it.each(SURFACES)("has a contrast of at least 3:1 for control borders on %s", (surface) => {
+  test.each(SURFACES)("has a contrast of at least 3:1 for control borders on %s", (surface) => {
     expect(getContrastRatio(palette.controlBorder, palette[surface])).toBeGreaterThanOrEqual(3);
   });
 });

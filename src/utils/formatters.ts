@@ -51,7 +51,7 @@ export interface Formatters {
   formatByteSize: (byteCount: number) => string;
 }
 
-export const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+export const capitalizeFirstLetter = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 const createFormatters = (locale: Locale): Formatters => {
   const languageTag = LANGUAGE_TAGS[locale];

@@ -7,7 +7,7 @@ import { useToast } from "@/src/components/useToast";
 import { LIMITS } from "@/src/domain/limits";
 import { useAccount } from "@/src/hooks/useAccount";
 import { useDependencies } from "@/src/hooks/useRuntime";
-import { addDraftPhotos, rememberPhotoTarget, removeDraftPhoto } from "@/src/services/photos";
+import { addDraftPhotos, storePhotoTarget, removeDraftPhoto } from "@/src/services/photos";
 
 import type { FormItem, FormStore } from "./formStore";
 
@@ -43,7 +43,7 @@ export const useItemPhotos = (store: FormStore): ItemPhotos => {
     const target = { inspectionId: store.getState().draft.id, itemId: item.id };
     // Android can kill the app while the camera is open, so all input is committed first.
     await store.flush();
-    await rememberPhotoTarget(account, target);
+    await storePhotoTarget(account, target);
     const result = await (origin === "camera"
       ? photoSource.takePhoto()
       : photoSource.pickPhotos(LIMITS.photosPerItemCount - item.photoIds.length));

@@ -13,7 +13,7 @@ import { formatTagField } from "@/src/domain/tagChanges";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import { useNow } from "@/src/hooks/useNow";
 import { keepMyTagVersion, keepServerTagVersion, type TagProblem } from "@/src/services/tagConflicts";
-import { capitalize } from "@/src/utils/formatters";
+import { capitalizeFirstLetter } from "@/src/utils/formatters";
 
 import { useTagValueText } from "../useTagValueText";
 import { useResolution } from "./useResolution";
@@ -34,7 +34,9 @@ export const StaleEditCard = ({
   const keepMine = useResolution(keepMyTagVersion, tagId);
   const keepTheirs = useResolution(keepServerTagVersion, tagId);
   const name = theirs.editedByName?.split(" ")[0] ?? t("conflict.office");
-  const theirLabel = capitalize(t("conflict.theirs", { name, time: formatAge(theirs.editedAt, now) }));
+  const theirLabel = capitalizeFirstLetter(
+    t("conflict.theirs", { name, time: formatAge(theirs.editedAt, now) }),
+  );
 
   return (
     <Card>

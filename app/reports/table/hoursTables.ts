@@ -10,7 +10,7 @@ import type {
   EmployeeDayHours,
   EmployeeHours,
 } from "@/src/services/reports/hoursQueries";
-import { capitalize, type Formatters } from "@/src/utils/formatters";
+import { capitalizeFirstLetter, type Formatters } from "@/src/utils/formatters";
 
 import type { TableModel, TableRow } from "./tableModel";
 
@@ -67,8 +67,8 @@ export const createDailyTable = (
       variant: "item",
       title: needsMonth
         ? text.formatDate(date, "monthDay")
-        : `${capitalize(text.formatDate(date, "weekdayShort"))} ${Number(date.slice(8))}`,
-      subtitle: needsMonth ? capitalize(text.formatDate(date, "weekday")) : undefined,
+        : `${capitalizeFirstLetter(text.formatDate(date, "weekdayShort"))} ${Number(date.slice(8))}`,
+      subtitle: needsMonth ? capitalizeFirstLetter(text.formatDate(date, "weekday")) : undefined,
       cells: formatCells(text, hours),
       action: { kind: "toggle", isExpanded },
     };
@@ -118,7 +118,7 @@ export const createCrewTable = (
       .map((assignment): TableRow => ({
         id: `${employeeId}/${assignment.timesheetId}`,
         variant: "child",
-        title: capitalize(text.formatDate(assignment.date)),
+        title: capitalizeFirstLetter(text.formatDate(assignment.date)),
         subtitle: `${assignment.jobCode} · ${assignment.foremanName}`,
         cells: formatCells(text, assignment),
         action: { kind: "openSheet", timesheetId: assignment.timesheetId },

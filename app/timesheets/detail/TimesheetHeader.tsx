@@ -5,7 +5,7 @@ import { ScreenHeader } from "@/src/components/ScreenHeader";
 import type { Timesheet } from "@/src/domain/timesheet";
 import { useAccount } from "@/src/hooks/useAccount";
 import { useFormatters } from "@/src/hooks/useFormatters";
-import { capitalize } from "@/src/utils/formatters";
+import { capitalizeFirstLetter } from "@/src/utils/formatters";
 
 interface TimesheetHeaderProps {
   timesheet: Timesheet;
@@ -15,7 +15,7 @@ interface TimesheetHeaderProps {
 export const TimesheetHeader = ({ timesheet, onBack }: TimesheetHeaderProps): ReactElement => {
   const { formatDate } = useFormatters();
   const isOwn = useAccount().userId === timesheet.foremanId;
-  const date = capitalize(formatDate(timesheet.date));
+  const date = capitalizeFirstLetter(formatDate(timesheet.date));
   return (
     <ScreenHeader
       title={isOwn ? date : timesheet.foremanName}

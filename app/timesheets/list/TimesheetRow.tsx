@@ -12,7 +12,7 @@ import type { Reason } from "@/src/domain/reason";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import { useReasonText } from "@/src/hooks/useReasonText";
 import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
-import { capitalize } from "@/src/utils/formatters";
+import { capitalizeFirstLetter } from "@/src/utils/formatters";
 
 import { RowNote } from "./RowNote";
 
@@ -36,7 +36,7 @@ export const TimesheetRow = (props: TimesheetRowProps): ReactElement => {
   const { formatDate, formatHours } = useFormatters();
   const getReasonText = useReasonText();
   const date = formatDate(sheet.date);
-  const title = showsForeman ? sheet.foremanName : capitalize(date);
+  const title = showsForeman ? sheet.foremanName : capitalizeFirstLetter(date);
   const subtitle = showsForeman ? `${date} · ${sheet.jobName}` : sheet.jobName;
   const returnEvent = sheet.status === "sent_back" || sheet.status === "rejected" ? sheet.lastEvent : null;
   const note = returnEvent?.comment

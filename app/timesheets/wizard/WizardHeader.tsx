@@ -6,7 +6,7 @@ import { SavedIndicator } from "@/src/components/SavedIndicator";
 import { ScreenHeader } from "@/src/components/ScreenHeader";
 import { WIZARD_STEPS } from "@/src/domain/wizardState";
 import { useFormatters } from "@/src/hooks/useFormatters";
-import { capitalize } from "@/src/utils/formatters";
+import { capitalizeFirstLetter } from "@/src/utils/formatters";
 
 import { SaveFailureNotice } from "./SaveFailureNotice";
 import { StepIndicator } from "./StepIndicator";
@@ -29,7 +29,7 @@ export const WizardHeader = (): ReactElement => {
   const isSentBack = useWizard((wizard) => wizard.sentBackEvent !== null);
   const isNarrow = useIsNarrowLayout();
   const position = { number: WIZARD_STEPS.indexOf(step) + 1, total: WIZARD_STEPS.length };
-  const dateText = capitalize(formatDate(date));
+  const dateText = capitalizeFirstLetter(formatDate(date));
   const subtitle = isNarrow ? dateText : t("datedProgress", { date: dateText, ...position });
   const firstStepTitle = isSentBack ? t("editTitle") : t("newTitle");
 

@@ -9,7 +9,7 @@ import { Touchable } from "@/src/components/Touchable";
 import { addCalendarDays, getUtcMidnight, listCalendarDates, listWorkweekDates } from "@/src/domain/dates";
 import { createStyleFactory, useStyles } from "@/src/theme/useStyles";
 import type { DatePickerProps } from "@/src/types/views";
-import { capitalize } from "@/src/utils/formatters";
+import { capitalizeFirstLetter } from "@/src/utils/formatters";
 
 /** Six weeks hold any month, and a fixed count keeps the buttons from moving between months. */
 const CELL_COUNT = 42;
@@ -33,7 +33,7 @@ export const DatePicker = ({
   const [firstDate = monthStart] = firstWeekDates;
 
   const formatDate = (date: string, options: Intl.DateTimeFormatOptions): string =>
-    capitalize(
+    capitalizeFirstLetter(
       new Date(getUtcMidnight(date)).toLocaleDateString(i18n.language, { ...options, timeZone: "UTC" }),
     );
   const formatMonth = (date: string): string => formatDate(date, { month: "long", year: "numeric" });

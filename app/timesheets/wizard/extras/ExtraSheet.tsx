@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useConfirm } from "@/src/components/ConfirmProvider";
 import { Sheet } from "@/src/components/Sheet";
 import type { ExtraInput } from "@/src/domain/timesheetColumns";
-import { putExtra, removeExtra } from "@/src/domain/timesheetEditing";
+import { upsertExtra, removeExtra } from "@/src/domain/timesheetEditing";
 import { hasUnsavedInput } from "@/src/domain/timesheetForms";
 
 import { useEditContent } from "../useEditContent";
@@ -37,7 +37,7 @@ export const ExtraSheet = (): ReactElement | null => {
   };
 
   const saveExtra = (input: ExtraInput & { columnId: string }): Promise<boolean> =>
-    editContent((content) => putExtra(content, input, input.columnId), { stateChanges });
+    editContent((content) => upsertExtra(content, input, input.columnId), { stateChanges });
 
   const confirmAndRemove = (): Promise<boolean> =>
     editContent((content) => removeExtra(content, fields.id), {

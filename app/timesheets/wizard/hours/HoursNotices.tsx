@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "@/src/components/Notice";
 import { hasSameDayHours, type SplitContext } from "@/src/domain/timesheetHours";
 import { useFormatters } from "@/src/hooks/useFormatters";
-import { capitalize } from "@/src/utils/formatters";
+import { capitalizeFirstLetter } from "@/src/utils/formatters";
 
 import { SheetNotices } from "../SheetNotices";
 import { useIsNarrowLayout } from "../useIsNarrowLayout";
@@ -26,7 +26,7 @@ export const HoursNotices = ({ splitContext }: { splitContext: SplitContext }): 
         <Notice
           tone="info"
           icon="repeat"
-          title={capitalize(formatDate(date, "long"))}
+          title={capitalizeFirstLetter(formatDate(date, "long"))}
           message={t("repeat.source", { date: formatDate(repeat.sourceDate) })}
           action={isNarrow ? undefined : { label: t("repeat.changeDate"), onPress: () => openStep("job") }}
         />
