@@ -31,10 +31,15 @@ const FullPhoto = ({ photoId, label }: { photoId: string; label: string }): Reac
     const { status, retry } = image;
     return (
       <EmptyState
-        icon={PLACEHOLDER_ICONS[status]}
+        icon={status === "failed" ? "image-outline" : PLACEHOLDER_ICONS[status]}
+        tone={status === "failed" || status === "missing" ? "warning" : undefined}
         title={t(`photos.status.${status}`)}
         message={status === "loading" ? undefined : t(`photos.explanation.${status}`)}
-        action={status === "failed" ? { label: t("common:actions.retry"), onPress: retry } : undefined}
+        action={
+          status === "failed"
+            ? { label: t("common:actions.retry"), icon: "refresh", onPress: retry }
+            : undefined
+        }
       />
     );
   }

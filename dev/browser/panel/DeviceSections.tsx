@@ -84,6 +84,11 @@ export const DeviceSections = ({ device }: { device: SimulatedDevice }): ReactEl
           options={ACCURACY_LABELS}
           onChange={(accuracy) => setControls({ accuracyM: Number(accuracy) })}
         />
+        <CheckboxField
+          label="Scanner camera fails"
+          isChecked={controls.isCameraFailing}
+          onChange={(isCameraFailing) => setControls({ isCameraFailing })}
+        />
         <TextAction
           label="Tag number"
           actionLabel="Scan"

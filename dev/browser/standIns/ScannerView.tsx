@@ -1,14 +1,20 @@
 import { useEffect, type ReactElement } from "react";
+import { useStore } from "zustand";
 
 import type { ScannerViewProps } from "@/src/types/views";
 
-import { scans } from "./controls";
+import { controlsStore, scans } from "./controls";
 import { createScaffoldPictureUrl } from "./scaffoldPicture";
 
 const PREVIEW_URL = createScaffoldPictureUrl(0);
 
-export const ScannerView = ({ isTorchOn, onScan }: ScannerViewProps): ReactElement => {
+export const ScannerView = ({ isTorchOn, onScan, onError }: ScannerViewProps): ReactElement => {
+  const isCameraFailing = useStore(controlsStore, (controls) => controls.isCameraFailing);
+
   useEffect(() => scans.subscribe(onScan), [onScan]);
+  useEffect(() => {
+    if (isCameraFailing) onError(new Error("Simulated camera failure: isCameraFailing is true"));
+  }, [isCameraFailing, onError]);
 
   return (
     <img

@@ -16,6 +16,8 @@ export interface DeviceControls extends Record<PermissionName, PermissionState> 
   /** Null simulates a device that reports no accuracy. */
   accuracyM: number | null;
   hasFix: boolean;
+  /** True makes the scanner report a camera error. */
+  isCameraFailing: boolean;
   mediaMode: MediaMode;
   /** Applies to Firebase requests. */
   serverMode: MediaMode;
@@ -47,6 +49,7 @@ const DEFAULT_CONTROLS: DeviceControls = {
   position: { lat: 38.036195, lng: -122.067934 },
   accuracyM: 6,
   hasFix: true,
+  isCameraFailing: false,
   mediaMode: "normal",
   serverMode: "normal",
   storageMode: "normal",

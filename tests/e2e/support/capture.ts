@@ -36,6 +36,7 @@ export const PHONE_VARIANTS: VariantName[] = ["phone", "phone-dark", "narrow", "
 /** An open dialog or picker keeps the language in which it was opened. */
 export const DIALOG_VARIANTS: VariantName[] = ["phone", "phone-dark", "narrow"];
 export const TABLET_VARIANTS: VariantName[] = ["tablet", "tablet-dark"];
+export const THEME_VARIANTS: VariantName[] = ["phone", "phone-dark", ...TABLET_VARIANTS];
 
 const getSelectedVariantNames = () => {
   const names = process.env.SCREENSHOT_VARIANTS?.split(",") ?? VARIANT_NAMES;
