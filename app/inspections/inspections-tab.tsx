@@ -72,7 +72,7 @@ export const InspectionsTab = ({ navigation }: TabScreenProps<"Inspections">): R
     <TabScreen
       title={t("common:tabs.Inspections")}
       subtitle={canChangeSite ? undefined : site?.name}
-      detail={detail}
+      detail={site || isLoading ? detail : undefined}
     >
       <ScrollView
         refreshControl={<RefreshControl refreshing={pull.isPending} onRefresh={() => pull.mutate()} />}

@@ -1,8 +1,9 @@
+import { SCREEN_SIZES } from "@/dev/browser/simulatedDevice";
 import { openTab, restartApp, setAirplaneMode, setControls } from "@/tests/e2e/support/appDriver";
-import { capture, PHONE_VARIANTS, TABLET_VARIANTS } from "@/tests/e2e/support/capture";
+import { capture, PHONE_VARIANTS, TABLET_VARIANTS, THEME_VARIANTS } from "@/tests/e2e/support/capture";
+import { captureOverlay } from "@/tests/e2e/support/captureOverlay";
 import { deleteTags, updateUser } from "@/tests/e2e/support/company";
 import { expect, test } from "@/tests/e2e/support/fixtures";
-import { chooseOption } from "@/tests/e2e/support/inspection";
 import {
   dragPin,
   editSize,
@@ -12,6 +13,7 @@ import {
   pressPin,
   waitForPin,
 } from "@/tests/e2e/support/map";
+import { suspendMediaRequests } from "@/tests/e2e/support/network";
 import { waitForText, waitForToastEnd } from "@/tests/e2e/support/text";
 import { getButton, openHoursGrid, openNewSheet, pressButton } from "@/tests/e2e/support/wizard";
 
@@ -29,12 +31,12 @@ test("captures the map, its list and the tag sheet", async ({ openApp }) => {
   await getButton(page, "Print label").scrollIntoViewIfNeeded();
   await capture(page, "sheet-end", ["phone", "phone-dark"]);
   await pressButton(page, "Release");
-  await capture(page, "release", ["phone"]);
+  await capture(page, "release", THEME_VARIANTS);
   await pressButton(page, "Release tag");
   await waitForToastEnd(page, "SC-0142 released");
-  await capture(page, "released", ["phone"]);
+  await capture(page, "released", THEME_VARIANTS);
   await pressButton(page, "Restore");
-  await capture(page, "restore", ["phone-dark"]);
+  await capture(page, "restore", THEME_VARIANTS);
   await pressButton(page, "Cancel");
   await pressButton(page, "Close");
 
@@ -43,11 +45,11 @@ test("captures the map, its list and the tag sheet", async ({ openApp }) => {
   await capture(page, "list", PHONE_VARIANTS);
   await page.getByRole("searchbox", { name: "Find a tag" }).fill("SC-9");
   await expect(page.getByText("No tags match")).toBeVisible();
-  await capture(page, "no-match", ["phone", "tablet"]);
+  await capture(page, "no-match", THEME_VARIANTS);
   await setControls(page, { storageMode: "failing" });
   await pressButton(page, /^Due \d/);
   await expect(getButton(page, "Retry")).toBeVisible();
-  await capture(page, "list-error", ["phone", "phone-dark"]);
+  await capture(page, "list-error", THEME_VARIANTS);
 });
 
 test("captures the tag forms", async ({ openApp }) => {
@@ -55,19 +57,17 @@ test("captures the tag forms", async ({ openApp }) => {
   await openSiteMap(page);
   await pressButton(page, "My location");
   await waitForText(page, "Location is off for Putlog");
-  await capture(page, "location-denied", ["phone"]);
+  await capture(page, "location-denied", THEME_VARIANTS);
   await pressButton(page, "Cancel");
-  await pressButton(page, "Map layer");
-  await capture(page, "layers", ["phone"]);
-  await chooseOption(page, "Site map");
+  await captureOverlay(page, "layers", getButton(page, "Map layer"));
 
   await dragPin(page, "SC-0150", { x: 10, y: -30 });
   await expect(page.getByRole("button", { name: "Move tag" })).toBeVisible();
-  await capture(page, "move-confirmation", ["phone"]);
+  await capture(page, "move-confirmation", THEME_VARIANTS);
   await pressButton(page, "Cancel");
 
   await longPressAt(page, await waitForPin(page, "SC-0150"));
-  await capture(page, "drag", PHONE_VARIANTS);
+  await capture(page, "drag");
   await pressButton(page, "Use crosshair");
   await waitForPin(page, "SC-0150");
   await capture(page, "crosshair");
@@ -76,10 +76,10 @@ test("captures the tag forms", async ({ openApp }) => {
   await pressButton(page, "New tag");
   await capture(page, "create");
   await pressButton(page, "Create tag");
-  await capture(page, "create-errors", ["phone"]);
+  await capture(page, "create-errors", THEME_VARIANTS);
   await pressButton(page, "Frame");
   await pressButton(page, "Close");
-  await capture(page, "discard-changes", ["phone"]);
+  await capture(page, "discard-changes", THEME_VARIANTS);
   await pressButton(page, "Discard");
 
   await findTag(page, "SC-0104");
@@ -87,7 +87,7 @@ test("captures the tag forms", async ({ openApp }) => {
   await capture(page, "edit");
   await pressButton(page, "Close");
   await pressButton(page, "Mark failed");
-  await capture(page, "mark-failed", PHONE_VARIANTS);
+  await capture(page, "mark-failed");
 });
 
 test("captures site map downloads and the offline map", async ({ openApp }) => {
@@ -95,11 +95,11 @@ test("captures site map downloads and the offline map", async ({ openApp }) => {
   await pressButton(page, "Settings");
   await pressButton(page, /site maps/i);
   await pressButton(page, "Remove: Bayside Refinery");
-  await capture(page, "site-maps-remove", ["phone"]);
+  await capture(page, "site-maps-remove", THEME_VARIANTS);
   await pressButton(page, "Remove map");
-  await setControls(page, { mediaMode: "slow" });
+  await suspendMediaRequests(page);
   await pressButton(page, "Download: Bayside Refinery");
-  await capture(page, "site-maps-downloading", ["phone"]);
+  await capture(page, "site-maps-downloading", THEME_VARIANTS);
   await pressButton(page, "Cancel: Bayside Refinery");
   await setAirplaneMode(page, true);
   await pressButton(page, "Download: Bayside Refinery");
@@ -145,7 +145,7 @@ test("captures a refused change", async ({ company, openApp }) => {
   await expect(getButton(page, "Discard my change")).toBeVisible();
   await capture(page, "refused");
   await pressButton(page, "Discard my change");
-  await capture(page, "refused-discard", ["phone"]);
+  await capture(page, "refused-discard", THEME_VARIANTS);
 });
 
 test("captures both tabs with an empty site and with no sites", async ({ company, openApp }) => {
@@ -155,7 +155,7 @@ test("captures both tabs with an empty site and with no sites", async ({ company
     for (const tabName of ["Inspections", "Map"]) {
       await openTab(page, tabName);
       await expect(page.getByText(text).last()).toBeVisible();
-      await capture(page, `${name}-${tabName.toLowerCase()}`, ["phone", "spanish", "tablet-dark"]);
+      await capture(page, `${name}-${tabName.toLowerCase()}`);
     }
   };
   await openSiteMap(page);
@@ -188,13 +188,22 @@ test("captures a duplicate number", async ({ openApp }) => {
   await expect(page.getByRole("button", { name: "Renumber mine" })).toBeVisible();
   await waitForToastEnd(page, "SC-0300 created");
   await capture(page, "duplicate");
-  await pressButton(page, "Renumber mine");
-  await capture(page, "renumber", ["phone"]);
-  await pressButton(page, "Close");
+  // The form closes when the layout changes between the sheet and the side panel.
+  for (const [size, variantNames] of [
+    [SCREEN_SIZES.tablet, TABLET_VARIANTS],
+    [SCREEN_SIZES.phone, PHONE_VARIANTS],
+  ] as const) {
+    await page.setViewportSize(size);
+    await pressButton(page, "Renumber mine");
+    await expect(page.getByLabel("New tag number")).toBeInViewport();
+    await capture(page, "renumber", variantNames);
+    await pressButton(page, "Close");
+    await expect(page.getByLabel("New tag number")).toBeHidden();
+  }
 
   await pressPin(page, "SC-0300");
   await expect(getButton(page, /^SC-0300, .*Pipe rack/)).toBeVisible();
-  await capture(page, "overlapping-pins", PHONE_VARIANTS);
+  await capture(page, "overlapping-pins");
 });
 
 test("captures a tag edit from a timesheet", async ({ openApp }) => {
@@ -205,17 +214,17 @@ test("captures a tag edit from a timesheet", async ({ openApp }) => {
   await pressButton(page, "Next: Extras");
   await pressButton(page, "Edit a tag");
   await expect(page.getByRole("button", { name: /^SC-0101,/ })).toBeVisible();
-  await capture(page, "timesheet-search", PHONE_VARIANTS);
+  await capture(page, "timesheet-search");
   await page.getByRole("searchbox").fill("SC-0900");
   await waitForText(page, "No tags match");
-  await capture(page, "timesheet-no-match", ["phone"]);
+  await capture(page, "timesheet-no-match", THEME_VARIANTS);
   await findTag(page, "SC-0101");
   await editSize(page, "10 × 7 × 33 ft");
   await waitForToastEnd(page, "SC-0101 saved");
   await capture(page, "timesheet-sheet");
   await pressButton(page, "Close");
   await getButton(page, "Edit a tag").scrollIntoViewIfNeeded();
-  await capture(page, "timesheet-tags", ["phone", "phone-dark"]);
+  await capture(page, "timesheet-tags", THEME_VARIANTS);
 });
 
 test("captures the side panel on a tablet", async ({ openApp }) => {

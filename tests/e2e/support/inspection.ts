@@ -41,6 +41,16 @@ export const passRemainingItems = (page: Page) =>
     expect(await page.getByText("All answered").isVisible()).toBe(true);
   }).toPass({ intervals: [100] });
 
+/** The list is virtualized, so "Pin and sign" is pressed to scroll to the first blank item. */
+export const markRemainingItemsNotApplicable = (page: Page) =>
+  expect(async () => {
+    const answer = page.getByRole("radio", { name: /^N\/A: /, checked: false }).first();
+    while (await answer.isVisible()) await answer.click({ timeout: 5000 });
+    const isComplete = await page.getByText("All answered").isVisible();
+    if (!isComplete) await pressButton(page, "Pin and sign");
+    expect(isComplete).toBe(true);
+  }).toPass({ intervals: [100], timeout: 60_000 });
+
 export const signAndSubmit = async (page: Page) => {
   await drawSignature(page);
   await pressButton(page, "Submit inspection");
