@@ -2,7 +2,10 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 /** Waits until the button is on the screen and enabled, then presses it. */
 export const pressButton = async (name: string | RegExp) => {
-  fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
+  const options = { name, disabled: false };
+  const button = await screen.findByRole("button", options);
+  // The button can remount before the search resolves, and `fireEvent` ignores an unmounted element.
+  fireEvent.press(screen.queryByRole("button", options) ?? button);
 };
 
 export const openTab = async (name: string) => {

@@ -69,8 +69,8 @@ test("scans QR codes with the torch on", () => {
 
 describe("SignaturePad", () => {
   const POINT_GROUPS = '[{"color":"black","points":[{"time":1,"x":10,"y":20}]}]';
-  const postMessage = (data: string) =>
-    fireEvent(screen.getByTestId("web-view"), "message", { nativeEvent: { data } });
+  const getWebView = () => screen.getByTestId("web-view", { includeHiddenElements: true });
+  const postMessage = (data: string) => fireEvent(getWebView(), "message", { nativeEvent: { data } });
   const props = { accessibilityLabel: "Signature", onStrokesChange: jest.fn(), onDrawingChange: jest.fn() };
 
   test("requests and reports the strokes when one ends", () => {
@@ -88,7 +88,7 @@ describe("SignaturePad", () => {
     postMessage(POINT_GROUPS);
 
     screen.rerender(<SignaturePad {...props} inkColor="white" />);
-    fireEvent(screen.getByTestId("web-view"), "loadEnd");
+    fireEvent(getWebView(), "loadEnd");
 
     expect(mockInjectJavaScript).toHaveBeenCalledWith(
       'fromData([{"color":"white","points":[{"time":1,"x":10,"y":20}]}],false);true;',
