@@ -54,6 +54,17 @@ describe("changing a tag", () => {
     expect(await screen.findByRole("alert", { name: message })).toBeOnTheScreen();
   });
 
+  test("says that the history is incomplete before the first pull has ended", async () => {
+    const { device, getAccount } = await openMap(FOREMAN);
+    await getAccount().sync.pull();
+    device.network.setIsOnline(false);
+    getAccount().sync.store.setState({ lastPullAt: null });
+
+    await pressPin(ACTIVE_TAG.number);
+
+    expect(await screen.findByText("Earlier changes haven't been downloaded yet.")).toBeOnTheScreen();
+  });
+
   test("fills in a new tag's location from a GPS fix on the site", async () => {
     const { device } = await openMap(FOREMAN);
     device.locationService.setFix({ ...NEW_POINT, accuracyM: 8 });

@@ -11,6 +11,7 @@ import { SectionHeader } from "@/src/components/SectionHeader";
 import { StatusPill } from "@/src/components/StatusPill";
 import { MINUTE_MS } from "@/src/domain/dates";
 import type { TagEventField } from "@/src/domain/tag";
+import { useSyncState } from "@/src/hooks/useAccount";
 import { useFormatters } from "@/src/hooks/useFormatters";
 import { useLocalQueryWith } from "@/src/hooks/useLocalQuery";
 import { useNow } from "@/src/hooks/useNow";
@@ -73,6 +74,7 @@ const EventRow = ({ event }: { event: TagHistoryItem }): ReactElement => {
 
 export const TagHistory = ({ tagId }: { tagId: string }): ReactElement => {
   const { t } = useTranslation("map");
+  const hasPulled = useSyncState((state) => state.lastPullAt !== null);
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const query = useLocalQueryWith({ keepPreviousData: true }, listTagHistory, { tagId, limit: rowCount + 1 });
 
@@ -82,7 +84,8 @@ export const TagHistory = ({ tagId }: { tagId: string }): ReactElement => {
       <QueryBoundary query={query} skeletonRowCount={2}>
         {(events) => (
           <>
-            {events.length === 0 && <AppText variant="secondary">{t("history.empty")}</AppText>}
+            {!hasPulled && <AppText variant="secondary">{t("history.incomplete")}</AppText>}
+            {hasPulled && events.length === 0 && <AppText variant="secondary">{t("history.empty")}</AppText>}
             <PagedRowGroup
               items={events}
               rowCount={rowCount}

@@ -126,6 +126,7 @@ export const map = {
   history: {
     title: "History",
     empty: "No changes yet.",
+    incomplete: "Earlier changes haven't been downloaded yet.",
     showMore: "Show earlier changes",
     created: "Tag created",
     failure: "Problem reported",

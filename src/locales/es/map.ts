@@ -129,6 +129,7 @@ export const map: Translation<typeof source> = {
   history: {
     title: "Historial",
     empty: "Aún no hay cambios.",
+    incomplete: "Aún no se han descargado los cambios anteriores.",
     showMore: "Ver cambios anteriores",
     created: "Etiqueta creada",
     failure: "Problema reportado",
